@@ -1,0 +1,18 @@
+export const MAX_SPEED_PC_PER_SEC = 50;
+export const WARP_SPEED_PC_PER_SEC = 30;
+export const MAX_STEP_SEC = 0.05;
+/** How long warp must have been left before entering it sounds again. */
+export const WARP_SOUND_REARM_SEC = 1;
+
+export const STEER_RAD_PER_SEC_PER_PT = 1.2 / 100;
+export const MAX_TURN_RAD_PER_SEC = 1.5;
+/** The drag that takes the throttle from 0 to 1. */
+export const THROTTLE_TRAVEL_PT = 200;
+
+export const STAR_PASSED_PC = 5;
+
+/** The middle of Orion's belt. */
+export const START_RIGHT_ASCENSION_DEG = 84.05;
+export const START_DECLINATION_DEG = -1.2;
+
+export const READOUT_INTERVAL_SEC = 0.1;
