@@ -1,4 +1,5 @@
 export const CATALOG_COUNTS = { stars: 8920, named: 392 } as const;
 
-/** The most stars in one leaf of the star index. The catalog file is ordered for this size. */
+/** The shape of the star index. The catalog file is ordered for it, so rebuild after a change. */
 export const STARS_PER_LEAF = 18;
+export const CELLS_PER_BRANCH = 8;

@@ -7,6 +7,7 @@ export const COLORS = {
   gold: '#ffc94a',
   onGold: '#1a1200',
   danger: '#ff7a70',
+  caution: '#ff9d4d',
   warp: '#8fd8ff',
   /** Behind instruments, so that they read on any nebula colour. */
   backing: 'rgba(3, 4, 10, 0.72)',
@@ -26,3 +27,7 @@ export const SPACE = { xs: 4, s: 8, m: 16, l: 24, xl: 32 } as const;
 export const CORNER_RADIUS_PT = 4;
 export const MIN_TOUCH_PT = 44;
 export const PRESSED_OPACITY = 0.6;
+
+/** Upper left, upper right, lower left and lower right. */
+export const PRIZE_FACET_COLORS = ['#fff3c2', '#ffd05a', '#ffbe2e', '#d98a0b'] as const;
+export const MAX_COLUMN_PT = 520;

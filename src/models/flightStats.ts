@@ -10,3 +10,12 @@ export interface FlightStats {
   /** In the order passed, each once. */
   readonly namedStarsPassed: readonly string[];
 }
+
+export const NO_STATS: FlightStats = {
+  elapsedSec: 0,
+  prizes: 0,
+  distancePc: 0,
+  topSpeedPc: 0,
+  warpSec: 0,
+  namedStarsPassed: [],
+};

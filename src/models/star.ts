@@ -1,12 +1,12 @@
-/** One record of the bundled catalog. */
-export interface Star {
+'worklet';
+
+import type { Vec3 } from './vec3';
+
+/** One record of the bundled catalog, in parsecs from the Sun: z is north, x is ascension 0. */
+export interface Star extends Vec3 {
   /** The Hipparcos number. */
   readonly id: number;
   readonly name: string | null;
-  /** Parsecs from the Sun: x toward right ascension 0, z toward the north pole. */
-  readonly x: number;
-  readonly y: number;
-  readonly z: number;
   /** Apparent magnitude from the Sun. */
   readonly mag: number;
   /** The B−V colour index. */
@@ -15,4 +15,27 @@ export interface Star {
   readonly r: number;
   readonly g: number;
   readonly b: number;
+}
+
+/** A star that can be labelled and passed. */
+export interface NamedStar extends Vec3 {
+  readonly name: string;
+}
+
+export function starsWithin(
+  stars: readonly NamedStar[],
+  { x, y, z }: Vec3,
+  radiusPc: number,
+): NamedStar[] {
+  const radiusSq = radiusPc * radiusPc;
+  const found: NamedStar[] = [];
+  // This runs every frame, so it makes no call or vector for a star that is out of reach.
+  for (const star of stars) {
+    const dx = star.x - x;
+    if (dx * dx > radiusSq) continue;
+    const dy = star.y - y;
+    const dz = star.z - z;
+    if (dx * dx + dy * dy + dz * dz <= radiusSq) found.push(star);
+  }
+  return found;
 }

@@ -1,0 +1,24 @@
+import { COLOR_INDEX_STOPS, SPECTRAL_CLASS_INDEX, STAR_COLORS } from '@/constants/starColors';
+import { mixColors, type Rgb } from '@/models/color';
+import { clamp } from '@/models/scalar';
+
+function colorAtIndex(ci: number): Rgb {
+  let color: Rgb = COLOR_INDEX_STOPS[0].color;
+  let fromIndex: number = COLOR_INDEX_STOPS[0].ci;
+  for (const stop of COLOR_INDEX_STOPS.slice(1)) {
+    color = mixColors(color, stop.color, clamp((ci - fromIndex) / (stop.ci - fromIndex), 0, 1));
+    fromIndex = stop.ci;
+  }
+  return [Math.round(color[0]), Math.round(color[1]), Math.round(color[2])];
+}
+
+/** The class is the first capital, since some types have a prefix, as in `kA4hA5mA5Va`. */
+function typicalIndex(spect: string | null): number | undefined {
+  const spectralClass = spect?.match(/[A-Z]/)?.[0];
+  return spectralClass === undefined ? undefined : SPECTRAL_CLASS_INDEX[spectralClass];
+}
+
+export function starColor(ci: number | null, spect: string | null): Rgb {
+  const index = ci ?? typicalIndex(spect);
+  return index === undefined ? STAR_COLORS.white : colorAtIndex(index);
+}

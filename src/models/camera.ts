@@ -1,0 +1,57 @@
+'worklet';
+
+import { type Axes, facing, type Quat } from './quat';
+import { addScaled, dot, fromEquatorial, ORIGIN, subtract, type Vec3 } from './vec3';
+
+import {
+  MAX_SPEED_PC_PER_SEC,
+  START_DECLINATION_DEG,
+  START_RIGHT_ASCENSION_DEG,
+  WARP_SPEED_PC_PER_SEC,
+} from '@/constants/flight';
+
+export interface Camera {
+  readonly position: Vec3;
+  readonly orientation: Quat;
+  /** From 0 to 1. */
+  readonly throttle: number;
+  /** In parsecs a second. */
+  readonly speed: number;
+}
+
+/** In radians a second. Yaw is positive to the right, and pitch upward. */
+export interface TurnRates {
+  readonly yaw: number;
+  readonly pitch: number;
+}
+
+export const NOT_TURNING: TurnRates = { yaw: 0, pitch: 0 };
+
+export const START_CAMERA: Camera = {
+  position: ORIGIN,
+  orientation: facing(fromEquatorial(START_RIGHT_ASCENSION_DEG, START_DECLINATION_DEG)),
+  throttle: 0,
+  speed: 0,
+};
+
+/** The throttle above which the ship is in warp. */
+export const WARP_THROTTLE = Math.sqrt(WARP_SPEED_PC_PER_SEC / MAX_SPEED_PC_PER_SEC);
+
+export function speedAt(throttle: number): number {
+  return throttle * throttle * MAX_SPEED_PC_PER_SEC;
+}
+
+export function isWarp(speed: number): boolean {
+  return speed > WARP_SPEED_PC_PER_SEC;
+}
+
+/** Where `point` lies for a camera at `position`: x to its right, y above it and z ahead. */
+export function toCameraFrame(point: Vec3, position: Vec3, axes: Axes): Vec3 {
+  const offset = subtract(point, position);
+  return { x: dot(offset, axes.right), y: dot(offset, axes.up), z: dot(offset, axes.forward) };
+}
+
+export function fromCameraFrame(local: Vec3, position: Vec3, axes: Axes): Vec3 {
+  const across = addScaled(addScaled(position, axes.right, local.x), axes.up, local.y);
+  return addScaled(across, axes.forward, local.z);
+}

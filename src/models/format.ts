@@ -1,0 +1,26 @@
+import { format } from 'date-fns/format';
+import { formatDuration } from 'date-fns/formatDuration';
+
+import { MAX_SPEED_PC_PER_SEC } from '@/constants/flight';
+
+export function dateText(iso: string): string {
+  return format(iso, 'd MMM yyyy, HH:mm');
+}
+
+export function durationText(totalSec: number): string {
+  const whole = Math.floor(totalSec);
+  const duration = {
+    hours: Math.floor(whole / 3600),
+    minutes: Math.floor(whole / 60) % 60,
+    seconds: whole % 60,
+  };
+  return formatDuration(duration, whole === 0 ? { format: ['seconds'], zero: true } : {});
+}
+
+export function prizesText(prizes: number): string {
+  return `${prizes} ${prizes === 1 ? 'prize' : 'prizes'}`;
+}
+
+export function speedPercent(speed: number): number {
+  return Math.round((100 * speed) / MAX_SPEED_PC_PER_SEC);
+}

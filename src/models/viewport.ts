@@ -1,0 +1,53 @@
+'worklet';
+
+import { RAD_PER_DEG } from './scalar';
+import type { Vec3 } from './vec3';
+
+import { FIELD_OF_VIEW_DEG } from '@/constants/sky';
+
+/** Screen measures are in points from the top left corner. */
+export interface Point {
+  readonly x: number;
+  readonly y: number;
+}
+
+export interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+export interface Box extends Point, Size {}
+
+export interface Viewport extends Size {
+  readonly centre: Point;
+  /** Points on the screen for each unit of sideways offset over depth. */
+  readonly focalLength: number;
+}
+
+export function viewportOf({ width, height }: Size): Viewport {
+  return {
+    width,
+    height,
+    centre: { x: width / 2, y: height / 2 },
+    focalLength: Math.max(width, height) / 2 / Math.tan((FIELD_OF_VIEW_DEG / 2) * RAD_PER_DEG),
+  };
+}
+
+/** Where a point in the camera's frame appears, or null if it is not in front. */
+export function project(local: Vec3, { centre, focalLength }: Viewport): Point | null {
+  if (local.z <= 0) return null;
+  const zoom = focalLength / local.z;
+  return { x: centre.x + local.x * zoom, y: centre.y - local.y * zoom };
+}
+
+export function isOnScreen({ x, y }: Point, { width, height }: Size): boolean {
+  return x >= 0 && x <= width && y >= 0 && y <= height;
+}
+
+export function overlaps(a: Box, b: Box): boolean {
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+}
+
+export function squareAround({ x, y }: Point, halfSide: number): Box {
+  return { x: x - halfSide, y: y - halfSide, width: 2 * halfSide, height: 2 * halfSide };
+}

@@ -1,0 +1,45 @@
+import { type Catalog, STAR_FIELDS } from '@/models/catalog';
+import type { NamedStar, Star } from '@/models/star';
+
+interface Counts {
+  readonly stars: number;
+  readonly named: number;
+}
+
+export interface CatalogSource {
+  readonly read: () => Promise<unknown>;
+  readonly counts: Counts;
+}
+
+export type CatalogResult = { readonly catalog: Catalog } | { readonly error: unknown };
+
+/** Checks and packs in one pass. A schema for each record would cost many times the read. */
+export function toCatalog(records: unknown, counts: Counts): Catalog {
+  if (!Array.isArray(records) || records.length !== counts.stars) {
+    throw new Error(`The catalog is not a list of ${counts.stars} stars.`);
+  }
+  const packedStars = new Float64Array(counts.stars * STAR_FIELDS);
+  const namedStars: NamedStar[] = [];
+  let at = 0;
+  for (const { id, name, x, y, z, mag, r, b } of records as Star[]) {
+    if (!Number.isFinite(x + y + z + mag + r + b)) throw new Error(`Star ${id} is damaged.`);
+    packedStars[at++] = x;
+    packedStars[at++] = y;
+    packedStars[at++] = z;
+    packedStars[at++] = mag;
+    packedStars[at++] = r - b;
+    if (typeof name === 'string') namedStars.push({ name, x, y, z });
+  }
+  if (namedStars.length !== counts.named) {
+    throw new Error(`The catalog names ${namedStars.length} stars, not ${counts.named}.`);
+  }
+  return { packedStars, namedStars };
+}
+
+export async function loadCatalog({ read, counts }: CatalogSource): Promise<CatalogResult> {
+  try {
+    return { catalog: toCatalog(await read(), counts) };
+  } catch (error) {
+    return { error };
+  }
+}
