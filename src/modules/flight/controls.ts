@@ -1,0 +1,39 @@
+'worklet';
+
+import type { Thumbs } from './thumbs';
+
+import { MAX_TURN_RAD_PER_SEC, STEER_RAD_PER_SEC_PER_PT } from '@/constants/flight';
+import { NOT_TURNING, type TurnRates } from '@/models/camera';
+import { clamp } from '@/models/scalar';
+import type { Settings } from '@/models/settings';
+import type { Point } from '@/models/viewport';
+
+export type SteeringSettings = Pick<Settings, 'sensitivity' | 'invertPitch'>;
+
+/** What the pilot asks of the ship in one step. */
+export interface Controls {
+  readonly throttle: number;
+  readonly turn: TurnRates;
+  /** The fastest turn that a thumb can comfortably reach, in radians a second. */
+  readonly reachableRate: number;
+}
+
+function turnRate(offsetPt: number, sensitivity: number): number {
+  const rate = offsetPt * STEER_RAD_PER_SEC_PER_PT * sensitivity;
+  return clamp(rate, -MAX_TURN_RAD_PER_SEC, MAX_TURN_RAD_PER_SEC);
+}
+
+function turnRates(offset: Point, { sensitivity, invertPitch }: SteeringSettings): TurnRates {
+  return {
+    yaw: turnRate(offset.x, sensitivity),
+    pitch: turnRate(invertPitch ? offset.y : -offset.y, sensitivity),
+  };
+}
+
+export function controlsFrom({ stick, throttle }: Thumbs, settings: SteeringSettings): Controls {
+  return {
+    throttle,
+    turn: stick ? turnRates(stick.offset, settings) : NOT_TURNING,
+    reachableRate: MAX_TURN_RAD_PER_SEC * Math.min(1, settings.sensitivity),
+  };
+}

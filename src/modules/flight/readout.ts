@@ -1,0 +1,24 @@
+'worklet';
+
+import type { RadarReading } from './radar';
+import type { Flight } from './step';
+import type { Thumbs } from './thumbs';
+
+import type { FlightStats } from '@/models/flightStats';
+
+/** The little of a flight that React needs: for the HUD, the sound and the session record. */
+export interface Readout {
+  readonly throttle: number;
+  readonly speed: number;
+  readonly radar: RadarReading;
+  readonly stats: FlightStats;
+  readonly hasSteered: boolean;
+  readonly hasThrottled: boolean;
+}
+
+export function readoutOf(
+  { camera, radar, stats }: Flight,
+  { hasSteered, hasThrottled }: Thumbs,
+): Readout {
+  return { throttle: camera.throttle, speed: camera.speed, radar, stats, hasSteered, hasThrottled };
+}

@@ -1,0 +1,100 @@
+'worklet';
+
+import { FIRST_PRIZE, ROUTE, SPAWN_CONE_DEG, SPAWN_RANGE_PC } from '@/constants/prize';
+import { type Camera, fromCameraFrame, toCameraFrame } from '@/models/camera';
+import { axesOf } from '@/models/quat';
+import type { Random } from '@/models/random';
+import { FULL_TURN_RAD, lerp, RAD_PER_DEG } from '@/models/scalar';
+import { type NamedStar, starsWithin } from '@/models/star';
+import { addScaled, length, ORIGIN, scale, type Vec3 } from '@/models/vec3';
+
+const CONE_COS = Math.cos(SPAWN_CONE_DEG * RAD_PER_DEG);
+const CONE_SIN = Math.sin(SPAWN_CONE_DEG * RAD_PER_DEG);
+
+/** A straight run from the camera, in the camera's frame. */
+interface Leg {
+  readonly heading: Vec3;
+  readonly rangePc: number;
+}
+
+/** The seed, the stars and the past that the choice of a prize depends on. */
+export interface RouteContext {
+  readonly random: Random;
+  readonly namedStars: readonly NamedStar[];
+  readonly passed: readonly string[];
+}
+
+export type PlacePrize = (camera: Camera, context: RouteContext) => Vec3;
+
+/** The bearing runs anticlockwise from the right of the screen. */
+function headingAt(offCentreCos: number, bearingRad: number): Vec3 {
+  const sideways = Math.sqrt(1 - offCentreCos * offCentreCos);
+  return {
+    x: sideways * Math.cos(bearingRad),
+    y: sideways * Math.sin(bearingRad),
+    z: offCentreCos,
+  };
+}
+
+/** Uniform over the directions and distances that a prize may take. */
+export function randomLeg(random: Random): Leg {
+  return {
+    heading: headingAt(lerp(CONE_COS, 1, random()), FULL_TURN_RAD * random()),
+    rangePc: lerp(SPAWN_RANGE_PC.min, SPAWN_RANGE_PC.max, random()),
+  };
+}
+
+export function endOf({ heading, rangePc }: Leg, camera: Camera): Vec3 {
+  return fromCameraFrame(scale(heading, rangePc), camera.position, axesOf(camera.orientation));
+}
+
+export function placeFirstPrize(camera: Camera, random: Random): Vec3 {
+  const offCentreDeg = lerp(FIRST_PRIZE.minOffCentreDeg, FIRST_PRIZE.maxOffCentreDeg, random());
+  const aboveLevelDeg = FIRST_PRIZE.maxAboveLevelDeg * random();
+  const bearingDeg = random() < 0.5 ? aboveLevelDeg : 180 - aboveLevelDeg;
+  const heading = headingAt(Math.cos(offCentreDeg * RAD_PER_DEG), bearingDeg * RAD_PER_DEG);
+  const rangePc = lerp(SPAWN_RANGE_PC.min, FIRST_PRIZE.maxRangePc, random());
+  return endOf({ heading, rangePc }, camera);
+}
+
+/** The unpassed named stars that some leg could lead past, in the camera's frame. */
+function starsInReach(camera: Camera, { namedStars, passed }: RouteContext): Vec3[] {
+  const axes = axesOf(camera.orientation);
+  const inReach: Vec3[] = [];
+  for (const star of starsWithin(namedStars, camera.position, SPAWN_RANGE_PC.max)) {
+    const local = toCameraFrame(star, camera.position, axes);
+    if (local.z <= 0) continue;
+    const outsideConePc = Math.hypot(local.x, local.y) * CONE_COS - local.z * CONE_SIN;
+    if (outsideConePc < ROUTE.corridorPc && !passed.includes(star.name)) inReach.push(local);
+  }
+  return inReach;
+}
+
+function countStarsAlong({ heading, rangePc }: Leg, stars: readonly Vec3[]): number {
+  const corridorSq = ROUTE.corridorPc * ROUTE.corridorPc;
+  let count = 0;
+  for (const { x, y, z } of stars) {
+    const along = x * heading.x + y * heading.y + z * heading.z;
+    if (along < rangePc && x * x + y * y + z * z - along * along < corridorSq) count++;
+  }
+  return count;
+}
+
+/** Of many legal positions, the one that best bends the route home and leads past named stars. */
+export function placeNextPrize(camera: Camera, context: RouteContext): Vec3 {
+  const stars = starsInReach(camera, context);
+  const sun = toCameraFrame(ORIGIN, camera.position, axesOf(camera.orientation));
+
+  let best = randomLeg(context.random);
+  let bestScore = -Infinity;
+  for (let leg = best, tried = 0; tried < ROUTE.candidates; tried++) {
+    const strayPc = length(addScaled(sun, leg.heading, -(leg.rangePc + ROUTE.lookAheadPc)));
+    const score = countStarsAlong(leg, stars) * ROUTE.detourPerStarPc - strayPc;
+    if (score > bestScore) {
+      best = leg;
+      bestScore = score;
+    }
+    leg = randomLeg(context.random);
+  }
+  return endOf(best, camera);
+}
