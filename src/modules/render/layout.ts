@@ -1,0 +1,102 @@
+import { THROTTLE_TRAVEL_PT } from '@/constants/flight';
+import {
+  BORESIGHT_RADIUS_PT,
+  GAUGE,
+  HINT,
+  PILL,
+  RADAR_BACKING_MARGIN_PT,
+} from '@/constants/instruments';
+import { RADAR_RADIUS_PT } from '@/constants/radar';
+import { SPACE } from '@/constants/theme';
+import {
+  type Box,
+  type Point,
+  type Size,
+  squareAround,
+  type Viewport,
+  viewportOf,
+} from '@/models/viewport';
+import type { LabelSpace } from '@/modules/sky/labels';
+
+export interface ScreenFacts {
+  readonly size: Size;
+  readonly insets: Readonly<Record<'top' | 'right' | 'bottom' | 'left', number>>;
+  /** Where the row of figures at the top ends. It grows with the system's text size. */
+  readonly hudBottom: number;
+  readonly hints: { readonly steer: boolean; readonly throttle: boolean };
+}
+
+/** Where each part of the flight screen goes. */
+export interface Layout {
+  readonly viewport: Viewport;
+  readonly radarCentre: Point;
+  readonly radar: Box;
+  readonly distancePill: Box;
+  readonly cuePill: Box;
+  readonly gauge: Box;
+  readonly steerHint: Box | null;
+  readonly throttleHint: Box | null;
+  readonly labelSpace: LabelSpace;
+}
+
+function boxAround({ x, y }: Point, { width, height }: Size): Box {
+  return { x: x - width / 2, y: y - height / 2, width, height };
+}
+
+/** Above the radar where there is height to spare, and on either side of it where there is not. */
+function pillsBy(radar: Box, isPortrait: boolean): Pick<Layout, 'distancePill' | 'cuePill'> {
+  const pill = (x: number, y: number): Box => ({ x, y, width: PILL.width, height: PILL.height });
+  if (isPortrait) {
+    const x = radar.x + (radar.width - PILL.width) / 2;
+    const step = PILL.height + PILL.gap;
+    return { distancePill: pill(x, radar.y - step), cuePill: pill(x, radar.y - 2 * step) };
+  }
+  const y = radar.y + (radar.height - PILL.height) / 2;
+  return {
+    distancePill: pill(radar.x + radar.width + PILL.gap, y),
+    cuePill: pill(radar.x - PILL.gap - PILL.width, y),
+  };
+}
+
+export function layOut({ size, insets, hudBottom, hints }: ScreenFacts): Layout {
+  const viewport = viewportOf(size);
+  const { centre } = viewport;
+  const isPortrait = size.height >= size.width;
+  const left = insets.left + SPACE.s;
+  const right = size.width - insets.right - SPACE.s;
+  const bottom = size.height - Math.max(insets.bottom, isPortrait ? SPACE.m : SPACE.s);
+
+  const backingRadius = RADAR_RADIUS_PT + RADAR_BACKING_MARGIN_PT;
+  const radarCentre = { x: centre.x, y: bottom - backingRadius };
+  const radar = squareAround(radarCentre, backingRadius);
+  const { distancePill, cuePill } = pillsBy(radar, isPortrait);
+
+  const gaugeHeight = Math.min(THROTTLE_TRAVEL_PT, bottom - hudBottom - 2 * SPACE.l);
+  const gauge = {
+    x: right - GAUGE.columnWidth,
+    y: bottom - SPACE.l - gaugeHeight,
+    width: GAUGE.columnWidth,
+    height: gaugeHeight,
+  };
+
+  const hintY = (isPortrait ? Math.min(cuePill.y, gauge.y) : cuePill.y) - SPACE.s - HINT.height / 2;
+  const hintOffset = Math.min(
+    size.width / 4,
+    isPortrait ? Infinity : gauge.x - centre.x - HINT.width / 2,
+  );
+  const hintAt = (x: number): Box => boxAround({ x, y: hintY }, HINT);
+  const steerHint = hints.steer ? hintAt(centre.x - hintOffset) : null;
+  const throttleHint = hints.throttle ? hintAt(centre.x + hintOffset) : null;
+
+  const boresight = squareAround(centre, BORESIGHT_RADIUS_PT);
+  const parts = { radar, distancePill, cuePill, gauge, steerHint, throttleHint };
+  return {
+    viewport,
+    radarCentre,
+    ...parts,
+    labelSpace: {
+      area: { x: left, y: hudBottom, width: right - left, height: bottom - hudBottom },
+      obstacles: [boresight, ...Object.values(parts).filter((box) => box !== null)],
+    },
+  };
+}

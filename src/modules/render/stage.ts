@@ -1,0 +1,46 @@
+'worklet';
+
+import { Skia, type SkPictureRecorder } from '@shopify/react-native-skia';
+
+import { type BurstPainter, burstPainter } from './burst';
+import { type GuidancePainter, guidancePainter } from './guidance';
+import type { Art } from './kit';
+import { type LabelPainter, labelPainter } from './labels';
+import { type NebulaPainter, nebulaPainter } from './nebula';
+import { type PrizePainter, prizePainter } from './prize';
+import { type RadarPainter, radarPainter } from './radar';
+import { type StarPainter, starPainter } from './stars';
+import { type ThumbsPainter, thumbsPainter } from './thumbs';
+
+import type { Catalog } from '@/models/catalog';
+import { placeNextPrize } from '@/modules/flight/route';
+import type { World } from '@/modules/flight/step';
+
+/** All that frames reuse. It is built once, on the UI runtime, and must never be read from React. */
+export interface Stage {
+  readonly world: World;
+  readonly recorder: SkPictureRecorder;
+  readonly drawNebula: NebulaPainter;
+  readonly drawStars: StarPainter;
+  readonly drawLabels: LabelPainter;
+  readonly drawPrize: PrizePainter;
+  readonly drawBurst: BurstPainter;
+  readonly drawRadar: RadarPainter;
+  readonly drawGuidance: GuidancePainter;
+  readonly drawThumbs: ThumbsPainter;
+}
+
+export function buildStage(catalog: Catalog, art: Art): Stage {
+  return {
+    world: { namedStars: catalog.namedStars, placePrize: placeNextPrize },
+    recorder: Skia.PictureRecorder(),
+    drawNebula: nebulaPainter(art),
+    drawStars: starPainter(art, catalog),
+    drawLabels: labelPainter(art),
+    drawPrize: prizePainter(),
+    drawBurst: burstPainter(),
+    drawRadar: radarPainter(),
+    drawGuidance: guidancePainter(art),
+    drawThumbs: thumbsPainter(art),
+  };
+}

@@ -1,0 +1,57 @@
+'worklet';
+
+import { WARP_SPEED_PC_PER_SEC } from '@/constants/flight';
+import { EDGE_MARGIN_PT, MAX_STREAK_PT, STREAK_PT_PER_SPEED } from '@/constants/sky';
+import type { Camera, TurnRates } from '@/models/camera';
+import { type Axes, axesOf } from '@/models/quat';
+import { clamp } from '@/models/scalar';
+import type { Vec3 } from '@/models/vec3';
+import type { Viewport } from '@/models/viewport';
+
+/** Everything that decides one frame's stars. */
+export interface SkyView {
+  readonly position: Vec3;
+  readonly axes: Axes;
+  readonly viewport: Viewport;
+  readonly exposureMag: number;
+  /** Zero out of warp. */
+  readonly streakPt: number;
+  /** Radians turned for each parsec flown, which bends the streaks. */
+  readonly curvature: TurnRates;
+  /** Stars are drawn between these, in points from the middle of the screen. */
+  readonly edges: Readonly<Record<'left' | 'right' | 'top' | 'bottom', number>>;
+}
+
+export interface SkyConditions {
+  readonly turn: TurnRates;
+  readonly exposureMag: number;
+  /** 1, or less with Reduce Motion. */
+  readonly motion: number;
+}
+
+export function skyViewOf(
+  { position, orientation, speed }: Camera,
+  viewport: Viewport,
+  { turn, exposureMag, motion }: SkyConditions,
+): SkyView {
+  const streakPt =
+    motion * clamp(STREAK_PT_PER_SPEED * (speed - WARP_SPEED_PC_PER_SEC), 0, MAX_STREAK_PT);
+  const secPerPc = streakPt > 0 ? 1 / speed : 0;
+  const halfWidth = viewport.centre.x + EDGE_MARGIN_PT;
+  const halfHeight = viewport.centre.y + EDGE_MARGIN_PT;
+  return {
+    position,
+    axes: axesOf(orientation),
+    viewport,
+    exposureMag,
+    streakPt,
+    curvature: { yaw: turn.yaw * secPerPc, pitch: turn.pitch * secPerPc },
+    // A streak runs ahead of its star, so only where stars come in can one reach from off screen.
+    edges: {
+      left: -halfWidth - (turn.yaw < 0 ? streakPt : 0),
+      right: halfWidth + (turn.yaw > 0 ? streakPt : 0),
+      top: -halfHeight - (turn.pitch > 0 ? streakPt : 0),
+      bottom: halfHeight + (turn.pitch < 0 ? streakPt : 0),
+    },
+  };
+}

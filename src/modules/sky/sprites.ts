@@ -1,0 +1,57 @@
+'worklet';
+
+import { tintLayout } from './atlasLayout';
+import { brightnessOf, FAINTNESS_LIMIT } from './brightness';
+
+import { MAX_STREAK_PT } from '@/constants/sky';
+import { STREAK, TINTS } from '@/constants/sprites';
+import type { Box } from '@/models/viewport';
+
+interface StreakSprite<Rect> {
+  readonly rect: Rect;
+  readonly lengthTexels: number;
+}
+
+/** One tint's sprites, as look-up tables. `Rect` is whatever the renderer draws from. */
+export interface Sprites<Rect> {
+  readonly glare: Rect;
+  readonly core: Rect;
+  /** By whole faintness. */
+  readonly dots: readonly Rect[];
+  /** By whole faintness, and then by whole points of length. */
+  readonly streaks: readonly (readonly StreakSprite<Rect>[])[];
+}
+
+function byFaintness<T>(levels: readonly T[], brightnesses: readonly number[]): T[] {
+  const top = levels.length - 1;
+  return brightnesses.map((value) => levels[Math.min(top, Math.floor(value * levels.length))]!);
+}
+
+/** Each length takes the longest sprite that it need not shrink, so streaks keep their width. */
+function byLength<Rect>(row: readonly Box[], toRect: (box: Box) => Rect): StreakSprite<Rect>[] {
+  const table: StreakSprite<Rect>[] = [];
+  row.forEach((box, index) => {
+    const sprite = { rect: toRect(box), lengthTexels: box.width };
+    const next = row[index + 1];
+    const untilPt = next ? next.width / STREAK.texelsPerPt : MAX_STREAK_PT + 1;
+    while (table.length < untilPt) table.push(sprite);
+  });
+  return table;
+}
+
+/** By tint. */
+export function buildSprites<Rect>(toRect: (box: Box) => Rect): Sprites<Rect>[] {
+  const brightnesses = Array.from({ length: FAINTNESS_LIMIT }, (_, at) => brightnessOf(at + 0.5));
+  return Array.from({ length: TINTS }, (_, tint) => {
+    const { glare, core, dots, streaks } = tintLayout(tint);
+    return {
+      glare: toRect(glare),
+      core: toRect(core),
+      dots: byFaintness(dots.map(toRect), brightnesses),
+      streaks: byFaintness(
+        streaks.map((row) => byLength(row, toRect)),
+        brightnesses,
+      ),
+    };
+  });
+}

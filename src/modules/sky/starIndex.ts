@@ -1,0 +1,125 @@
+'worklet';
+
+import { tintOf } from './atlasLayout';
+import { FAINTNESS_LIMIT, faintnessAt } from './brightness';
+import type { Sprites } from './sprites';
+
+import { CELLS_PER_BRANCH, STARS_PER_LEAF } from '@/constants/catalog';
+import { STAR_FIELDS } from '@/models/catalog';
+import type { Vec3 } from '@/models/vec3';
+
+// Stars and cells are linked objects: Hermes reads a property far faster than an array element.
+
+export interface IndexedStar<Rect> extends Vec3 {
+  /** Faintness for each square parsec of distance. */
+  readonly dimness: number;
+  readonly sprites: Sprites<Rect>;
+  readonly next: IndexedStar<Rect> | null;
+}
+
+/** A box around some stars, given by its middle and half its sides. The root is the index. */
+export interface Cell<Rect> extends Vec3 {
+  readonly halfX: number;
+  readonly halfY: number;
+  readonly halfZ: number;
+  readonly radius: number;
+  /** How far its most luminous star can be seen, before exposure. */
+  readonly reach: number;
+  /** Only a leaf holds stars. */
+  readonly stars: IndexedStar<Rect> | null;
+  /** The cell to visit after this one when it is in view, and when it is not. */
+  readonly enter: Cell<Rect> | null;
+  readonly skip: Cell<Rect> | null;
+}
+
+interface Bounds {
+  minX: number;
+  minY: number;
+  minZ: number;
+  maxX: number;
+  maxY: number;
+  maxZ: number;
+  dimness: number;
+}
+
+function emptyBounds(): Bounds {
+  const [min, max] = [Infinity, -Infinity];
+  return { minX: min, minY: min, minZ: min, maxX: max, maxY: max, maxZ: max, dimness: min };
+}
+
+function include(bounds: Bounds, x: number, y: number, z: number, dimness: number): void {
+  if (x < bounds.minX) bounds.minX = x;
+  if (y < bounds.minY) bounds.minY = y;
+  if (z < bounds.minZ) bounds.minZ = z;
+  if (x > bounds.maxX) bounds.maxX = x;
+  if (y > bounds.maxY) bounds.maxY = y;
+  if (z > bounds.maxZ) bounds.maxZ = z;
+  if (dimness < bounds.dimness) bounds.dimness = dimness;
+}
+
+function cellAround<Rect>(
+  { minX, minY, minZ, maxX, maxY, maxZ, dimness }: Bounds,
+  { stars, enter, skip }: Pick<Cell<Rect>, 'stars' | 'enter' | 'skip'>,
+): Cell<Rect> {
+  const halfX = (maxX - minX) / 2;
+  const halfY = (maxY - minY) / 2;
+  const halfZ = (maxZ - minZ) / 2;
+  return {
+    x: minX + halfX,
+    y: minY + halfY,
+    z: minZ + halfZ,
+    halfX,
+    halfY,
+    halfZ,
+    radius: Math.hypot(halfX, halfY, halfZ),
+    reach: Math.sqrt(FAINTNESS_LIMIT / dimness),
+    stars,
+    enter,
+    skip,
+  };
+}
+
+/** Takes runs of consecutive stars as cells. Any order is correct; the catalog's is also fast. */
+export function buildStarIndex<Rect>(
+  packedStars: Float64Array,
+  spritesByTint: readonly Sprites<Rect>[],
+): Cell<Rect> {
+  const count = packedStars.length / STAR_FIELDS;
+
+  const linkStars = (first: number, bounds: Bounds): IndexedStar<Rect> | null => {
+    let next: IndexedStar<Rect> | null = null;
+    const end = Math.min(first + STARS_PER_LEAF, count) * STAR_FIELDS;
+    for (let at = first * STAR_FIELDS; at < end; at += STAR_FIELDS) {
+      const x = packedStars[at]!;
+      const y = packedStars[at + 1]!;
+      const z = packedStars[at + 2]!;
+      const dimness = faintnessAt(packedStars[at + 3]!) / (x * x + y * y + z * z);
+      next = { x, y, z, dimness, sprites: spritesByTint[tintOf(packedStars[at + 4]!)]!, next };
+      include(bounds, x, y, z, dimness);
+    }
+    return next;
+  };
+
+  const build = (
+    first: number,
+    span: number,
+    skip: Cell<Rect> | null,
+    parent: Bounds,
+  ): Cell<Rect> => {
+    const bounds = emptyBounds();
+    const isLeaf = span === STARS_PER_LEAF;
+    const childSpan = span / CELLS_PER_BRANCH;
+    let enter = skip;
+    for (let child = first; !isLeaf && child < Math.min(first + span, count); child += childSpan) {
+      enter = build(child, childSpan, enter, bounds);
+    }
+    const stars = isLeaf ? linkStars(first, bounds) : null;
+    include(parent, bounds.minX, bounds.minY, bounds.minZ, bounds.dimness);
+    include(parent, bounds.maxX, bounds.maxY, bounds.maxZ, bounds.dimness);
+    return cellAround(bounds, { stars, enter, skip });
+  };
+
+  let rootSpan = STARS_PER_LEAF;
+  while (rootSpan < count) rootSpan *= CELLS_PER_BRANCH;
+  return build(0, rootSpan, null, emptyBounds());
+}
