@@ -1,0 +1,68 @@
+import { seededRandom } from '@/models/random';
+import { FULL_TURN_RAD, smoothstep } from '@/models/scalar';
+
+export const SAMPLE_RATE = 22050;
+
+const sine = (hertz: number, sec: number, phase = 0): number =>
+  Math.sin(FULL_TURN_RAD * (hertz * sec + phase));
+
+function render(lengthSec: number, peak: number, wave: (sec: number) => number): number[] {
+  const samples = Array.from({ length: Math.round(lengthSec * SAMPLE_RATE) }, (_, index) =>
+    wave(index / SAMPLE_RATE),
+  );
+  const loudest = samples.reduce((max, sample) => Math.max(max, Math.abs(sample)), 0);
+  return samples.map((sample) => (sample * peak) / loudest);
+}
+
+/** A warm chord on A over a breath of air. Every wave fits the loop whole, so it has no seam. */
+export function ambient(): number[] {
+  const loopSec = 8;
+  const whole = (hertz: number): number => Math.round(hertz * loopSec) / loopSec;
+  const random = seededRandom(1);
+  // Phone speakers give little below 200 Hz, so the chord reaches well above its root.
+  const chord = [110, 164.8, 220, 277.2, 329.6, 440, 493.9, 659.3].flatMap((hertz, voice) => [
+    { hertz: whole(hertz), gain: 0.78 ** voice, phase: random() },
+    {
+      hertz: whole(hertz) + (1 + (voice % 3)) / loopSec,
+      gain: 0.4 * 0.78 ** voice,
+      phase: random(),
+    },
+  ]);
+  const air = Array.from({ length: 300 }, () => {
+    const hertz = whole(150 * 2 ** (3.3 * random()));
+    return { hertz, gain: 0.35 / Math.sqrt(hertz), phase: random() };
+  });
+  const waves = [...chord, ...air];
+  return render(loopSec, 0.6, (sec) =>
+    waves.reduce((sum, { hertz, gain, phase }) => sum + gain * sine(hertz, sec, phase), 0),
+  );
+}
+
+/** A rush of air and a fifth, both sweeping up two octaves. */
+export function warp(): number[] {
+  const lengthSec = 1.4;
+  const random = seededRandom(2);
+  const rush = Array.from({ length: 120 }, () => ({
+    hertz: 140 * 2 ** (2.5 * random()),
+    phase: random(),
+  }));
+  const growth = Math.log(4) / lengthSec;
+  return render(lengthSec, 0.7, (sec) => {
+    const swept = Math.expm1(growth * sec) / growth;
+    const tone = sine(165, swept) + 0.6 * sine(247.5, swept);
+    const air = rush.reduce((sum, { hertz, phase }) => sum + 0.09 * sine(hertz, swept, phase), 0);
+    return (tone + air) * smoothstep(0, 0.25, sec) * smoothstep(lengthSec, 0.3, sec) ** 2;
+  });
+}
+
+/** Three rising bells from the ambient chord. */
+export function chime(): number[] {
+  const lengthSec = 1.1;
+  const bell = (hertz: number, sec: number): number =>
+    smoothstep(0, 0.004, sec) *
+    (Math.exp(-5 * sec) * sine(hertz, sec) + 0.25 * Math.exp(-11 * sec) * sine(2 * hertz, sec));
+  return render(lengthSec, 0.8, (sec) => {
+    const bells = bell(880, sec) + bell(1108.7, sec - 0.07) + bell(1318.5, sec - 0.14);
+    return bells * smoothstep(lengthSec, lengthSec - 0.3, sec);
+  });
+}
