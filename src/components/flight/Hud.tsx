@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { bar, Drawing } from '../ui/Drawing';
+import { Figure } from '../ui/Figure';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+import { WARP_BADGE } from '@/constants/texts';
+import { COLORS, CORNER_RADIUS_PT, FONTS, SPACE } from '@/constants/theme';
+import { isWarp } from '@/models/camera';
+import { speedPercent } from '@/models/format';
+import type { Readout } from '@/modules/flight/readout';
+
+/** Room for "100%", so that the other figures hold still. */
+const SPEED_WIDTH_PT = 50;
+const PAUSE_ICON = [bar(-4, 0, 4, 16, COLORS.text), bar(4, 0, 4, 16, COLORS.text)];
+
+const styles = StyleSheet.create({
+  hud: { flexDirection: 'row', alignItems: 'flex-start', pointerEvents: 'box-none' },
+  figures: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.l,
+    pointerEvents: 'none',
+  },
+  badge: {
+    color: COLORS.background,
+    backgroundColor: COLORS.warp,
+    fontFamily: FONTS.semibold,
+    textAlign: 'center',
+  },
+  pause: { alignItems: 'center', backgroundColor: COLORS.backing, borderRadius: CORNER_RADIUS_PT },
+});
+
+interface Props {
+  readonly readout: Readout;
+  readonly onPause: () => void;
+  readonly onBottomChange: (bottom: number) => void;
+}
+
+export function Hud({ readout: { speed, stats }, onPause, onBottomChange }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const clearance = {
+    paddingTop: insets.top + SPACE.s,
+    paddingLeft: insets.left + SPACE.m,
+    paddingRight: insets.right + SPACE.s,
+  };
+  const badge = isWarp(speed) && (
+    <Text variant="caption" testID="hud-warp" style={styles.badge}>
+      {WARP_BADGE}
+    </Text>
+  );
+  return (
+    <View
+      style={[styles.hud, clearance]}
+      onLayout={({ nativeEvent }) => onBottomChange(nativeEvent.layout.height)}
+    >
+      <View style={styles.figures}>
+        <View style={{ minWidth: SPEED_WIDTH_PT * fontScale }}>
+          <Figure
+            caption="Speed"
+            badge={badge}
+            value={`${speedPercent(speed)}%`}
+            testID="hud-speed"
+          />
+        </View>
+        <Figure caption="Prizes" value={stats.prizes} testID="hud-prizes" />
+        <Figure caption="Time" value={`${Math.floor(stats.elapsedSec)}s`} testID="hud-time" />
+      </View>
+      <Touch testID="pause" aria-label="Pause" onPress={onPause} style={styles.pause}>
+        <Drawing shapes={PAUSE_ICON} width={16} height={16} />
+      </Touch>
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
+
+import { chevron, Drawing, ring } from '../ui/Drawing';
+import { Text } from '../ui/Text';
+
+import { Pinned } from './Pinned';
+
+import { HINT } from '@/constants/instruments';
+import { COLORS } from '@/constants/theme';
+import type { Box } from '@/models/viewport';
+import type { Layout } from '@/modules/render/layout';
+
+const THUMB = ring(0, 0, 10, COLORS.muted, 1.5);
+const UP = chevron(0, -17, COLORS.muted);
+const STEER = [
+  THUMB,
+  UP,
+  chevron(17, 0, COLORS.muted, 90),
+  chevron(0, 17, COLORS.muted, 180),
+  chevron(-17, 0, COLORS.muted, 270),
+];
+const THROTTLE = [THUMB, UP, chevron(0, -24, COLORS.muted)];
+
+const styles = StyleSheet.create({
+  // Large text grows upward, away from the instruments.
+  hint: { justifyContent: 'flex-end' },
+  text: { textAlign: 'center' },
+});
+
+function hint(box: Box | null, shapes: readonly ViewStyle[], text: string): ReactElement | null {
+  return (
+    box && (
+      <Pinned box={box} style={styles.hint}>
+        <Drawing shapes={shapes} width={HINT.width} height={52} />
+        <Text variant="small" style={styles.text}>
+          {text}
+        </Text>
+      </Pinned>
+    )
+  );
+}
+
+export function ThumbHints({
+  steerHint,
+  throttleHint,
+}: Pick<Layout, 'steerHint' | 'throttleHint'>): ReactElement {
+  return (
+    <>
+      {hint(steerHint, STEER, 'Drag to centre the radar dot')}
+      {hint(throttleHint, THROTTLE, 'Drag up to fly, down to slow')}
+    </>
+  );
+}

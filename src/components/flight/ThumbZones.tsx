@@ -1,0 +1,25 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { layout } from '../ui/layout';
+
+import type { ThumbGestures } from '@/hooks/useThumbs';
+
+const styles = StyleSheet.create({ halves: { flexDirection: 'row' } });
+
+export const ThumbZones = memo(function ThumbZones({
+  steer,
+  throttle,
+}: ThumbGestures): ReactElement {
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.halves]}>
+      <GestureDetector gesture={steer}>
+        <View testID="steer-zone" collapsable={false} style={layout.fill} />
+      </GestureDetector>
+      <GestureDetector gesture={throttle}>
+        <View testID="throttle-zone" collapsable={false} style={layout.fill} />
+      </GestureDetector>
+    </View>
+  );
+});

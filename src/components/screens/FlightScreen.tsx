@@ -1,0 +1,51 @@
+import { type ReactElement, useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import { Hud } from '../flight/Hud';
+import { KeepAwake } from '../flight/KeepAwake';
+import { PauseOverlay } from '../flight/PauseOverlay';
+import { Pinned } from '../flight/Pinned';
+import { ThumbHints } from '../flight/ThumbHints';
+import { ThumbZones } from '../flight/ThumbZones';
+import type { ScreenProps } from '../routes';
+import { SkyCanvas } from '../ui/SkyCanvas';
+import { layout as styles } from '../ui/layout';
+
+import { useFlight } from '@/hooks/useFlight';
+import { usePauseOnLeaving } from '@/hooks/usePauseOnLeaving';
+import { useSessionRecorder } from '@/hooks/useSessionRecorder';
+import { radarLabel } from '@/modules/flight/radarLabel';
+
+export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElement {
+  const [isPaused, setPaused] = useState(false);
+  const [hudBottom, setHudBottom] = useState(0);
+  const { picture, gestures, readout, layout } = useFlight(isPaused, hudBottom);
+  const endSession = useSessionRecorder(readout.stats, isPaused);
+  const pause = useCallback(() => setPaused(true), []);
+  usePauseOnLeaving(pause);
+
+  return (
+    <View style={styles.fill}>
+      <SkyCanvas picture={picture} />
+      <ThumbZones {...gestures} />
+      <ThumbHints steerHint={layout.steerHint} throttleHint={layout.throttleHint} />
+      <Pinned
+        box={layout.radar}
+        testID="radar"
+        accessible
+        role="img"
+        aria-label={radarLabel(readout.radar)}
+      />
+      <Hud readout={readout} onPause={pause} onBottomChange={setHudBottom} />
+      {isPaused ? (
+        <PauseOverlay
+          onResume={() => setPaused(false)}
+          onHowToPlay={() => navigation.navigate('HowToPlay')}
+          onEnd={() => navigation.replace('Summary', { session: endSession() })}
+        />
+      ) : (
+        <KeepAwake />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import { memo, type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+import { layout } from '../ui/layout';
+
+import { QUESTIONS } from '@/constants/texts';
+import { COLORS, SPACE } from '@/constants/theme';
+import { useLogbook } from '@/hooks/useLogbook';
+import { dateText, durationText, prizesText } from '@/models/format';
+import type { Session } from '@/models/session';
+
+const { deleteFlight } = QUESTIONS;
+const ACTIONS = [{ name: 'delete', label: deleteFlight.action }];
+
+const styles = StyleSheet.create({
+  opaque: { backgroundColor: COLORS.background },
+  prizes: { color: COLORS.gold },
+  underlay: {
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.l,
+    backgroundColor: COLORS.danger,
+  },
+  underlayText: { color: COLORS.background },
+});
+
+const renderUnderlay = (): ReactElement => (
+  <View aria-hidden style={styles.underlay}>
+    <Text variant="strong" style={styles.underlayText}>
+      {deleteFlight.action}
+    </Text>
+  </View>
+);
+
+interface Props {
+  readonly session: Session;
+  readonly onOpen: (session: Session) => void;
+}
+
+export const HistoryRow = memo(function HistoryRow({ session, onOpen }: Props): ReactElement {
+  const logbook = useLogbook();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const [isAsking, setAsking] = useState(false);
+  const ask = (): void => setAsking(true);
+  const close = (): void => {
+    setAsking(false);
+    swipeable.current?.close();
+  };
+
+  return (
+    <>
+      <Swipeable
+        ref={swipeable}
+        renderRightActions={renderUnderlay}
+        overshootRight={false}
+        onSwipeableWillOpen={ask}
+        childrenContainerStyle={styles.opaque}
+      >
+        <Touch
+          testID="history-row"
+          onPress={() => onOpen(session)}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={ask}
+          style={layout.ruled}
+        >
+          <View style={layout.pair}>
+            <Text style={layout.shrink}>{dateText(session.startedAt)}</Text>
+            <Text variant="strong" style={styles.prizes}>
+              {prizesText(session.prizes)}
+            </Text>
+          </View>
+          <Text variant="muted">{durationText(session.durationSec)}</Text>
+        </Touch>
+      </Swipeable>
+      {isAsking && (
+        <ConfirmDialog
+          question={deleteFlight}
+          onConfirm={() => void logbook.deleteSession(session.id)}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import type { ScreenProps } from '../routes';
+import { Button } from '../ui/Button';
+import { Figure } from '../ui/Figure';
+import { Notice } from '../ui/Notice';
+import { Page } from '../ui/Page';
+import { SkyCanvas } from '../ui/SkyCanvas';
+import { StorageNotice } from '../ui/StorageNotice';
+import { Text } from '../ui/Text';
+import { layout } from '../ui/layout';
+
+import { APP_NAME, MESSAGES } from '@/constants/texts';
+import { SPACE } from '@/constants/theme';
+import { useStored } from '@/hooks/useLogbook';
+import { useSky } from '@/hooks/useSky';
+import { useStartingSky } from '@/hooks/useStartingSky';
+import { lifetimeStats } from '@/models/session';
+
+const styles = StyleSheet.create({
+  tall: { justifyContent: 'space-between', paddingTop: SPACE.xl },
+  // Title and menu stand at either side, which leaves Orion clear between them.
+  wide: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    maxWidth: 900,
+  },
+  half: { flex: 1, maxWidth: 290 },
+  part: { gap: SPACE.l },
+});
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+  const size = useSafeAreaFrame();
+  const picture = useStartingSky(size);
+  const { status } = useSky();
+  const totals = lifetimeStats(useStored('sessions'));
+  const isWide = size.width > size.height;
+
+  return (
+    <View style={layout.fill}>
+      <SkyCanvas picture={picture} />
+      <SafeAreaView style={layout.fill}>
+        <Page style={isWide ? styles.wide : styles.tall}>
+          <View style={[styles.part, isWide && styles.half]}>
+            <Text variant="title" role="heading">
+              {APP_NAME}
+            </Text>
+            <View style={layout.pair}>
+              <Figure caption="Prizes" value={totals.totalPrizes} testID="total-prizes" />
+              <Figure caption="Sessions" value={totals.totalSessions} testID="total-sessions" />
+              <Figure caption="Best session" value={totals.bestPrizes} testID="best-session" />
+            </View>
+          </View>
+          <View style={[layout.stack, isWide && styles.half]}>
+            {status === 'failed' && <Notice>{MESSAGES.catalogFailed}</Notice>}
+            <StorageNotice />
+            <Button
+              title="Fly"
+              tone="primary"
+              disabled={status !== 'ready'}
+              onPress={() => navigation.navigate('Flight')}
+            />
+            <Button title="How to Play" onPress={() => navigation.navigate('HowToPlay')} />
+            <Button title="History" onPress={() => navigation.navigate('History')} />
+            <Button title="Settings" onPress={() => navigation.navigate('Settings')} />
+          </View>
+        </Page>
+      </SafeAreaView>
+    </View>
+  );
+}

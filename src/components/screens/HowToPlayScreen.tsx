@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ScreenProps } from '../routes';
+import { Button } from '../ui/Button';
+import { Drawing } from '../ui/Drawing';
+import { Footer } from '../ui/Footer';
+import { Page } from '../ui/Page';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { layout } from '../ui/layout';
+
+import { LESSONS } from './lessons';
+
+import { SPACE } from '@/constants/theme';
+import { useLogbook } from '@/hooks/useLogbook';
+
+const styles = StyleSheet.create({
+  lesson: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  words: { gap: SPACE.xs },
+});
+
+export function HowToPlayScreen({ navigation }: ScreenProps<'HowToPlay'>): ReactElement {
+  const logbook = useLogbook();
+  const dismissForGood = (): void => {
+    void logbook.changeSettings({ tutorialSeen: true });
+    navigation.goBack();
+  };
+  return (
+    <Screen title="How to Play">
+      <Page>
+        {LESSONS.map(({ title, text, shapes }) => (
+          <View key={title} style={styles.lesson}>
+            <Drawing shapes={shapes} width={80} height={80} />
+            <View style={[layout.fill, styles.words]}>
+              <Text variant="strong" role="heading">
+                {title}
+              </Text>
+              <Text variant="muted">{text}</Text>
+            </View>
+          </View>
+        ))}
+      </Page>
+      <Footer>
+        <Button title="Got it" tone="primary" onPress={() => navigation.goBack()} />
+        <Button title="Don't show again" onPress={dismissForGood} />
+      </Footer>
+    </Screen>
+  );
+}

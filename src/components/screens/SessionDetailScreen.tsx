@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ScreenProps } from '../routes';
+import { ConfirmButton } from '../ui/ConfirmButton';
+import { Fact } from '../ui/Fact';
+import { Footer } from '../ui/Footer';
+import { Page } from '../ui/Page';
+import { Screen } from '../ui/Screen';
+import { SessionFacts } from '../ui/SessionFacts';
+import { Text } from '../ui/Text';
+
+import { QUESTIONS } from '@/constants/texts';
+import { useLogbook } from '@/hooks/useLogbook';
+import { dateText } from '@/models/format';
+
+export function SessionDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'SessionDetail'>): ReactElement {
+  const logbook = useLogbook();
+  const { session } = route.params;
+  const deleteAndLeave = (): void => {
+    void logbook.deleteSession(session.id);
+    navigation.goBack();
+  };
+  return (
+    <Screen title="Session Detail" onBack={() => navigation.goBack()}>
+      <Page>
+        <View>
+          <Fact name="Started" value={dateText(session.startedAt)} />
+          <Fact name="Ended" value={dateText(session.endedAt)} />
+          <Fact name="Status" value={session.status} />
+          <SessionFacts session={session} />
+        </View>
+        <Text variant="small">ID {session.id}</Text>
+      </Page>
+      <Footer>
+        <ConfirmButton question={QUESTIONS.deleteFlight} onConfirm={deleteAndLeave} />
+      </Footer>
+    </Screen>
+  );
+}

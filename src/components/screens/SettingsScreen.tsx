@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ScreenProps } from '../routes';
+import { ConfirmButton } from '../ui/ConfirmButton';
+import { Page } from '../ui/Page';
+import { Screen } from '../ui/Screen';
+import { SliderRow } from '../ui/SliderRow';
+import { StorageNotice } from '../ui/StorageNotice';
+import { Text } from '../ui/Text';
+import { Toggle } from '../ui/Toggle';
+
+import { SENSITIVITY_RANGE, VOLUME_RANGE } from '@/constants/settings';
+import { QUESTIONS, STAR_DATA_CREDIT } from '@/constants/texts';
+import { useLogbook, useStored } from '@/hooks/useLogbook';
+import type { Settings } from '@/models/settings';
+
+const TOGGLES = [
+  ['soundOn', 'Sound'],
+  ['hapticsOn', 'Haptics'],
+  ['labelsOn', 'Star labels'],
+  ['invertPitch', 'Invert pitch'],
+] as const;
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const logbook = useLogbook();
+  const settings = useStored('settings');
+  const change = (values: Partial<Settings>): void => void logbook.changeSettings(values);
+  const resetAndLeave = (): void => {
+    void logbook.reset();
+    navigation.goBack();
+  };
+
+  return (
+    <Screen title="Settings" onBack={() => navigation.goBack()}>
+      <Page>
+        <StorageNotice />
+        <View>
+          {TOGGLES.map(([key, name]) => (
+            <Toggle
+              key={key}
+              name={name}
+              isOn={settings[key]}
+              onChange={(isOn) => change({ [key]: isOn })}
+            />
+          ))}
+          <SliderRow
+            name="Master volume"
+            value={settings.volume}
+            valueText={`${Math.round(100 * settings.volume)}%`}
+            range={VOLUME_RANGE}
+            onChange={(volume) => change({ volume })}
+          />
+          <SliderRow
+            name="Steering sensitivity"
+            value={settings.sensitivity}
+            valueText={`${settings.sensitivity.toFixed(1)}×`}
+            range={SENSITIVITY_RANGE}
+            onChange={(sensitivity) => change({ sensitivity })}
+          />
+        </View>
+        <View>
+          <ConfirmButton question={QUESTIONS.resetData} onConfirm={resetAndLeave} />
+        </View>
+        <Text variant="small">{STAR_DATA_CREDIT}</Text>
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Button } from './Button';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+import { layout } from './layout';
+
+export interface Question {
+  readonly title: string;
+  readonly message: string;
+  readonly action: string;
+}
+
+interface Props {
+  readonly question: Question;
+  readonly onConfirm: () => void;
+  /** Called whichever way the question is answered. */
+  readonly onClose: () => void;
+}
+
+export function ConfirmDialog({ question, onConfirm, onClose }: Props): ReactElement {
+  const confirm = (): void => {
+    onClose();
+    onConfirm();
+  };
+  return (
+    <Modal
+      transparent
+      aria-label={question.title}
+      onRequestClose={onClose}
+      // Otherwise iOS would turn the screen upright for it.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+    >
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <Overlay title={question.title}>
+          <Text variant="muted">{question.message}</Text>
+          <View style={layout.stack}>
+            <Button title={question.action} tone="danger" onPress={confirm} />
+            <Button title="Cancel" onPress={onClose} />
+          </View>
+        </Overlay>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

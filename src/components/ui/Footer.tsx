@@ -1,0 +1,20 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from './layout';
+
+import { SPACE } from '@/constants/theme';
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.s,
+    paddingVertical: SPACE.s + SPACE.xs,
+  },
+});
+
+/** Buttons that stay in reach below a page. They share a line when they fit on one. */
+export function Footer({ children }: { readonly children: ReactNode }): ReactElement {
+  return <View style={[layout.column, styles.footer]}>{children}</View>;
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Text } from './Text';
+
+import { COLORS, CORNER_RADIUS_PT, SPACE } from '@/constants/theme';
+
+const styles = StyleSheet.create({
+  notice: {
+    padding: SPACE.s + SPACE.xs,
+    color: COLORS.caution,
+    backgroundColor: COLORS.surface,
+    borderWidth: 1,
+    borderColor: COLORS.caution,
+    borderRadius: CORNER_RADIUS_PT,
+  },
+});
+
+export function Notice({ children }: { readonly children: string }): ReactElement {
+  return (
+    <Text role="alert" style={styles.notice}>
+      {children}
+    </Text>
+  );
+}

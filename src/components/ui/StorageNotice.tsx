@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from './Notice';
+
+import { MESSAGES } from '@/constants/texts';
+import { useStored } from '@/hooks/useLogbook';
+
+/** Says so when flights are not being saved, and is nothing otherwise. */
+export function StorageNotice(): ReactElement | null {
+  const hasFailed = useStored('hasStorageFailed');
+  const isFull = useStored('isHistoryFull');
+  if (hasFailed) return <Notice>{MESSAGES.storageFailed}</Notice>;
+  return isFull ? <Notice>{MESSAGES.historyFull}</Notice> : null;
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+import { layout } from './layout';
+
+import { COLORS, PRESSED_OPACITY, SPACE } from '@/constants/theme';
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  pressed: { opacity: PRESSED_OPACITY },
+  track: { width: 48, padding: 3, borderRadius: 14, borderWidth: 1, borderColor: COLORS.muted },
+  trackOn: { alignItems: 'flex-end', backgroundColor: COLORS.text, borderColor: COLORS.text },
+  knob: { width: 20, height: 20, borderRadius: 10, backgroundColor: COLORS.muted },
+  knobOn: { backgroundColor: COLORS.background },
+});
+
+interface Props {
+  readonly name: string;
+  readonly isOn: boolean;
+  readonly onChange: (isOn: boolean) => void;
+}
+
+/** The whole row is the switch, since the platform's own is under 44 pt tall. */
+export function Toggle({ name, isOn, onChange }: Props): ReactElement {
+  return (
+    <Pressable
+      role="switch"
+      aria-label={name}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={({ pressed }) => [layout.ruled, styles.row, pressed && styles.pressed]}
+    >
+      <Text style={layout.fill}>{name}</Text>
+      <View style={[styles.track, isOn && styles.trackOn]}>
+        <View style={[styles.knob, isOn && styles.knobOn]} />
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+
+import { COLORS, MAX_COLUMN_PT, SPACE } from '@/constants/theme';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  /** Keeps lines readable in landscape and on tablets. */
+  column: {
+    width: '100%',
+    maxWidth: MAX_COLUMN_PT,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.m,
+  },
+  stack: { gap: SPACE.s },
+  /** A name and its value, which take a line each when large text needs it. */
+  pair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    columnGap: SPACE.m,
+  },
+  ruled: {
+    paddingVertical: SPACE.s + SPACE.xs,
+    borderBottomWidth: 1,
+    borderColor: COLORS.hairline,
+  },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,87 @@
+import type { SkPicture } from '@shopify/react-native-skia';
+import { useCallback, useEffect } from 'react';
+import {
+  type FrameInfo,
+  type SharedValue,
+  useFrameCallback,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+
+import { usePicture } from './usePicture';
+import { useSky } from './useSky';
+
+import { READOUT_INTERVAL_SEC } from '@/constants/flight';
+import { type Readout, readoutOf } from '@/modules/flight/readout';
+import type { FlightEvents } from '@/modules/flight/step';
+import type { Thumbs } from '@/modules/flight/thumbs';
+import { runFrame, type Scene, type Setup } from '@/modules/render/frame';
+
+interface FlightLoop {
+  readonly start: Scene;
+  readonly setup: Setup;
+  readonly thumbs: SharedValue<Thumbs>;
+  readonly isPaused: boolean;
+  /** Called ten times a second, at once for an event, and on pausing. It must be stable. */
+  readonly onReport: (readout: Readout, events: FlightEvents) => void;
+}
+
+/** Runs every frame of a flight on the UI thread, and none while it is paused. */
+export function useFlightLoop({
+  start,
+  setup,
+  thumbs,
+  isPaused,
+  onReport,
+}: FlightLoop): SharedValue<SkPicture> {
+  const { stage } = useSky();
+  const { picture, show } = usePicture();
+  const scene = useSharedValue(start);
+  const latestSetup = useSharedValue(setup);
+  const reportedAtSec = useSharedValue(0);
+
+  const advance = useCallback(
+    (elapsedSec: number, mustReport: boolean) => {
+      'worklet';
+      const frame = runFrame(
+        stage.get()!,
+        scene.get(),
+        thumbs.get(),
+        latestSetup.get(),
+        elapsedSec,
+      );
+      scene.set(frame.scene);
+      show(frame.picture);
+
+      const {
+        events,
+        scene: { flight },
+      } = frame;
+      const isDue = flight.stats.elapsedSec - reportedAtSec.get() >= READOUT_INTERVAL_SEC;
+      if (isDue || mustReport || events.collected || events.warpSounds) {
+        reportedAtSec.set(flight.stats.elapsedSec);
+        scheduleOnRN(onReport, readoutOf(flight, thumbs.get()), events);
+      }
+    },
+    [stage, scene, thumbs, latestSetup, reportedAtSec, show, onReport],
+  );
+
+  const onFrame = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      // A frame queued before the app left can run on its return, and that absence is not flown.
+      if (!thumbs.get().isLocked) advance((timeSincePreviousFrame ?? 0) / 1000, false);
+    },
+    [advance, thumbs],
+  );
+  const frames = useFrameCallback(onFrame, false);
+
+  useEffect(() => {
+    latestSetup.set(setup);
+    frames.setActive(!isPaused);
+    // One still frame sends the last readout, and redraws if the screen turns while paused.
+    if (isPaused) scheduleOnUI(advance, 0, true);
+  }, [setup, isPaused, latestSetup, frames, advance]);
+
+  return picture;
+}

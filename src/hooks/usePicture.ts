@@ -1,0 +1,33 @@
+import { createPicture, type SkPicture } from '@shopify/react-native-skia';
+import { useCallback, useEffect } from 'react';
+import { Platform } from 'react-native';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+const BLANK = createPicture(() => undefined);
+/** CanvasKit frees nothing by itself. A phone collects a picture once no thread is drawing it. */
+const FREES_BY_HAND = Platform.OS === 'web';
+
+interface PictureSlot {
+  readonly picture: SharedValue<SkPicture>;
+  /** A worklet. It takes over the picture, and frees it when it is replaced. */
+  readonly show: (next: SkPicture) => void;
+}
+
+export function usePicture(): PictureSlot {
+  const picture = useSharedValue(BLANK);
+
+  const show = useCallback(
+    (next: SkPicture) => {
+      'worklet';
+      const last = picture.get();
+      picture.set(next);
+      if (FREES_BY_HAND && last !== BLANK) last.dispose();
+    },
+    [picture],
+  );
+
+  useEffect(() => () => void (FREES_BY_HAND && scheduleOnUI(show, BLANK)), [show]);
+
+  return { picture, show };
+}
