@@ -22,7 +22,7 @@ function meanColor(stars: readonly Star[]): Rgb {
 
 const gaussian = (offsetPt: number): number => Math.exp(-0.5 * (offsetPt / SIGMA_PT) ** 2);
 const peakAt = (level: number, levels: number): number =>
-  PEAK_LIGHT * ((level + 0.5) / levels) ** 1.9;
+  PEAK_LIGHT * ((level + 0.5) / levels) ** 2.5;
 
 /** Clipped light whitens the very middle, and leaves the rim in the star's own colour. */
 function shine(color: Rgb, light: number): Pixel {

@@ -11,8 +11,8 @@ export const THROTTLE_TRAVEL_PT = 200;
 
 export const STAR_PASSED_PC = 5;
 
-/** The middle of Orion's belt. */
+/** Just under Orion's belt, which the boresight would otherwise hide. */
 export const START_RIGHT_ASCENSION_DEG = 84.05;
-export const START_DECLINATION_DEG = -1.2;
+export const START_DECLINATION_DEG = -4.5;
 
 export const READOUT_INTERVAL_SEC = 0.1;

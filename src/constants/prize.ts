@@ -6,12 +6,11 @@ export const RESPAWN_PC = 300;
 export const BURST_PARTICLES = 16;
 export const BURST_SEC = 0.8;
 
-/** The first prize: on screen and clear of the HUD in both orientations, but off centre. */
+/** Up and to the right: on screen in both orientations, and clear of Orion and the instruments. */
 export const FIRST_PRIZE = {
-  minOffCentreDeg: 13,
-  maxOffCentreDeg: 18,
-  maxAboveLevelDeg: 35,
-  maxRangePc: 55,
+  offCentreDeg: { min: 13, max: 16 },
+  bearingDeg: { min: 35, max: 65 },
+  rangePc: { min: 45, max: 60 },
 } as const;
 
 export const ROUTE = {

@@ -4,7 +4,7 @@ export const FIELD_OF_VIEW_DEG = 90;
 /** Before exposure: stars fade out at the first, and start to swell at the second. */
 export const FAINT_LIMIT_MAG = 8;
 export const SWELL_MAG = 4;
-export const GLARE_MAG = 2;
+export const GLARE_MAG = 2.6;
 
 /** Stars this far off the screen are still drawn, so that none pops at the edge. */
 export const EDGE_MARGIN_PT = 6;

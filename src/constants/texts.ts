@@ -23,7 +23,7 @@ export const WARP_BADGE = 'WARP';
 export const QUESTIONS = {
   deleteFlight: {
     title: 'Delete this flight?',
-    message: 'It also leaves your lifetime totals. This cannot be undone.',
+    message: 'Your lifetime totals will no longer count it. This cannot be undone.',
     action: 'Delete',
   },
   clearHistory: {

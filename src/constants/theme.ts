@@ -10,9 +10,9 @@ export const COLORS = {
   caution: '#ff9d4d',
   warp: '#8fd8ff',
   /** Behind instruments, so that they read on any nebula colour. */
-  backing: 'rgba(3, 4, 10, 0.72)',
+  backing: 'rgba(3, 4, 10, 0.8)',
   /** Over the screen that a dialog or the pause overlay covers. */
-  scrim: 'rgba(3, 4, 10, 0.82)',
+  scrim: 'rgba(3, 4, 10, 0.75)',
 } as const;
 
 export const RADAR_COLORS = { far: '#ff5a4d', closer: '#ffe95c', near: '#2fd67b' } as const;

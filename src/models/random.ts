@@ -14,6 +14,13 @@ export function seededRandom(seed: number): Random {
   };
 }
 
+export function within(
+  { min, max }: Readonly<Record<'min' | 'max', number>>,
+  random: Random,
+): number {
+  return min + (max - min) * random();
+}
+
 export function drawSeed(random: Random): number {
   return Math.floor(random() * 0x100000000);
 }

@@ -6,9 +6,10 @@ import { bar, Drawing } from '../ui/Drawing';
 import { Figure } from '../ui/Figure';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
+import { layout } from '../ui/layout';
 
 import { WARP_BADGE } from '@/constants/texts';
-import { COLORS, CORNER_RADIUS_PT, FONTS, SPACE } from '@/constants/theme';
+import { COLORS, FONTS, SPACE } from '@/constants/theme';
 import { isWarp } from '@/models/camera';
 import { speedPercent } from '@/models/format';
 import type { Readout } from '@/modules/flight/readout';
@@ -18,12 +19,20 @@ const SPEED_WIDTH_PT = 50;
 const PAUSE_ICON = [bar(-4, 0, 4, 16, COLORS.text), bar(4, 0, 4, 16, COLORS.text)];
 
 const styles = StyleSheet.create({
-  hud: { flexDirection: 'row', alignItems: 'flex-start', pointerEvents: 'box-none' },
+  hud: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'flex-start',
+    gap: SPACE.s,
+    pointerEvents: 'box-none',
+  },
   figures: {
-    flex: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACE.l,
+    columnGap: SPACE.m,
+    paddingHorizontal: SPACE.s,
+    paddingVertical: SPACE.xs,
     pointerEvents: 'none',
   },
   badge: {
@@ -32,7 +41,7 @@ const styles = StyleSheet.create({
     fontFamily: FONTS.semibold,
     textAlign: 'center',
   },
-  pause: { alignItems: 'center', backgroundColor: COLORS.backing, borderRadius: CORNER_RADIUS_PT },
+  pause: { alignItems: 'center', width: 50, height: 50 },
 });
 
 interface Props {
@@ -46,7 +55,7 @@ export function Hud({ readout: { speed, stats }, onPause, onBottomChange }: Prop
   const { fontScale } = useWindowDimensions();
   const clearance = {
     paddingTop: insets.top + SPACE.s,
-    paddingLeft: insets.left + SPACE.m,
+    paddingLeft: insets.left + SPACE.s,
     paddingRight: insets.right + SPACE.s,
   };
   const badge = isWarp(speed) && (
@@ -59,7 +68,7 @@ export function Hud({ readout: { speed, stats }, onPause, onBottomChange }: Prop
       style={[styles.hud, clearance]}
       onLayout={({ nativeEvent }) => onBottomChange(nativeEvent.layout.height)}
     >
-      <View style={styles.figures}>
+      <View style={[layout.backed, styles.figures]}>
         <View style={{ minWidth: SPEED_WIDTH_PT * fontScale }}>
           <Figure
             caption="Speed"
@@ -71,7 +80,12 @@ export function Hud({ readout: { speed, stats }, onPause, onBottomChange }: Prop
         <Figure caption="Prizes" value={stats.prizes} testID="hud-prizes" />
         <Figure caption="Time" value={`${Math.floor(stats.elapsedSec)}s`} testID="hud-time" />
       </View>
-      <Touch testID="pause" aria-label="Pause" onPress={onPause} style={styles.pause}>
+      <Touch
+        testID="pause"
+        aria-label="Pause"
+        onPress={onPause}
+        style={[layout.backed, styles.pause]}
+      >
         <Drawing shapes={PAUSE_ICON} width={16} height={16} />
       </Touch>
     </View>

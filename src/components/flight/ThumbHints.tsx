@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { chevron, Drawing, ring } from '../ui/Drawing';
 import { Text } from '../ui/Text';
+import { layout } from '../ui/layout';
 
 import { Pinned } from './Pinned';
 
-import { HINT } from '@/constants/instruments';
-import { COLORS } from '@/constants/theme';
+import { COLORS, SPACE } from '@/constants/theme';
 import type { Box } from '@/models/viewport';
 import type { Layout } from '@/modules/render/layout';
 
@@ -20,11 +20,12 @@ const STEER = [
   chevron(0, 17, COLORS.muted, 180),
   chevron(-17, 0, COLORS.muted, 270),
 ];
-const THROTTLE = [THUMB, UP, chevron(0, -24, COLORS.muted)];
+const THROTTLE = [THUMB, UP, chevron(0, 17, COLORS.muted, 180)];
 
 const styles = StyleSheet.create({
   // Large text grows upward, away from the instruments.
   hint: { justifyContent: 'flex-end' },
+  panel: { alignItems: 'center', padding: SPACE.xs },
   text: { textAlign: 'center' },
 });
 
@@ -32,10 +33,12 @@ function hint(box: Box | null, shapes: readonly ViewStyle[], text: string): Reac
   return (
     box && (
       <Pinned box={box} style={styles.hint}>
-        <Drawing shapes={shapes} width={HINT.width} height={52} />
-        <Text variant="small" style={styles.text}>
-          {text}
-        </Text>
+        <View style={[layout.backed, styles.panel]}>
+          <Drawing shapes={shapes} width={48} height={48} />
+          <Text variant="small" style={styles.text}>
+            {text}
+          </Text>
+        </View>
       </Pinned>
     )
   );
@@ -47,8 +50,8 @@ export function ThumbHints({
 }: Pick<Layout, 'steerHint' | 'throttleHint'>): ReactElement {
   return (
     <>
-      {hint(steerHint, STEER, 'Drag to centre the radar dot')}
-      {hint(throttleHint, THROTTLE, 'Drag up to fly, down to slow')}
+      {hint(steerHint, STEER, 'Drag to centre the dot')}
+      {hint(throttleHint, THROTTLE, 'Drag up to fly faster')}
     </>
   );
 }

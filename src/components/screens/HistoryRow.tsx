@@ -17,7 +17,9 @@ const { deleteFlight } = QUESTIONS;
 const ACTIONS = [{ name: 'delete', label: deleteFlight.action }];
 
 const styles = StyleSheet.create({
-  opaque: { backgroundColor: COLORS.background },
+  opaque: { paddingHorizontal: SPACE.m, backgroundColor: COLORS.background },
+  // The row slides out to the screen's edge, past the list's margin.
+  bleed: { marginHorizontal: -SPACE.m },
   prizes: { color: COLORS.gold },
   underlay: {
     justifyContent: 'center',
@@ -57,6 +59,7 @@ export const HistoryRow = memo(function HistoryRow({ session, onOpen }: Props): 
         renderRightActions={renderUnderlay}
         overshootRight={false}
         onSwipeableWillOpen={ask}
+        containerStyle={styles.bleed}
         childrenContainerStyle={styles.opaque}
       >
         <Touch

@@ -27,9 +27,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     alignItems: 'center',
     maxWidth: 900,
+    gap: SPACE.m,
   },
   half: { flex: 1, maxWidth: 290 },
-  part: { gap: SPACE.l },
+  part: { gap: SPACE.m },
+  totals: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
 });
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
@@ -48,7 +50,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             <Text variant="title" role="heading">
               {APP_NAME}
             </Text>
-            <View style={layout.pair}>
+            <View style={[layout.pair, layout.backed, styles.totals]}>
               <Figure caption="Prizes" value={totals.totalPrizes} testID="total-prizes" />
               <Figure caption="Sessions" value={totals.totalSessions} testID="total-sessions" />
               <Figure caption="Best session" value={totals.bestPrizes} testID="best-session" />

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { COLORS, MAX_COLUMN_PT, SPACE } from '@/constants/theme';
+import { COLORS, CORNER_RADIUS_PT, MAX_COLUMN_PT, SPACE } from '@/constants/theme';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
@@ -25,5 +25,7 @@ export const layout = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: COLORS.hairline,
   },
+  /** Keeps text readable over the sky. */
+  backed: { backgroundColor: COLORS.backing, borderRadius: CORNER_RADIUS_PT },
   shrink: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@
 import { FIRST_PRIZE, ROUTE, SPAWN_CONE_DEG, SPAWN_RANGE_PC } from '@/constants/prize';
 import { type Camera, fromCameraFrame, toCameraFrame } from '@/models/camera';
 import { axesOf } from '@/models/quat';
-import type { Random } from '@/models/random';
+import { type Random, within } from '@/models/random';
 import { FULL_TURN_RAD, lerp, RAD_PER_DEG } from '@/models/scalar';
 import { type NamedStar, starsWithin } from '@/models/star';
 import { addScaled, length, ORIGIN, scale, type Vec3 } from '@/models/vec3';
@@ -40,7 +40,7 @@ function headingAt(offCentreCos: number, bearingRad: number): Vec3 {
 export function randomLeg(random: Random): Leg {
   return {
     heading: headingAt(lerp(CONE_COS, 1, random()), FULL_TURN_RAD * random()),
-    rangePc: lerp(SPAWN_RANGE_PC.min, SPAWN_RANGE_PC.max, random()),
+    rangePc: within(SPAWN_RANGE_PC, random),
   };
 }
 
@@ -49,12 +49,10 @@ export function endOf({ heading, rangePc }: Leg, camera: Camera): Vec3 {
 }
 
 export function placeFirstPrize(camera: Camera, random: Random): Vec3 {
-  const offCentreDeg = lerp(FIRST_PRIZE.minOffCentreDeg, FIRST_PRIZE.maxOffCentreDeg, random());
-  const aboveLevelDeg = FIRST_PRIZE.maxAboveLevelDeg * random();
-  const bearingDeg = random() < 0.5 ? aboveLevelDeg : 180 - aboveLevelDeg;
-  const heading = headingAt(Math.cos(offCentreDeg * RAD_PER_DEG), bearingDeg * RAD_PER_DEG);
-  const rangePc = lerp(SPAWN_RANGE_PC.min, FIRST_PRIZE.maxRangePc, random());
-  return endOf({ heading, rangePc }, camera);
+  const offCentreRad = within(FIRST_PRIZE.offCentreDeg, random) * RAD_PER_DEG;
+  const bearingRad = within(FIRST_PRIZE.bearingDeg, random) * RAD_PER_DEG;
+  const heading = headingAt(Math.cos(offCentreRad), bearingRad);
+  return endOf({ heading, rangePc: within(FIRST_PRIZE.rangePc, random) }, camera);
 }
 
 /** The unpassed named stars that some leg could lead past, in the camera's frame. */

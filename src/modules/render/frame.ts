@@ -65,10 +65,11 @@ export function runFrame(
   stage.drawNebula(canvas, view, nebulaColorAt(flight.stats.elapsedSec));
   const starsInView = stage.drawStars(canvas, view);
   stage.drawLabels(canvas, labels);
+  stage.drawRadarBacking(canvas, layout.radarCentre);
   stage.drawPrize(canvas, view, flight.prize.position, flight.stats.elapsedSec, motion);
+  stage.drawBurst(canvas, layout.viewport, flight.sinceCollectionSec, motion);
   stage.drawRadar(canvas, layout.radarCentre, flight.radar, flight.pulsePhase, motion);
   stage.drawGuidance(canvas, layout, flight.radar);
-  stage.drawBurst(canvas, layout.viewport, flight.sinceCollectionSec, motion);
   stage.drawThumbs(canvas, layout.gauge, thumbs);
 
   return {

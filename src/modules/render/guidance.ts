@@ -51,8 +51,9 @@ export function guidancePainter({ semibold }: Art): GuidancePainter {
   const ticks = path(
     `M${-outer} 0H${-inner}M${outer} 0H${inner}M0 ${-outer}V${-inner}M0 ${outer}V${inner}`,
   );
-  const searching = stroke(COLORS.text, 1.5, 0.6);
+  const searching = stroke(COLORS.text, 1.5, 0.75);
   const locked = stroke(COLORS.text, 2);
+  // Keeps the boresight clear over streaks, and over the prize itself.
   const outline = stroke(COLORS.background, 4.5, 0.55);
 
   const drawPill = (canvas: SkCanvas, rect: Box, paint: SkPaint): void =>
@@ -60,10 +61,10 @@ export function guidancePainter({ semibold }: Art): GuidancePainter {
 
   return (canvas, { viewport: { centre }, distancePill, cuePill }, radar) => {
     if (radar.isOnCourse) {
-      // Outlined, because the prize is right behind it.
       canvas.drawCircle(centre.x, centre.y, outer, outline);
       canvas.drawCircle(centre.x, centre.y, outer, locked);
     }
+    drawPathAt(canvas, ticks, centre, outline);
     drawPathAt(canvas, ticks, centre, radar.isOnCourse ? locked : searching);
 
     const { lit, paint } = signals[radar.band];

@@ -1,6 +1,8 @@
 'worklet';
 
 import {
+  BlendMode,
+  PaintStyle,
   type SkCanvas,
   type SkFont,
   Skia,
@@ -8,12 +10,13 @@ import {
   type SkPaint,
   type SkPath,
   type SkTypeface,
-  PaintStyle,
   StrokeCap,
   StrokeJoin,
+  TileMode,
 } from '@shopify/react-native-skia';
 
 import { LABEL_CHARACTER_PT, LABEL_FONT_PT } from '@/constants/labels';
+import { COLORS } from '@/constants/theme';
 import type { Box, Point } from '@/models/viewport';
 
 // Makers of the Skia objects that each painter builds once and reuses every frame.
@@ -41,6 +44,18 @@ export function stroke(color: string, width: number, alpha = 1): SkPaint {
   paint.setStrokeWidth(width);
   paint.setStrokeCap(StrokeCap.Round);
   paint.setStrokeJoin(StrokeJoin.Round);
+  return paint;
+}
+
+/** Light that fades from the origin to nothing at `radius`. */
+export function goldGlow(radius: number): SkPaint {
+  const colors = ['b0', '48', '14', '00'].map((alpha) => Skia.Color(COLORS.gold + alpha));
+  const stops = [0, 0.35, 0.65, 1];
+  const paint = Skia.Paint();
+  paint.setBlendMode(BlendMode.Plus);
+  paint.setShader(
+    Skia.Shader.MakeRadialGradient({ x: 0, y: 0 }, radius, colors, stops, TileMode.Clamp),
+  );
   return paint;
 }
 

@@ -39,10 +39,6 @@ export interface Layout {
   readonly labelSpace: LabelSpace;
 }
 
-function boxAround({ x, y }: Point, { width, height }: Size): Box {
-  return { x: x - width / 2, y: y - height / 2, width, height };
-}
-
 /** Above the radar where there is height to spare, and on either side of it where there is not. */
 function pillsBy(radar: Box, isPortrait: boolean): Pick<Layout, 'distancePill' | 'cuePill'> {
   const pill = (x: number, y: number): Box => ({ x, y, width: PILL.width, height: PILL.height });
@@ -71,22 +67,25 @@ export function layOut({ size, insets, hudBottom, hints }: ScreenFacts): Layout 
   const radar = squareAround(radarCentre, backingRadius);
   const { distancePill, cuePill } = pillsBy(radar, isPortrait);
 
-  const gaugeHeight = Math.min(THROTTLE_TRAVEL_PT, bottom - hudBottom - 2 * SPACE.l);
+  // Upright, the hints flank the pills and the gauge stands above, where no thumb covers it.
+  // Sideways, the hints stand over the pills and the gauge runs down the edge.
+  const hintWidth = isPortrait ? Math.min(HINT.width, cuePill.x - PILL.gap - left) : HINT.width;
+  const hintTop = (isPortrait ? radar.y : cuePill.y - PILL.gap) - HINT.height;
+  const hintInset = isPortrait
+    ? left
+    : Math.max(left + GAUGE.columnWidth, size.width / 4 - hintWidth / 2);
+  const hintAt = (x: number): Box => ({ x, y: hintTop, width: hintWidth, height: HINT.height });
+  const steerHint = hints.steer ? hintAt(hintInset) : null;
+  const throttleHint = hints.throttle ? hintAt(size.width - hintInset - hintWidth) : null;
+
+  const gaugeBottom = (isPortrait ? hintTop : bottom) - SPACE.l;
+  const gaugeHeight = Math.min(THROTTLE_TRAVEL_PT, gaugeBottom - hudBottom - SPACE.l);
   const gauge = {
     x: right - GAUGE.columnWidth,
-    y: bottom - SPACE.l - gaugeHeight,
+    y: gaugeBottom - gaugeHeight,
     width: GAUGE.columnWidth,
     height: gaugeHeight,
   };
-
-  const hintY = (isPortrait ? Math.min(cuePill.y, gauge.y) : cuePill.y) - SPACE.s - HINT.height / 2;
-  const hintOffset = Math.min(
-    size.width / 4,
-    isPortrait ? Infinity : gauge.x - centre.x - HINT.width / 2,
-  );
-  const hintAt = (x: number): Box => boxAround({ x, y: hintY }, HINT);
-  const steerHint = hints.steer ? hintAt(centre.x - hintOffset) : null;
-  const throttleHint = hints.throttle ? hintAt(centre.x + hintOffset) : null;
 
   const boresight = squareAround(centre, BORESIGHT_RADIUS_PT);
   const parts = { radar, distancePill, cuePill, gauge, steerHint, throttleHint };

@@ -1,8 +1,8 @@
 'worklet';
 
-import { BlendMode, type SkCanvas, Skia, TileMode } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { fill, path, stroke } from './kit';
+import { fill, goldGlow, path, stroke } from './kit';
 
 import { COLORS, PRIZE_FACET_COLORS } from '@/constants/theme';
 import { toCameraFrame } from '@/models/camera';
@@ -28,17 +28,7 @@ export type PrizePainter = (
 ) => void;
 
 export function prizePainter(): PrizePainter {
-  const glow = fill(COLORS.gold);
-  glow.setBlendMode(BlendMode.Plus);
-  glow.setShader(
-    Skia.Shader.MakeRadialGradient(
-      { x: 0, y: 0 },
-      GLOW_RADIUS,
-      ['b0', '48', '14', '00'].map((alpha) => Skia.Color(COLORS.gold + alpha)),
-      [0, 0.35, 0.65, 1],
-      TileMode.Clamp,
-    ),
-  );
+  const glow = goldGlow(GLOW_RADIUS);
   const ring = stroke(COLORS.gold, 0.1);
   const facets = ['V-1L-.72 0', 'V-1L.72 0', 'V1L-.72 0', 'V1L.72 0'].map((edges, index) => ({
     shape: path(`M0 0${edges}Z`),

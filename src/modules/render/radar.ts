@@ -40,6 +40,14 @@ function styleOf(band: RadarBand): BandStyle {
   };
 }
 
+export type BackingPainter = (canvas: SkCanvas, centre: Point) => void;
+
+/** Apart from the radar's marks, so that the prize can be drawn between them and never be hidden. */
+export function radarBackingPainter(): BackingPainter {
+  const backing = fill(COLORS.backing);
+  return (canvas, { x, y }) => canvas.drawCircle(x, y, RIM + RADAR_BACKING_MARGIN_PT, backing);
+}
+
 export type RadarPainter = (
   canvas: SkCanvas,
   centre: Point,
@@ -50,7 +58,7 @@ export type RadarPainter = (
 
 export function radarPainter(): RadarPainter {
   const bands = { far: styleOf('far'), closer: styleOf('closer'), near: styleOf('near') };
-  const backing = fill(COLORS.backing);
+  const outline = stroke(COLORS.background, 6);
   const grid = stroke(COLORS.muted, 1, 0.45);
   const openRing = stroke(COLORS.text, 1.25, 0.75);
   const closedRing = stroke(COLORS.text, 3);
@@ -71,7 +79,6 @@ export function radarPainter(): RadarPainter {
     canvas.save();
     canvas.translate(centre.x, centre.y);
 
-    canvas.drawCircle(0, 0, RIM + RADAR_BACKING_MARGIN_PT, backing);
     canvas.drawCircle(0, 0, RIM, grid);
     canvas.drawPath(crosshair, grid);
     // The rings fade in as well as out, so that a small one is never taken for the dot.
@@ -79,6 +86,7 @@ export function radarPainter(): RadarPainter {
     drawPulse(canvas, pulse, pulsePhase, pulseAlpha);
     drawPulse(canvas, pulse, pulsePhase - ECHO_LAG, pulseAlpha / 2);
 
+    drawPathAt(canvas, shape, at, outline);
     if (isOnCourse) canvas.drawCircle(at.x, at.y, CLOSED_RING_PT, closedRing);
     else canvas.drawCircle(0, 0, OPEN_RING_PT, openRing);
     drawPathAt(canvas, shape, at, isBehind ? hollow : solid);

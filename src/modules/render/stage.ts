@@ -8,7 +8,7 @@ import type { Art } from './kit';
 import { type LabelPainter, labelPainter } from './labels';
 import { type NebulaPainter, nebulaPainter } from './nebula';
 import { type PrizePainter, prizePainter } from './prize';
-import { type RadarPainter, radarPainter } from './radar';
+import { type BackingPainter, radarBackingPainter, type RadarPainter, radarPainter } from './radar';
 import { type StarPainter, starPainter } from './stars';
 import { type ThumbsPainter, thumbsPainter } from './thumbs';
 
@@ -25,6 +25,7 @@ export interface Stage {
   readonly drawLabels: LabelPainter;
   readonly drawPrize: PrizePainter;
   readonly drawBurst: BurstPainter;
+  readonly drawRadarBacking: BackingPainter;
   readonly drawRadar: RadarPainter;
   readonly drawGuidance: GuidancePainter;
   readonly drawThumbs: ThumbsPainter;
@@ -39,6 +40,7 @@ export function buildStage(catalog: Catalog, art: Art): Stage {
     drawLabels: labelPainter(art),
     drawPrize: prizePainter(),
     drawBurst: burstPainter(),
+    drawRadarBacking: radarBackingPainter(),
     drawRadar: radarPainter(),
     drawGuidance: guidancePainter(art),
     drawThumbs: thumbsPainter(art),

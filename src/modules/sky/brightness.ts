@@ -33,10 +33,10 @@ export function brightnessOf(faintness: number): number {
 
 /** Grows from the size of a faint star. */
 export function coreSizePt(faintness: number): number {
-  return Math.min(MAX_CORE_PT, DOT.sizePt * Math.pow(SWELL_FAINTNESS / faintness, 0.3));
+  return Math.min(MAX_CORE_PT, DOT.sizePt * Math.pow(SWELL_FAINTNESS / faintness, 0.32));
 }
 
 /** Grows from nothing, so it comes out from behind the core. */
 export function glareSizePt(faintness: number): number {
-  return Math.min(MAX_GLARE_PT, 34 * Math.log(GLARE_FAINTNESS / faintness));
+  return Math.min(MAX_GLARE_PT, 22 * Math.log(GLARE_FAINTNESS / faintness));
 }

@@ -1,0 +1,40 @@
+/** Real touches through Chromium's input pipeline. Each finger has a name of the test's choosing. */
+export async function fingersOn(page) {
+  const cdp = await page.context().newCDPSession(page);
+  const down = new Map();
+  let nextId = 1;
+  const send = (type, touchPoints) => cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  return {
+    isDown: (name) => down.has(name),
+    async press(name, x, y) {
+      down.set(name, { id: nextId++, x, y });
+      await send('touchStart', [...down.values()]);
+    },
+    async move(name, x, y) {
+      Object.assign(down.get(name), { x, y });
+      await send('touchMove', [...down.values()]);
+    },
+    async lift(name) {
+      const finger = down.get(name);
+      down.delete(name);
+      await send('touchEnd', [finger]);
+    },
+    async cancel() {
+      down.clear();
+      await send('touchCancel', []);
+    },
+    async swipe(from, to, steps = 12) {
+      await this.press('swipe', from.x, from.y);
+      for (let step = 1; step <= steps; step++) {
+        const along = step / steps;
+        await this.move(
+          'swipe',
+          from.x + (to.x - from.x) * along,
+          from.y + (to.y - from.y) * along,
+        );
+      }
+      await this.lift('swipe');
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import { test as base, expect } from '@playwright/test';
+
+import { gameOn } from './game';
+
+/** Every test also fails on an uncaught error, or on a request that leaves the page's origin. */
+export const test = base.extend({
+  game: async ({ page, baseURL }, run) => {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(error.stack));
+    page.on('request', (request) => {
+      if (new URL(request.url()).origin !== baseURL)
+        faults.push(`Outside request: ${request.url()}`);
+    });
+    await page.clock.install();
+    await run(await gameOn(page));
+    expect(faults).toEqual([]);
+  },
+});
