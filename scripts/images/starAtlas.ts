@@ -21,8 +21,12 @@ function meanColor(stars: readonly Star[]): Rgb {
 }
 
 const gaussian = (offsetPt: number): number => Math.exp(-0.5 * (offsetPt / SIGMA_PT) ** 2);
-const peakAt = (level: number, levels: number): number =>
-  PEAK_LIGHT * ((level + 0.5) / levels) ** 2.5;
+
+/** Steep, so that constellations stand out, but with a toe that keeps the faintest stars visible. */
+function peakAt(level: number, levels: number): number {
+  const brightness = (level + 0.5) / levels;
+  return PEAK_LIGHT * (0.12 * brightness + 0.88 * brightness ** 3);
+}
 
 /** Clipped light whitens the very middle, and leaves the rim in the star's own colour. */
 function shine(color: Rgb, light: number): Pixel {
@@ -40,14 +44,13 @@ function glare(color: Rgb): (u: number, v: number) => Pixel {
   };
 }
 
-/** Brightest at its head. A longer streak spreads the same light, and so is dimmer. */
+/** Brightest at its head, and fading to nothing at its tail. */
 function streak(color: Rgb, peak: number, lengthPt: number): (u: number, v: number) => Pixel {
-  const dimming = (lengthPt / STREAK.shortestPt) ** -0.22;
   const tip = Math.min(1, 3 / lengthPt);
   return (u, v) => {
     const along = smoothstep(-1, 1 - tip, u) * smoothstep(1, 1 - tip, u);
     const offsetPt = (v * STREAK.heightTexels) / STREAK.texelsPerPt / 2;
-    return shine(color, peak * dimming * along * gaussian(offsetPt));
+    return shine(color, peak * along * gaussian(offsetPt));
   };
 }
 

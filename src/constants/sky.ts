@@ -19,6 +19,8 @@ export const EXPOSURE = {
 /** Points of streak for each parsec a second above the warp threshold. */
 export const STREAK_PT_PER_SPEED = 6;
 export const MAX_STREAK_PT = 120;
+/** A streak spreads its star's light, so the longest are this much fainter. */
+export const STREAK_DIMMING_MAG = 1.25;
 /** Nearer than this to the point that they stream from, streaks shorten in proportion. */
 export const FULL_STREAK_RADIUS_PT = 200;
 

@@ -1,11 +1,18 @@
 'worklet';
 
+import { faintnessFactor } from './brightness';
+
 import { WARP_SPEED_PC_PER_SEC } from '@/constants/flight';
-import { EDGE_MARGIN_PT, MAX_STREAK_PT, STREAK_PT_PER_SPEED } from '@/constants/sky';
+import {
+  EDGE_MARGIN_PT,
+  MAX_STREAK_PT,
+  STREAK_DIMMING_MAG,
+  STREAK_PT_PER_SPEED,
+} from '@/constants/sky';
 import type { Camera, TurnRates } from '@/models/camera';
 import { type Axes, axesOf } from '@/models/quat';
 import { clamp } from '@/models/scalar';
-import type { Vec3 } from '@/models/vec3';
+import { scale, type Vec3 } from '@/models/vec3';
 import type { Viewport } from '@/models/viewport';
 
 /** Everything that decides one frame's stars. */
@@ -13,7 +20,11 @@ export interface SkyView {
   readonly position: Vec3;
   readonly axes: Axes;
   readonly viewport: Viewport;
-  readonly exposureMag: number;
+  /** The screen's axes, scaled so that a dot product over depth is in points from its middle. */
+  readonly across: Vec3;
+  readonly down: Vec3;
+  /** What exposure does to every star. */
+  readonly faintnessFactor: number;
   /** Zero out of warp. */
   readonly streakPt: number;
   /** Radians turned for each parsec flown, which bends the streaks. */
@@ -36,14 +47,17 @@ export function skyViewOf(
 ): SkyView {
   const streakPt =
     motion * clamp(STREAK_PT_PER_SPEED * (speed - WARP_SPEED_PC_PER_SEC), 0, MAX_STREAK_PT);
+  const axes = axesOf(orientation);
   const secPerPc = streakPt > 0 ? 1 / speed : 0;
   const halfWidth = viewport.centre.x + EDGE_MARGIN_PT;
   const halfHeight = viewport.centre.y + EDGE_MARGIN_PT;
   return {
     position,
-    axes: axesOf(orientation),
+    axes,
     viewport,
-    exposureMag,
+    across: scale(axes.right, viewport.focalLength),
+    down: scale(axes.up, -viewport.focalLength),
+    faintnessFactor: faintnessFactor(exposureMag - (STREAK_DIMMING_MAG * streakPt) / MAX_STREAK_PT),
     streakPt,
     curvature: { yaw: turn.yaw * secPerPc, pitch: turn.pitch * secPerPc },
     // A streak runs ahead of its star, so only where stars come in can one reach from off screen.

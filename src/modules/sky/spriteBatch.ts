@@ -2,6 +2,7 @@
 
 import { coreSizePt, GLARE_FAINTNESS, glareSizePt } from './brightness';
 import type { Sprites } from './sprites';
+import type { IndexedStar } from './starIndex';
 
 import { EDGE_MARGIN_PT } from '@/constants/sky';
 import { CORE_TEXELS, GLARE_TEXELS } from '@/constants/sprites';
@@ -19,6 +20,8 @@ export interface SpriteBatch<Rect, T extends Transform = Transform> {
   readonly transforms: T[];
   readonly pool: T[];
   readonly newTransform: () => T;
+  /** Working space for the star pass. */
+  readonly leaves: IndexedStar<Rect>[];
 }
 
 /** How fast a large sprite may grow, in points for each point that its star comes on screen. */
@@ -27,7 +30,7 @@ const EDGE_GROWTH = 8;
 export function createBatch<Rect, T extends Transform>(
   newTransform: () => T,
 ): SpriteBatch<Rect, T> {
-  return { rects: [], transforms: [], pool: [], newTransform };
+  return { rects: [], transforms: [], pool: [], newTransform, leaves: [] };
 }
 
 export function reserve({ pool, newTransform }: SpriteBatch<unknown>, sprites: number): void {

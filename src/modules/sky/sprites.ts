@@ -7,7 +7,7 @@ import { MAX_STREAK_PT } from '@/constants/sky';
 import { STREAK, TINTS } from '@/constants/sprites';
 import type { Box } from '@/models/viewport';
 
-interface StreakSprite<Rect> {
+export interface StreakSprite<Rect> {
   readonly rect: Rect;
   readonly lengthTexels: number;
 }

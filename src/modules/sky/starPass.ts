@@ -1,123 +1,95 @@
 'worklet';
 
-import { FAINTNESS_LIMIT, faintnessFactor, SWELL_FAINTNESS } from './brightness';
+import { FAINTNESS_LIMIT, SWELL_FAINTNESS } from './brightness';
+import { cullLeaves } from './cull';
 import type { SkyView } from './skyView';
 import { addBrightStar, reserve, type SpriteBatch, trim } from './spriteBatch';
-import type { Cell } from './starIndex';
+import type { StreakSprite } from './sprites';
+import type { Cell, IndexedStar } from './starIndex';
 
 import { STARS_PER_LEAF } from '@/constants/catalog';
 import { FULL_STREAK_RADIUS_PT } from '@/constants/sky';
 import { DOT, STREAK } from '@/constants/sprites';
-import { addScaled, scale, type Vec3 } from '@/models/vec3';
 
 /** A streak, a core and a glare for every star. */
 const MAX_SPRITES_PER_LEAF = 3 * STARS_PER_LEAF;
 
-/** Dotted with half a box's sides, this gives how far the box extends across an edge of the view. */
-function extentAcross(axis: Vec3, forward: Vec3, edgePt: number): Vec3 {
-  const { x, y, z } = addScaled(axis, forward, -edgePt);
-  return { x: Math.abs(x), y: Math.abs(y), z: Math.abs(z) };
-}
-
 /**
  * Culls, projects and chooses a sprite for every star, and fills `batch` with the result.
  *
- * This is the hot loop of the game, run by an interpreter, where a call costs as much as thirty
+ * This is the hot loop of the game, run by an interpreter, where a call costs as much as twenty
  * multiplications. So it is one function, and all that it reads is first copied into locals.
  */
 export function starPass<Rect>(index: Cell<Rect>, view: SkyView, batch: SpriteBatch<Rect>): void {
-  const { viewport, axes, streakPt } = view;
-  const { centre, focalLength } = viewport;
+  const { viewport, streakPt, faintnessFactor } = view;
   const { left, right, top, bottom } = view.edges;
   const { x: eyeX, y: eyeY, z: eyeZ } = view.position;
-  const { rects, pool } = batch;
+  const { x: acrossX, y: acrossY, z: acrossZ } = view.across;
+  const { x: downX, y: downY, z: downZ } = view.down;
+  const { x: aheadX, y: aheadY, z: aheadZ } = view.axes.forward;
+  const { x: centreX, y: centreY } = viewport.centre;
+  const { leaves, rects, pool } = batch;
 
-  // Scaled so that a dot product over depth is in points from the middle of the screen.
-  const across = scale(axes.right, focalLength);
-  const down = scale(axes.up, -focalLength);
-  const { x: acrossX, y: acrossY, z: acrossZ } = across;
-  const { x: downX, y: downY, z: downZ } = down;
-  const { x: aheadX, y: aheadY, z: aheadZ } = axes.forward;
-  const { x: leftX, y: leftY, z: leftZ } = extentAcross(across, axes.forward, left);
-  const { x: rightX, y: rightY, z: rightZ } = extentAcross(across, axes.forward, right);
-  const { x: topX, y: topY, z: topZ } = extentAcross(down, axes.forward, top);
-  const { x: bottomX, y: bottomY, z: bottomZ } = extentAcross(down, axes.forward, bottom);
-
-  const exposure = faintnessFactor(view.exposureMag);
-  const reachGain = 1 / Math.sqrt(exposure);
   const limit = FAINTNESS_LIMIT;
   const swell = SWELL_FAINTNESS;
   const dotScale = DOT.sizePt / DOT.texels;
-  const dotLeft = centre.x - DOT.sizePt / 2;
-  const dotTop = centre.y - DOT.sizePt / 2;
+  const dotLeft = centreX - DOT.sizePt / 2;
+  const dotTop = centreY - DOT.sizePt / 2;
 
-  const sqrt = Math.sqrt;
-  const { x: centreX, y: centreY } = centre;
+  const { sqrt } = Math;
   const { shortestPt } = STREAK;
   const hasStreaks = streakPt >= shortestPt;
   const streakMiddle = STREAK.heightTexels / 2;
   const fullFlow = FULL_STREAK_RADIUS_PT;
   const lengthPerFlow = streakPt / fullFlow;
-  const yawShift = view.curvature.yaw * focalLength;
-  const pitchShift = view.curvature.pitch * focalLength;
-  const yawStretch = view.curvature.yaw / focalLength;
-  const pitchStretch = view.curvature.pitch / focalLength;
+  const yawShift = view.curvature.yaw * viewport.focalLength;
+  const pitchShift = view.curvature.pitch * viewport.focalLength;
+  const yawStretch = view.curvature.yaw / viewport.focalLength;
+  const pitchStretch = view.curvature.pitch / viewport.focalLength;
 
+  const leafCount = cullLeaves(index, view, leaves);
   let slot = 0;
-  let cell: Cell<Rect> | null = index;
-  while (cell !== null) {
-    const { halfX, halfY, halfZ } = cell;
-    const cellX = cell.x - eyeX;
-    const cellY = cell.y - eyeY;
-    const cellZ = cell.z - eyeZ;
-    const cellAhead = cellX * aheadX + cellY * aheadY + cellZ * aheadZ;
-    const cellAcross = cellX * acrossX + cellY * acrossY + cellZ * acrossZ;
-    const cellDown = cellX * downX + cellY * downY + cellZ * downZ;
-    const range: number = cell.radius + cell.reach * reachGain;
-    if (
-      cellAhead * left - cellAcross > halfX * leftX + halfY * leftY + halfZ * leftZ ||
-      cellAcross - cellAhead * right > halfX * rightX + halfY * rightY + halfZ * rightZ ||
-      cellAhead * top - cellDown > halfX * topX + halfY * topY + halfZ * topZ ||
-      cellDown - cellAhead * bottom > halfX * bottomX + halfY * bottomY + halfZ * bottomZ ||
-      cellX * cellX + cellY * cellY + cellZ * cellZ > range * range
-    ) {
-      cell = cell.skip;
-      continue;
-    }
-
+  for (let leaf = 0; leaf < leafCount; leaf++) {
     if (pool.length < slot + MAX_SPRITES_PER_LEAF) reserve(batch, slot + MAX_SPRITES_PER_LEAF);
-    for (let star = cell.stars; star !== null; star = star.next) {
+    let next: IndexedStar<Rect> | null = leaves[leaf]!;
+    do {
+      // Every local is set before the first `continue`. Hermes would otherwise carry each one from
+      // star to star, copying it at every branch, which makes the loop half as slow again.
+      // prettier-ignore
+      let y = 0, faintness = 0, flowX = 0, flowY = 0, flow = 0, length = 0, texel = 0, cos = 0, sin = 0;
+      let streak: StreakSprite<Rect> | null = null;
+      const star: IndexedStar<Rect> = next;
       const dx = star.x - eyeX;
       const dy = star.y - eyeY;
       const dz = star.z - eyeZ;
       const depth = dx * aheadX + dy * aheadY + dz * aheadZ;
-      if (depth <= 0) continue;
       let x = (dx * acrossX + dy * acrossY + dz * acrossZ) / depth;
+      next = star.next;
       if (x < left || x > right) continue;
-      let y = (dx * downX + dy * downY + dz * downZ) / depth;
-      if (y < top || y > bottom) continue;
-      const faintness = (dx * dx + dy * dy + dz * dz) * star.dimness * exposure;
+      y = (dx * downX + dy * downY + dz * downZ) / depth;
+      if (y < top || y > bottom || depth <= 0) continue;
+      faintness = (dx * dx + dy * dy + dz * dz) * star.dimness * faintnessFactor;
       if (faintness >= limit) continue;
 
       if (hasStreaks) {
         // The star's velocity on the screen, times depth over speed: (x, y) when flying straight.
-        const stretch = 1 - depth * (x * yawStretch - y * pitchStretch);
-        const flowX = x * stretch - depth * yawShift;
-        const flowY = y * stretch + depth * pitchShift;
-        const flow = sqrt(flowX * flowX + flowY * flowY);
-        const length = flow < fullFlow ? flow * lengthPerFlow : streakPt;
+        flowX = x - depth * (yawShift + x * (x * yawStretch - y * pitchStretch));
+        flowY = y + depth * (pitchShift - y * (x * yawStretch - y * pitchStretch));
+        flow = sqrt(flowX * flowX + flowY * flowY);
+        length = flow < fullFlow ? flow * lengthPerFlow : streakPt;
         if (length >= shortestPt) {
-          const streak = star.sprites.streaks[faintness | 0]![length | 0]!;
-          const toSprite = length / (flow * streak.lengthTexels);
-          const cos = flowX * toSprite;
-          const sin = flowY * toSprite;
+          streak = star.sprites.streaks[faintness | 0]![length | 0]!;
+          texel = length / (flow * streak.lengthTexels);
+          cos = flowX * texel;
+          sin = flowY * texel;
           pool[slot]!.set(
             cos,
             sin,
             centreX + x + sin * streakMiddle,
             centreY + y - cos * streakMiddle,
           );
-          rects[slot++] = streak.rect;
+          rects[slot] = streak.rect;
+          slot += 1;
           if (faintness >= swell) continue;
           x += cos * streak.lengthTexels;
           y += sin * streak.lengthTexels;
@@ -126,12 +98,12 @@ export function starPass<Rect>(index: Cell<Rect>, view: SkyView, batch: SpriteBa
 
       if (faintness >= swell) {
         pool[slot]!.set(dotScale, 0, dotLeft + x, dotTop + y);
-        rects[slot++] = star.sprites.dots[faintness | 0]!;
+        rects[slot] = star.sprites.dots[faintness | 0]!;
+        slot += 1;
       } else {
         slot = addBrightStar(batch, slot, star.sprites, faintness, x, y, viewport);
       }
-    }
-    cell = cell.enter;
+    } while (next !== null);
   }
   trim(batch, slot);
 }

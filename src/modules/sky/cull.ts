@@ -1,0 +1,57 @@
+'worklet';
+
+import type { SkyView } from './skyView';
+import type { Cell, IndexedStar } from './starIndex';
+
+import { addScaled, type Vec3 } from '@/models/vec3';
+
+/** Dotted with half a box's sides, this gives how far the box extends across an edge of the view. */
+function extentAcross(axis: Vec3, forward: Vec3, edgePt: number): Vec3 {
+  const { x, y, z } = addScaled(axis, forward, -edgePt);
+  return { x: Math.abs(x), y: Math.abs(y), z: Math.abs(z) };
+}
+
+/** Writes the first star of each leaf that may show into `leaves`, and returns how many. */
+export function cullLeaves<Rect>(
+  index: Cell<Rect>,
+  view: SkyView,
+  leaves: IndexedStar<Rect>[],
+): number {
+  const { across, down, axes } = view;
+  const { left, right, top, bottom } = view.edges;
+  const { x: eyeX, y: eyeY, z: eyeZ } = view.position;
+  const { x: acrossX, y: acrossY, z: acrossZ } = across;
+  const { x: downX, y: downY, z: downZ } = down;
+  const { x: aheadX, y: aheadY, z: aheadZ } = axes.forward;
+  const { x: leftX, y: leftY, z: leftZ } = extentAcross(across, axes.forward, left);
+  const { x: rightX, y: rightY, z: rightZ } = extentAcross(across, axes.forward, right);
+  const { x: topX, y: topY, z: topZ } = extentAcross(down, axes.forward, top);
+  const { x: bottomX, y: bottomY, z: bottomZ } = extentAcross(down, axes.forward, bottom);
+  const reachGain = 1 / Math.sqrt(view.faintnessFactor);
+
+  let count = 0;
+  let cell: Cell<Rect> | null = index;
+  while (cell !== null) {
+    const { halfX, halfY, halfZ, stars }: Cell<Rect> = cell;
+    const dx: number = cell.x - eyeX;
+    const dy: number = cell.y - eyeY;
+    const dz: number = cell.z - eyeZ;
+    const depth = dx * aheadX + dy * aheadY + dz * aheadZ;
+    const x = dx * acrossX + dy * acrossY + dz * acrossZ;
+    const y = dx * downX + dy * downY + dz * downZ;
+    const range: number = cell.radius + cell.reach * reachGain;
+    if (
+      depth * left - x > halfX * leftX + halfY * leftY + halfZ * leftZ ||
+      x - depth * right > halfX * rightX + halfY * rightY + halfZ * rightZ ||
+      depth * top - y > halfX * topX + halfY * topY + halfZ * topZ ||
+      y - depth * bottom > halfX * bottomX + halfY * bottomY + halfZ * bottomZ ||
+      dx * dx + dy * dy + dz * dz > range * range
+    ) {
+      cell = cell.skip;
+    } else {
+      if (stars !== null) leaves[count++] = stars;
+      cell = cell.enter;
+    }
+  }
+  return count;
+}
