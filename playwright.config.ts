@@ -7,7 +7,7 @@ const chromium = process.env.CHROMIUM ?? execSync('command -v chromium').toStrin
 
 export default defineConfig({
   testDir: 'e2e',
-  timeout: 180_000,
+  timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,
   fullyParallel: true,
@@ -17,6 +17,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 1,
     hasTouch: true,
+    actionTimeout: 15_000,
     launchOptions: { executablePath: chromium },
   },
   webServer: { command: `sirv dist/web --host 127.0.0.1 --port ${port} --quiet`, port },

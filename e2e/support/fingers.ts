@@ -34,6 +34,8 @@ export async function fingersOn(page) {
           from.y + (to.y - from.y) * along,
         );
       }
+      // Lifting from rest starts no fling, which would swallow the next tap.
+      await new Promise((resolve) => setTimeout(resolve, 200));
       await this.lift('swipe');
     },
   };

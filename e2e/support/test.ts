@@ -2,6 +2,17 @@ import { test as base, expect } from '@playwright/test';
 
 import { gameOn } from './game';
 
+/** Listens at the browser's speaker and vibrator. */
+function recordFeedback() {
+  window.felt = [];
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    window.felt.push({ name: /sounds\/(\w+)/.exec(this.src)[1], volume: this.volume });
+    return play.call(this);
+  };
+  navigator.vibrate = () => window.felt.push({ name: 'vibration' }) > 0;
+}
+
 /** Every test also fails on an uncaught error, or on a request that leaves the page's origin. */
 export const test = base.extend({
   game: async ({ page, baseURL }, run) => {
@@ -11,6 +22,7 @@ export const test = base.extend({
       if (new URL(request.url()).origin !== baseURL)
         faults.push(`Outside request: ${request.url()}`);
     });
+    await page.addInitScript(recordFeedback);
     await page.clock.install();
     await run(await gameOn(page));
     expect(faults).toEqual([]);

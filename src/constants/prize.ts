@@ -3,13 +3,22 @@ export const SPAWN_CONE_DEG = 30;
 export const COLLECT_PC = 1.5;
 export const RESPAWN_PC = 300;
 
+export const GEM = {
+  /** Its true size, which is added to a least size that keeps it plain from afar. */
+  halfHeightPc: 0.7,
+  leastPt: 6,
+  /** In half-heights. */
+  ringRadius: 1.5,
+  glowRadius: 3.4,
+} as const;
+
 export const BURST_PARTICLES = 16;
 export const BURST_SEC = 0.8;
 
-/** Up and to the right: on screen in both orientations, and clear of Orion and the instruments. */
+/** To the right and a little up: on screen in both orientations, and clear of Orion and the instruments. */
 export const FIRST_PRIZE = {
-  offCentreDeg: { min: 13, max: 16 },
-  bearingDeg: { min: 35, max: 65 },
+  offCentreDeg: { min: 11.5, max: 14 },
+  bearingDeg: { min: 8, max: 22 },
   rangePc: { min: 45, max: 60 },
 } as const;
 

@@ -27,7 +27,9 @@ export function usePicture(): PictureSlot {
     [picture],
   );
 
-  useEffect(() => () => void (FREES_BY_HAND && scheduleOnUI(show, BLANK)), [show]);
+  useEffect(() => {
+    if (FREES_BY_HAND) return () => scheduleOnUI(show, BLANK);
+  }, [show]);
 
   return { picture, show };
 }

@@ -66,7 +66,7 @@ export function useThumbs(
   useEffect(() => {
     thumbs.modify((current) => {
       'worklet';
-      return { ...current, ...setLocked(current, isPaused) };
+      return setLocked(current, isPaused);
     });
   }, [thumbs, isPaused]);
 
@@ -74,7 +74,7 @@ export function useThumbs(
   useEffect(() => {
     thumbs.modify((current) => {
       'worklet';
-      return { ...current, ...releaseBoth(current) };
+      return releaseBoth(current);
     });
   }, [thumbs, width, height]);
 

@@ -40,8 +40,12 @@ export function project(local: Vec3, { centre, focalLength }: Viewport): Point |
   return { x: centre.x + local.x * zoom, y: centre.y - local.y * zoom };
 }
 
-export function isOnScreen({ x, y }: Point, { width, height }: Size): boolean {
-  return x >= 0 && x <= width && y >= 0 && y <= height;
+export function isOnScreen({ x, y }: Point, { width, height }: Size, inset: number): boolean {
+  return x >= inset && x <= width - inset && y >= inset && y <= height - inset;
+}
+
+export function grown({ x, y, width, height }: Box, by: number): Box {
+  return { x: x - by, y: y - by, width: width + 2 * by, height: height + 2 * by };
 }
 
 export function overlaps(a: Box, b: Box): boolean {
@@ -49,5 +53,5 @@ export function overlaps(a: Box, b: Box): boolean {
 }
 
 export function squareAround({ x, y }: Point, halfSide: number): Box {
-  return { x: x - halfSide, y: y - halfSide, width: 2 * halfSide, height: 2 * halfSide };
+  return grown({ x, y, width: 0, height: 0 }, halfSide);
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { bar, Drawing } from '../ui/Drawing';
 import { Figure } from '../ui/Figure';
 import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { FlightTouch } from '../ui/Touch';
 import { layout } from '../ui/layout';
 
 import { WARP_BADGE } from '@/constants/texts';
@@ -80,14 +80,14 @@ export function Hud({ readout: { speed, stats }, onPause, onBottomChange }: Prop
         <Figure caption="Prizes" value={stats.prizes} testID="hud-prizes" />
         <Figure caption="Time" value={`${Math.floor(stats.elapsedSec)}s`} testID="hud-time" />
       </View>
-      <Touch
+      <FlightTouch
         testID="pause"
         aria-label="Pause"
         onPress={onPause}
         style={[layout.backed, styles.pause]}
       >
         <Drawing shapes={PAUSE_ICON} width={16} height={16} />
-      </Touch>
+      </FlightTouch>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../ui/Button';
 import { Overlay } from '../ui/Overlay';
 import { StorageNotice } from '../ui/StorageNotice';
+import { FlightTouch } from '../ui/Touch';
 import { layout } from '../ui/layout';
 
 interface Props {
@@ -16,9 +17,9 @@ export function PauseOverlay({ onResume, onHowToPlay, onEnd }: Props): ReactElem
   return (
     <Overlay title="Paused">
       <View style={layout.stack}>
-        <Button title="Resume" tone="primary" onPress={onResume} />
-        <Button title="How to Play" onPress={onHowToPlay} />
-        <Button title="End Session" onPress={onEnd} />
+        <Button touch={FlightTouch} title="Resume" tone="primary" onPress={onResume} />
+        <Button touch={FlightTouch} title="How to Play" onPress={onHowToPlay} />
+        <Button touch={FlightTouch} title="End Session" onPress={onEnd} />
       </View>
       <StorageNotice />
     </Overlay>

@@ -45,6 +45,8 @@ interface Props {
 export const HistoryRow = memo(function HistoryRow({ session, onOpen }: Props): ReactElement {
   const logbook = useLogbook();
   const swipeable = useRef<SwipeableMethods>(null);
+  // A mouse that swipes the row also clicks it.
+  const isSwiped = useRef(false);
   const [isAsking, setAsking] = useState(false);
   const ask = (): void => setAsking(true);
   const close = (): void => {
@@ -56,15 +58,18 @@ export const HistoryRow = memo(function HistoryRow({ session, onOpen }: Props): 
     <>
       <Swipeable
         ref={swipeable}
+        testID="swipeable"
         renderRightActions={renderUnderlay}
         overshootRight={false}
+        onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+        onSwipeableClose={() => (isSwiped.current = false)}
         onSwipeableWillOpen={ask}
         containerStyle={styles.bleed}
         childrenContainerStyle={styles.opaque}
       >
         <Touch
           testID="history-row"
-          onPress={() => onOpen(session)}
+          onPress={() => isSwiped.current || onOpen(session)}
           accessibilityActions={ACTIONS}
           onAccessibilityAction={ask}
           style={layout.ruled}

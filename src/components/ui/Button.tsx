@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text } from './Text';
-import { Touch } from './Touch';
+import { Touch, type TouchProps } from './Touch';
 
 import { COLORS, CORNER_RADIUS_PT, SPACE } from '@/constants/theme';
 
@@ -29,12 +29,19 @@ interface Props {
   readonly onPress: () => void;
   readonly tone?: keyof typeof TONES;
   readonly disabled?: boolean;
+  readonly touch?: ComponentType<TouchProps>;
 }
 
-export function Button({ title, onPress, tone = 'plain', disabled }: Props): ReactElement {
+export function Button({
+  title,
+  onPress,
+  tone = 'plain',
+  disabled,
+  touch: Target = Touch,
+}: Props): ReactElement {
   const { ground, border, ink } = TONES[tone];
   return (
-    <Touch
+    <Target
       aria-label={title}
       onPress={onPress}
       disabled={disabled}
@@ -43,6 +50,6 @@ export function Button({ title, onPress, tone = 'plain', disabled }: Props): Rea
       <Text variant="strong" style={[styles.title, { color: ink }]}>
         {title}
       </Text>
-    </Touch>
+    </Target>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Modal, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button } from './Button';
 import { Overlay } from './Overlay';
@@ -33,16 +32,13 @@ export function ConfirmDialog({ question, onConfirm, onClose }: Props): ReactEle
       // Otherwise iOS would turn the screen upright for it.
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
     >
-      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-      <GestureHandlerRootView>
-        <Overlay title={question.title}>
-          <Text variant="muted">{question.message}</Text>
-          <View style={layout.stack}>
-            <Button title={question.action} tone="danger" onPress={confirm} />
-            <Button title="Cancel" onPress={onClose} />
-          </View>
-        </Overlay>
-      </GestureHandlerRootView>
+      <Overlay title={question.title}>
+        <Text variant="muted">{question.message}</Text>
+        <View style={layout.stack}>
+          <Button title={question.action} tone="danger" onPress={confirm} />
+          <Button title="Cancel" onPress={onClose} />
+        </View>
+      </Overlay>
     </Modal>
   );
 }

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
+import { Touch } from './Touch';
 import { layout } from './layout';
 
-import { COLORS, PRESSED_OPACITY, SPACE } from '@/constants/theme';
+import { COLORS, SPACE } from '@/constants/theme';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
-  pressed: { opacity: PRESSED_OPACITY },
   track: { width: 48, padding: 3, borderRadius: 14, borderWidth: 1, borderColor: COLORS.muted },
   trackOn: { alignItems: 'flex-end', backgroundColor: COLORS.text, borderColor: COLORS.text },
   knob: { width: 20, height: 20, borderRadius: 10, backgroundColor: COLORS.muted },
@@ -24,17 +24,17 @@ interface Props {
 /** The whole row is the switch, since the platform's own is under 44 pt tall. */
 export function Toggle({ name, isOn, onChange }: Props): ReactElement {
   return (
-    <Pressable
+    <Touch
       role="switch"
       aria-label={name}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
-      style={({ pressed }) => [layout.ruled, styles.row, pressed && styles.pressed]}
+      style={[layout.ruled, styles.row]}
     >
       <Text style={layout.fill}>{name}</Text>
       <View style={[styles.track, isOn && styles.trackOn]}>
         <View style={[styles.knob, isOn && styles.knobOn]} />
       </View>
-    </Pressable>
+    </Touch>
   );
 }

@@ -58,6 +58,8 @@ export function createSound(openPlayers: () => Promise<Players>): Sound {
     silence() {
       mix = null;
       playing = null;
+      // Players that failed to open get another try at the next start.
+      opening?.catch(() => (opening = null));
       for (const name of ['ambient', 'warp', 'chime'] as const) {
         withPlayers(({ [name]: player }) => {
           // Both systems may restart a player when the app returns to the foreground.

@@ -14,6 +14,7 @@ import type { Thumbs } from '@/modules/flight/thumbs';
 import { adaptExposure } from '@/modules/sky/exposure';
 import { type Label, placeLabels } from '@/modules/sky/labels';
 import { nebulaColorAt } from '@/modules/sky/nebulaClock';
+import { prizeSpotIn } from '@/modules/sky/prizeSpot';
 import { skyViewOf } from '@/modules/sky/skyView';
 
 /** What one frame hands to the next. */
@@ -57,8 +58,11 @@ export function runFrame(
     exposureMag,
     motion,
   });
+  const prize = prizeSpotIn(view, flight.prize.position);
+  const { area, obstacles } = layout.labelSpace;
+  const space = { area, obstacles: prize ? [...obstacles, prize.box] : obstacles };
   const labels = settings.labelsOn
-    ? placeLabels(stage.world.namedStars, view, layout.labelSpace, scene.labels, elapsedSec)
+    ? placeLabels(stage.world.namedStars, view, space, scene.labels, elapsedSec)
     : [];
 
   const canvas = stage.recorder.beginRecording();
@@ -66,7 +70,7 @@ export function runFrame(
   const starsInView = stage.drawStars(canvas, view);
   stage.drawLabels(canvas, labels);
   stage.drawRadarBacking(canvas, layout.radarCentre);
-  stage.drawPrize(canvas, view, flight.prize.position, flight.stats.elapsedSec, motion);
+  if (prize) stage.drawPrize(canvas, prize, flight.stats.elapsedSec, motion);
   stage.drawBurst(canvas, layout.viewport, flight.sinceCollectionSec, motion);
   stage.drawRadar(canvas, layout.radarCentre, flight.radar, flight.pulsePhase, motion);
   stage.drawGuidance(canvas, layout, flight.radar);

@@ -8,13 +8,14 @@ import {
   LABEL_RANGE_PC,
   LABEL_ROWS_PT,
   LABEL_SETTLE_SEC,
+  LABEL_SLACK_PT,
   MAX_LABELS,
 } from '@/constants/labels';
 import { toCameraFrame } from '@/models/camera';
 import { clamp } from '@/models/scalar';
 import { type NamedStar, starsWithin } from '@/models/star';
 import { dot } from '@/models/vec3';
-import { type Box, isOnScreen, overlaps, type Point, project } from '@/models/viewport';
+import { type Box, grown, isOnScreen, overlaps, type Point, project } from '@/models/viewport';
 
 export interface Label {
   readonly name: string;
@@ -34,18 +35,21 @@ interface Sighting {
   readonly name: string;
   readonly at: Point;
   readonly distanceSq: number;
+  readonly last: Label | undefined;
 }
 
 function nearestOnScreen(
   stars: readonly NamedStar[],
   { position, axes, viewport }: SkyView,
+  previous: readonly Label[],
 ): Sighting[] {
   const sightings: Sighting[] = [];
   for (const star of starsWithin(stars, position, LABEL_RANGE_PC)) {
     const local = toCameraFrame(star, position, axes);
     const at = project(local, viewport);
-    if (at && isOnScreen(at, viewport)) {
-      sightings.push({ name: star.name, at, distanceSq: dot(local, local) });
+    const last = previous.find(({ name }) => name === star.name);
+    if (at && isOnScreen(at, viewport, last ? 0 : LABEL_SLACK_PT)) {
+      sightings.push({ name: star.name, at, distanceSq: dot(local, local), last });
     }
   }
   return sightings.sort((a, b) => a.distanceSq - b.distanceSq).slice(0, MAX_LABELS);
@@ -58,9 +62,14 @@ function boxFor({ name, at }: Sighting, rowPt: number, area: Box): Box {
   return { x, y: at.y + rowPt, width, height: LABEL_HEIGHT_PT };
 }
 
-/** A label that has just moved keeps its row while it can, so that it never flickers between two. */
+/** A label that has just moved keeps its row while it can. */
 function rowsToTry(last: Label | undefined): readonly number[] {
   return last && last.ageSec < LABEL_SETTLE_SEC ? [last.rowPt, ...LABEL_ROWS_PT] : LABEL_ROWS_PT;
+}
+
+function isFree(box: Box, area: Box, taken: readonly Box[]): boolean {
+  const isInside = box.y >= area.y && box.y + box.height <= area.y + area.height;
+  return isInside && !taken.some((other) => overlaps(box, other));
 }
 
 /** Nearest first. A star with no free row near it goes without. */
@@ -73,14 +82,13 @@ export function placeLabels(
 ): Label[] {
   const labels: Label[] = [];
   const taken = [...obstacles];
-  for (const sighting of nearestOnScreen(stars, view)) {
-    const last = previous.find(({ name }) => name === sighting.name);
+  for (const sighting of nearestOnScreen(stars, view, previous)) {
+    const { name, last } = sighting;
     for (const rowPt of rowsToTry(last)) {
       const box = boxFor(sighting, rowPt, area);
-      const isInside = box.y >= area.y && box.y + box.height <= area.y + area.height;
-      if (!isInside || taken.some((other) => overlaps(box, other))) continue;
-      const ageSec = last?.rowPt === rowPt ? last.ageSec + elapsedSec : 0;
-      labels.push({ name: sighting.name, box, rowPt, ageSec });
+      const isHeld = last?.rowPt === rowPt;
+      if (!isFree(isHeld ? box : grown(box, LABEL_SLACK_PT), area, taken)) continue;
+      labels.push({ name, box, rowPt, ageSec: isHeld ? last.ageSec + elapsedSec : 0 });
       taken.push(box);
       break;
     }

@@ -41,7 +41,8 @@ export function upsert(history: History, session: Session): History {
 export function closeInterrupted(history: History): History {
   return history.flatMap((entry) => {
     if (entry.session?.status !== 'active') return entry;
-    return isTooShort(entry.session) ? [] : entryOf({ ...entry.session, status: 'completed' });
+    if (isTooShort(entry.session)) return [];
+    return entryOf({ ...JSON.parse(entry.json), status: 'completed' });
   });
 }
 

@@ -1,0 +1,127 @@
+import { expect } from '@playwright/test';
+
+import { READOUT_MS } from './support/game';
+import { test } from './support/test';
+
+const OPEN_SKY = { x: 0, y: 70, width: 320, height: 280 };
+const isStarlight = (_red, green) => green > 70;
+
+test('acceptance 7 and 10: two thumbs collect three prizes, which outlast a relaunch', async ({
+  game,
+  page,
+}) => {
+  await game.open();
+  await game.fly();
+  await game.collect(3);
+  expect(await game.felt('chime')).toHaveLength(3);
+  expect(await game.felt('vibration')).toHaveLength(3);
+  await game.end();
+  await expect(page.getByText('Prizes3', { exact: true }).last()).toBeVisible();
+
+  await game.relaunch();
+  await expect(page.getByTestId('total-prizes')).toHaveText('3');
+  await game.tap('History');
+  await expect(page.getByTestId('history-row')).toContainText(['3 prizes']);
+});
+
+test('acceptance 2: the starfield renders with the network off', async ({ game, context }) => {
+  await game.open();
+  await context.setOffline(true);
+  await game.fly();
+  expect(await game.countPixels(isStarlight, OPEN_SKY)).toBeGreaterThan(300);
+});
+
+test('acceptance 5: full throttle brings the badge, streaks and one warp sound', async ({
+  game,
+  page,
+}) => {
+  await game.open();
+  await game.fly();
+  const asPoints = await game.countPixels(isStarlight, OPEN_SKY);
+  await expect(page.getByTestId('hud-warp')).toHaveCount(0);
+
+  await game.setThrottle(1);
+  await game.run(READOUT_MS);
+  await expect(page.getByTestId('hud-speed')).toHaveText('100%');
+  await expect(page.getByTestId('hud-warp')).toHaveText('WARP');
+  expect(await game.countPixels(isStarlight, OPEN_SKY)).toBeGreaterThan(1.5 * asPoints);
+  await game.run(1500);
+  expect(await game.felt('warp')).toHaveLength(1);
+});
+
+test('the game can be played in landscape, with Reduce Motion on', async ({ game, page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await game.open();
+  await game.fly();
+  await game.collect(1);
+  expect(await game.hud('prizes')).toBe(1);
+});
+
+test('each hint goes when its thumb is first used, and for good after "Don\'t show again"', async ({
+  game,
+  page,
+}) => {
+  const hints = page.getByText(/^Drag /).filter({ visible: true });
+  await game.open();
+  await game.fly();
+  await expect(hints).toHaveCount(2);
+  await game.steer(5, 0);
+  await game.run(READOUT_MS);
+  await expect(hints).toHaveText([/fly/]);
+  await game.letGo();
+
+  await game.pause();
+  await game.tap('How to Play');
+  await game.tap("Don't show again");
+  await game.relaunch();
+  await game.fly();
+  await expect(hints).toHaveCount(0);
+});
+
+test('How to Play returns to the same paused flight', async ({ game }) => {
+  await game.open();
+  await game.fly();
+  await game.setThrottle(0.5);
+  await game.run(1200);
+  await game.fingers.lift('right');
+  await game.pause();
+  const before = await game.radar();
+
+  await game.tap('How to Play');
+  await game.run(5000);
+  await game.tap('Got it');
+  await expect(game.button('Resume')).toBeVisible();
+  expect([await game.radar(), await game.hud('time')]).toEqual([before, 1]);
+
+  await game.tap('Resume');
+  await game.run(500);
+  expect((await game.radar()).distance).toBeLessThan(before.distance);
+  expect(await game.countPixels(isStarlight, OPEN_SKY)).toBeGreaterThan(200);
+});
+
+test('going to the background pauses, and the time away is not counted', async ({ game, page }) => {
+  await game.open();
+  await game.fly();
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expect(game.button('Resume')).toBeVisible();
+  await page.clock.fastForward(60_000);
+  await game.tap('Resume');
+  await game.run(1100);
+  expect(await game.hud('time')).toBe(1);
+});
+
+for (const file of ['stars-*.js', 'star-atlas.*.png']) {
+  test(`without ${file}, Home says so and Fly is disabled`, async ({ game, page }) => {
+    await page.route(`**/${file}`, (route) => route.abort());
+    await page.goto('/');
+    await game.tap('Got it');
+    await expect(page.getByRole('alert')).toHaveText(
+      'Star data could not be loaded — reinstall the app',
+    );
+    await expect(game.button('Fly')).toBeDisabled();
+  });
+}

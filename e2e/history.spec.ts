@@ -1,0 +1,162 @@
+import { expect } from '@playwright/test';
+
+import { manySessions, sessionNumber } from '../test/sessions';
+
+import { test } from './support/test';
+
+const totals = (page) => page.getByTestId(/^total-|^best-/);
+const rows = (page) => page.getByTestId('history-row');
+const TWO = [sessionNumber(1, { prizes: 2 }), sessionNumber(2, { prizes: 5 })];
+
+async function swipeAway(game, row) {
+  const { x, y, width, height } = await row.boundingBox();
+  await game.fingers.swipe(
+    { x: x + width - 20, y: y + height / 2 },
+    { x: x + 60, y: y + height / 2 },
+  );
+}
+
+test('acceptance 1: How to Play opens once, and then Home shows zero totals', async ({
+  game,
+  page,
+}) => {
+  await page.goto('/');
+  await expect(game.heading('How to Play')).toBeVisible();
+  await game.tap('Got it');
+  await expect(totals(page)).toHaveText(['0', '0', '0']);
+  await game.relaunch();
+  await expect(game.heading('How to Play')).toBeHidden();
+});
+
+test('acceptance 11: a swipe deletes after a question, and Clear all empties the list', async ({
+  game,
+  page,
+}) => {
+  await game.open({ sessions: TWO });
+  await expect(totals(page)).toHaveText(['7', '2', '5']);
+  await game.tap('History');
+  await swipeAway(game, rows(page).last());
+  await game.confirm('Cancel');
+  await expect(rows(page)).toContainText(['5 prizes', '2 prizes']);
+  await swipeAway(game, rows(page).first());
+  await game.confirm('Delete');
+  await expect(rows(page)).toContainText(['2 prizes']);
+  await game.tap('Back');
+  await expect(totals(page)).toHaveText(['2', '1', '2']);
+
+  await game.relaunch();
+  await game.tap('History');
+  await expect(rows(page)).toHaveCount(1);
+  await game.tap('Clear all');
+  await game.confirm('Clear all');
+  await expect(page.getByText('No flights yet — tap Fly to start.')).toBeVisible();
+  await game.relaunch();
+  await expect(totals(page)).toHaveText(['0', '0', '0']);
+});
+
+test('acceptance 12: a flight cut off by a crash is completed with its last save', async ({
+  game,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await game.open();
+  await game.fly();
+  await game.setThrottle(0.2);
+  await game.run(13_000);
+  const [saved] = await game.stored('sessions');
+  expect(saved).toMatchObject({
+    status: 'active',
+    durationSec: 10,
+    distancePc: expect.closeTo(20, 0),
+  });
+
+  await game.fingers.cancel();
+  await game.relaunch();
+  await game.tap('History');
+  await expect(rows(page)).toContainText(['10 seconds']);
+  expect(await game.stored('sessions')).toEqual([{ ...saved, status: 'completed' }]);
+});
+
+test('Session Detail shows every field, and deletes without a swipe', async ({ game, page }) => {
+  await game.open({ sessions: TWO });
+  await game.tap('History');
+  await rows(page).first().tap();
+  for (const text of [
+    '1 minute 35 seconds',
+    '1234.6 pc',
+    '41.3 pc/s',
+    '12.3 s',
+    'completed',
+    'Citalá',
+    TWO[1].id,
+  ]) {
+    await expect(page.getByText(text).filter({ visible: true })).toHaveCount(1);
+  }
+  await game.tap('Delete');
+  await game.confirm('Delete');
+  await expect(rows(page)).toContainText(['2 prizes']);
+});
+
+test('a mouse can swipe a row, without opening it', async ({ game, page }) => {
+  await game.open({ sessions: TWO });
+  await game.tap('History');
+  await rows(page)
+    .first()
+    .hover({ position: { x: 300, y: 20 } });
+  await page.mouse.down();
+  await page.mouse.move(240, 76, { steps: 10 });
+  await page.mouse.up();
+  await game.confirm('Cancel');
+  await expect(game.heading('History')).toBeVisible();
+});
+
+test('a flight that was too short says so, and Fly Again starts afresh', async ({ game, page }) => {
+  await game.open();
+  await game.fly();
+  await game.run(2000);
+  await game.end();
+  await expect(page.getByRole('alert')).toHaveText('This flight was too short to save.');
+  expect(await game.stored('sessions')).toEqual([]);
+  await game.fly('Fly Again');
+  expect(await game.hud('time')).toBe(0);
+});
+
+test('a long history mounts only the rows near the screen, and scrolls by touch', async ({
+  game,
+  page,
+}) => {
+  await game.open({ sessions: manySessions(4000) });
+  await game.tap('History');
+  const newest = await rows(page).first().innerText();
+  await game.fingers.swipe({ x: 200, y: 700 }, { x: 200, y: 150 });
+  await expect(rows(page).filter({ hasText: newest.split('\n')[0] })).not.toBeInViewport();
+  expect(await rows(page).count()).toBeLessThan(70);
+});
+
+test('damaged history is reported and kept, until Reset all data', async ({ game, page }) => {
+  const notice = page.getByRole('alert').filter({ visible: true });
+  await game.open({ sessions: '[{"id":' });
+  await expect(notice).toContainText("history won't be saved");
+  await game.fly();
+  await game.collect(1);
+  await game.end();
+  await game.tap('Home');
+  await expect(page.getByTestId('total-prizes')).toHaveText('1');
+  expect(await page.evaluate(() => localStorage.sessions)).toBe('[{"id":');
+
+  await game.tap('Settings');
+  await game.tap('Reset all data');
+  await game.confirm('Reset all data');
+  await expect(notice).toHaveCount(0);
+  expect(await game.stored('sessions')).toBeNull();
+});
+
+test('a full history says so, and keeps every old flight', async ({ game, page }) => {
+  const old = manySessions(Math.floor(1_799_999 / (Buffer.byteLength(JSON.stringify(TWO[0])) + 1)));
+  await game.open({ sessions: old });
+  await game.fly();
+  await game.collect(1);
+  await game.end();
+  await expect(page.getByRole('alert').filter({ visible: true })).toContainText('History is full');
+  expect(await page.evaluate(() => localStorage.sessions)).toBe(JSON.stringify(old));
+});

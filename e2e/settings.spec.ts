@@ -1,0 +1,83 @@
+import { expect } from '@playwright/test';
+
+import { manySessions } from '../test/sessions';
+
+import { test } from './support/test';
+
+const SIRIUS_LABEL = { x: 45, y: 528, width: 52, height: 20 };
+const isInk = (red, green) => red > 130 && green > 130;
+
+/** Changes settings on their screen, relaunches, and takes off. */
+async function flyAfter(game, change) {
+  await game.open();
+  await game.tap('Settings');
+  await change();
+  await game.relaunch();
+  await game.fly();
+}
+
+async function slide(game, page, name, from, to) {
+  const { x, y, width, height } = await page.getByRole('slider', { name }).boundingBox();
+  const at = (share) => ({ x: x + share * width, y: y + height / 2 });
+  await game.fingers.swipe(at(from), at(to));
+}
+
+const toggle = (page, name) => page.getByRole('switch', { name }).tap();
+
+for (const [off, on, name] of [
+  ['chime', 'vibration', 'Sound'],
+  ['vibration', 'chime', 'Haptics'],
+]) {
+  test(`with ${name} off, a collection has its ${on} and no ${off}`, async ({ game, page }) => {
+    await flyAfter(game, () => toggle(page, name));
+    await game.collect(1);
+    expect([(await game.felt(off)).length, (await game.felt(on)).length]).toEqual([0, 1]);
+  });
+}
+
+test('acceptance 8: Sirius is labelled, unless Star labels is off', async ({ game, page }) => {
+  const inkAfter = async (change) => {
+    await flyAfter(game, change);
+    await game.run(400);
+    const ink = await game.countPixels(isInk, SIRIUS_LABEL);
+    await page.clock.resume();
+    return ink;
+  };
+  expect(await inkAfter(() => undefined)).toBeGreaterThan(50);
+  expect(await inkAfter(() => toggle(page, 'Star labels'))).toBeLessThan(15);
+});
+
+test('with Invert pitch on, dragging up drops the nose', async ({ game, page }) => {
+  await flyAfter(game, () => toggle(page, 'Invert pitch'));
+  const before = await game.radar();
+  await game.steer(0, -50);
+  await game.run(600);
+  expect((await game.radar()).up).toBeGreaterThan(before.up + 10);
+});
+
+test('the sliders set the volume and the rate of turn', async ({ game, page }) => {
+  await flyAfter(game, async () => {
+    await slide(game, page, 'Master volume', 0.8, 0.5);
+    await slide(game, page, 'Steering sensitivity', 0.33, 1);
+    await expect(page.getByText(/^(50%|2\.0×)$/)).toHaveCount(2);
+  });
+  expect(await game.felt('ambient')).toMatchObject([{ volume: expect.closeTo(0.1) }]);
+  const before = await game.radar();
+  await game.steer(50, 0);
+  await game.run(1000);
+  expect(before.right - (await game.radar()).right).toBeGreaterThan(55);
+});
+
+test('Reset all data asks, and then clears history and settings', async ({ game, page }) => {
+  await game.open({ sessions: manySessions(2), settings: { soundOn: false } });
+  await game.tap('Settings');
+  await game.tap('Reset all data');
+  await game.confirm('Cancel');
+  await expect(page.getByRole('switch', { name: 'Sound' })).not.toBeChecked();
+  await game.tap('Reset all data');
+  await game.confirm('Reset all data');
+  await expect(page.getByTestId('total-sessions')).toHaveText('0');
+  await game.tap('Settings');
+  await expect(page.getByRole('switch', { name: 'Sound' })).toBeChecked();
+  expect([await game.stored('sessions'), await game.stored('settings')]).toEqual([null, null]);
+});

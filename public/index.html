@@ -1,0 +1,37 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      html {
+        background: #05060f;
+        color-scheme: dark;
+        /* A drag must never reload the page or go back. */
+        overscroll-behavior: none;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* These take sideways drags, and leave upright ones to scroll the page. */
+      [role='slider'],
+      [data-testid='swipeable'] {
+        touch-action: pan-y !important;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This game needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,83 @@
+import { assert, property } from 'fast-check';
+
+import { placeFirstPrize, placeNextPrize } from './route';
+
+import { START_CAMERA, toCameraFrame } from '@/models/camera';
+import { axesOf } from '@/models/quat';
+import { seededRandom } from '@/models/random';
+import { RAD_PER_DEG } from '@/models/scalar';
+import { distance, distanceSqToSegment, length, ORIGIN } from '@/models/vec3';
+import { isOnScreen, overlaps, project, squareAround } from '@/models/viewport';
+import { camera, seed } from '@test/arbitraries';
+import { realCatalog } from '@test/catalogs';
+import { layoutFor } from '@test/drawing';
+import { fromStart } from '@test/flying';
+
+const localTo = (from, point) => toCameraFrame(point, from.position, axesOf(from.orientation));
+const offCentreDeg = (local) => Math.acos(local.z / length(local)) / RAD_PER_DEG;
+const next = (from, value, namedStars = [], passed = []) =>
+  placeNextPrize(from, { random: seededRandom(value), namedStars, passed });
+
+function expectLegal(local) {
+  expect(length(local)).toBeGreaterThanOrEqual(40 - 1e-9);
+  expect(length(local)).toBeLessThanOrEqual(80 + 1e-9);
+  expect(offCentreDeg(local)).toBeLessThanOrEqual(30 + 1e-6);
+}
+
+test.each([60, 3000])(
+  'every spawn is 40 to 80 pc away and within 30°, up to %d pc out',
+  (rangePc) => {
+    assert(
+      property(camera(rangePc), seed, (from, value) => {
+        expectLegal(localTo(from, next(from, value, realCatalog.namedStars)));
+      }),
+    );
+  },
+);
+
+test.each([
+  [320, 568],
+  [390, 844],
+  [844, 390],
+  [568, 320],
+])('the first prize is legal, off centre and in the clear at %d×%d', (width, height) => {
+  const { viewport, labelSpace, gauge, radarCentre } = layoutFor({ width, height });
+  assert(
+    property(seed, (value) => {
+      const local = localTo(START_CAMERA, placeFirstPrize(START_CAMERA, seededRandom(value)));
+      const at = project(local, viewport);
+      expectLegal(local);
+      expect(offCentreDeg(local)).toBeGreaterThan(10);
+      expect(isOnScreen(at, viewport, 15) && at.y > labelSpace.area.y + 15).toBe(true);
+      expect(overlaps(squareAround(at, 15), gauge)).toBe(false);
+      expect(distance({ ...at, z: 0 }, { ...radarCentre, z: 0 })).toBeGreaterThan(90);
+    }),
+  );
+});
+
+test('far out, the route bends toward the Sun', () => {
+  const passingBy = { ...START_CAMERA, position: fromStart({ x: 500 }) };
+  assert(
+    property(seed, (value) => {
+      const local = localTo(passingBy, next(passingBy, value));
+      expect(local.x / length(local)).toBeLessThan(-0.2);
+    }),
+  );
+});
+
+test('the route leads past a named star, unless that was passed already', () => {
+  const star = { name: 'Beacon', ...fromStart({ x: 8, z: 30 }) };
+  const timesLedPast = (passed) =>
+    Array.from({ length: 100 }, (_, value) => next(START_CAMERA, value, [star], passed)).filter(
+      (prize) => distanceSqToSegment(star, ORIGIN, prize) < 25,
+    ).length;
+  expect(timesLedPast([])).toBeGreaterThan(80);
+  expect(timesLedPast(['Beacon'])).toBeLessThan(25);
+});
+
+test('routes differ from seed to seed', () => {
+  const prizes = [1, 2, 3, 4, 5].map(
+    (value) => next(START_CAMERA, value, realCatalog.namedStars).x,
+  );
+  expect(new Set(prizes).size).toBe(5);
+});

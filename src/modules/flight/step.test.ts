@@ -1,0 +1,123 @@
+import { assert, property } from 'fast-check';
+
+import { moveCamera } from './motion';
+import { startFlight, stepFlight } from './step';
+
+import { START_CAMERA, toCameraFrame } from '@/models/camera';
+import { axesOf } from '@/models/quat';
+import { seededRandom } from '@/models/random';
+import { distance } from '@/models/vec3';
+import { seed } from '@test/arbitraries';
+import { realCatalog } from '@test/catalogs';
+import { controlsAt, flightToward, flownFor, fromStart, hold, worldOf } from '@test/flying';
+
+const FULL = controlsAt(1);
+const aside = flightToward(fromStart({ x: 100 }));
+const count = (steps, event) => steps.filter(({ events }) => events[event]).length;
+
+describe('motion', () => {
+  test.each([
+    [0, 0],
+    [0.5, 12.5],
+    [1, 50],
+  ])('a throttle of %d flies %d pc in a second', (throttle, parsecs) => {
+    const { camera, stats } = flownFor(aside, controlsAt(throttle), 1);
+    expect(distance(camera.position, fromStart({ z: parsecs }))).toBeCloseTo(0);
+    expect(stats).toMatchObject({ distancePc: expect.closeTo(parsecs), topSpeedPc: parsecs });
+  });
+
+  test('acceptance 4: dragging right yaws right, and the turn stops on release', () => {
+    const turned = flownFor(aside, controlsAt(0, { x: 100, y: 0 }), 0.5);
+    const { forward } = axesOf(turned.camera.orientation);
+    const heading = toCameraFrame(forward, START_CAMERA.position, axesOf(START_CAMERA.orientation));
+    expect(Math.atan2(heading.x, heading.z)).toBeCloseTo(0.6);
+    expect(flownFor(turned, controlsAt(0), 1).radar.yawRad).toBeCloseTo(turned.radar.yawRad, 9);
+  });
+
+  test('a long frame moves the ship 50 ms, but counts its whole time', () => {
+    const { stats } = stepFlight(aside, FULL, 2, worldOf()).flight;
+    expect(stats).toMatchObject({ distancePc: expect.closeTo(2.5), elapsedSec: 2, warpSec: 2 });
+  });
+
+  test('the orientation is still a unit quaternion after an hour of turning', () => {
+    const random = seededRandom(1);
+    let camera = START_CAMERA;
+    for (let frame = 0; frame < 3600 * 60; frame++) {
+      const turn = { yaw: 3 * random() - 1.5, pitch: 3 * random() - 1.5 };
+      camera = moveCamera(camera, { ...FULL, turn }, 1 / 60);
+    }
+    expect(Math.hypot(...Object.values(camera.orientation))).toBeCloseTo(1, 12);
+  });
+});
+
+describe('the warp sound', () => {
+  const inWarp = flownFor(aside, FULL, 0.1);
+
+  test('acceptance 5: plays once on entering warp, which starts above 30 pc/s', () => {
+    expect(count(hold(aside, controlsAt(0.774), 1), 'warpSounds')).toBe(0);
+    expect(count(hold(aside, controlsAt(0.775), 3), 'warpSounds')).toBe(1);
+  });
+
+  test.each([
+    [0.9, 0],
+    [1.1, 1],
+  ])('after %d s out of warp it plays %d times', (seconds, times) => {
+    expect(count(hold(flownFor(inWarp, controlsAt(0), seconds), FULL, 1), 'warpSounds')).toBe(
+      times,
+    );
+  });
+});
+
+describe('the prize', () => {
+  test.each([
+    [1.49, 1],
+    [1.51, 0],
+  ])('passing at %d pc between two frames collects %d', (missPc, prizes) => {
+    const flight = flightToward(fromStart({ x: missPc, z: 11.25 }));
+    expect(flownFor(flight, FULL, 0.4, { hertz: 20 }).stats.prizes).toBe(prizes);
+  });
+
+  test('the count, the burst and the next dot come in the same step', () => {
+    const steps = hold(flightToward(fromStart({ z: 10 })), FULL, 0.3);
+    const { flight } = steps.find(({ events }) => events.collected);
+    expect(count(steps, 'collected')).toBe(1);
+    expect(flight).toMatchObject({ stats: { prizes: 1 }, sinceCollectionSec: 0 });
+    expect(flight.radar.distancePc).toBeGreaterThanOrEqual(40);
+  });
+
+  test('respawns ahead, uncounted, once it is over 300 pc away', () => {
+    const start = flightToward(fromStart({ z: -290 }));
+    expect(flownFor(start, FULL, 0.18).prize).toBe(start.prize);
+    const { radar, stats } = flownFor(start, FULL, 0.22);
+    expect(radar).toMatchObject({ isBehind: false });
+    expect(stats.prizes).toBe(0);
+  });
+
+  test('the same seed gives the same flight', () => {
+    assert(property(seed, (value) => void expect(startFlight(value)).toEqual(startFlight(value))));
+  });
+});
+
+describe('named stars', () => {
+  const star = (name, local) => ({ name, ...fromStart(local) });
+
+  test('are passed within 5 pc of the whole segment, each once', () => {
+    const world = worldOf([
+      star('Grazed', { x: 4.99, z: 11.25 }),
+      star('Missed', { x: 5.01, z: 20 }),
+      star('Hit', { z: 30 }),
+    ]);
+    const { stats } = flownFor(aside, FULL, 1, { hertz: 20, world });
+    expect(stats.namedStarsPassed).toEqual(['Grazed', 'Hit']);
+  });
+
+  test('are not passed by a ship that never leaves the Sun', () => {
+    const world = worldOf(realCatalog.namedStars);
+    expect(
+      flownFor(aside, controlsAt(0, { x: 50, y: 0 }), 1, { world }).stats.namedStarsPassed,
+    ).toEqual([]);
+    expect(flownFor(aside, controlsAt(0.1), 0.1, { world }).stats.namedStarsPassed).toContain(
+      'Sirius',
+    );
+  });
+});

@@ -1,0 +1,154 @@
+import { burstPainter } from './burst';
+import { smallFont } from './kit';
+import { nebulaPainter } from './nebula';
+import { prizePainter } from './prize';
+import { radarBackingPainter, radarPainter } from './radar';
+import { starPainter } from './stars';
+
+import { RADAR_COLORS } from '@/constants/theme';
+import { START_CAMERA } from '@/models/camera';
+import { facing } from '@/models/quat';
+import { normalize } from '@/models/vec3';
+import { viewportOf } from '@/models/viewport';
+import { prizeSpotIn } from '@/modules/sky/prizeSpot';
+import { catalogOf, realCatalog } from '@test/catalogs';
+import { art, PHONE, rasterise } from '@test/drawing';
+import { flightToward, fromStart } from '@test/flying';
+import { viewOf } from '@test/sky';
+
+const SMALL = { width: 60, height: 60 };
+const range = (count) => Array.from({ length: count }, (_, index) => index);
+
+describe('stars', () => {
+  /** The light from one star, this many points right of the middle of the screen. */
+  function lightOf(mag, rightPt, downPt = 0) {
+    const star = {
+      ...fromStart({ x: (100 * rightPt) / 30, y: (-100 * downPt) / 30, z: 100 }),
+      mag,
+    };
+    const draw = starPainter(art, catalogOf([star]));
+    return rasterise(SMALL, (canvas) => draw(canvas, viewOf(START_CAMERA, { size: SMALL })))
+      .totalLight;
+  }
+
+  test.each([5, 6, 7])(
+    'one of magnitude %d varies under 10%% as it moves in 0.1 px steps',
+    (mag) => {
+      const lights = range(11).flatMap((step) => [
+        lightOf(mag, step / 10),
+        lightOf(mag, step / 10, step / 10),
+      ]);
+      expect(Math.min(...lights)).toBeGreaterThan(0.9 * Math.max(...lights));
+    },
+  );
+
+  test('one fades to almost nothing before the faint limit', () => {
+    expect(lightOf(7.95, 0)).toBeLessThan(0.03 * lightOf(6, 0));
+  });
+
+  test('there is no step in light where a dot becomes a core, or gains a glare', () => {
+    expect(lightOf(3.95, 0) / lightOf(4.05, 0)).toBeCloseTo(1.1, 0.5);
+    expect(lightOf(2.55, 0) / lightOf(2.65, 0)).toBeCloseTo(1.1, 0.5);
+  });
+
+  test('even the brightest has left the screen before it stops being drawn', () => {
+    expect(lightOf(-6, 30)).toBeGreaterThan(10_000);
+    expect(lightOf(-6, 35.9)).toBeLessThan(10);
+  });
+
+  test('a glare falls to nothing inside its square', () => {
+    const size = { width: 400, height: 400 };
+    const draw = starPainter(art, catalogOf([{ ...fromStart({ z: 100 }), mag: -20 }]));
+    const { at } = rasterise(size, (canvas) => draw(canvas, viewOf(START_CAMERA, { size })));
+    expect(at(260, 200)[0]).toBeGreaterThan(5);
+    expect(range(280).filter((step) => at(339, 60 + step)[0] > 0)).toEqual([]);
+  });
+});
+
+test.each([
+  ['the south pole, where four folds meet', { x: 0.01, y: 0, z: -1 }],
+  ['the equator', { x: 1, y: 0, z: 0 }],
+])('the nebula has no seam at %s', (_, heading) => {
+  const size = PHONE;
+  const view = viewOf({ ...START_CAMERA, orientation: facing(normalize(heading)) }, { size });
+  const { at } = rasterise(size, (canvas) => nebulaPainter(art)(canvas, view, [0, 0, 128]));
+  const blue = range(844).map((y) => range(390).map((x) => at(x, y)[2]));
+  const steps = blue
+    .slice(1)
+    .flatMap((row, y) => row.slice(1).map((value, x) => Math.abs(value - blue[y][x])));
+  expect(steps.reduce((max, step) => Math.max(max, step))).toBeLessThan(7);
+  expect(new Set(blue.flat()).size).toBeGreaterThan(40);
+});
+
+test('the font draws all 392 names', () => {
+  const font = smallFont(art.regular);
+  expect(realCatalog.namedStars.filter(({ name }) => font.getGlyphIDs(name).includes(0))).toEqual(
+    [],
+  );
+  expect(font.getGlyphIDs('★')).toEqual([0]);
+});
+
+test('the prize is plain from 80 pc, and grows as it nears', () => {
+  const draw = prizePainter();
+  const widthAt = (z) => {
+    const { at } = rasterise(PHONE, (canvas) =>
+      draw(canvas, prizeSpotIn(viewOf(START_CAMERA), fromStart({ z })), 0, 1),
+    );
+    return range(390).filter((x) => at(x, 422)[0] > 60).length;
+  };
+  expect(widthAt(80)).toBeGreaterThan(20);
+  expect(widthAt(40)).toBeGreaterThan(widthAt(80));
+  expect(widthAt(10)).toBeGreaterThan(2 * widthAt(40));
+});
+
+describe('the burst', () => {
+  function particlesAt(ageSec, motion = 1) {
+    const places = [];
+    const canvas = new Proxy(
+      {},
+      { get: (_, name) => (x, y) => name === 'translate' && places.push({ x, y }) },
+    );
+    burstPainter()(canvas, viewportOf(PHONE), ageSec, motion);
+    return places.map(({ x, y }) => Math.hypot(x - 195, y - 422));
+  }
+
+  test('acceptance 7: 16 particles fly outward for 0.8 s, all on the screen', () => {
+    const [early, late] = [particlesAt(0.1), particlesAt(0.79)];
+    expect([early.length, late.length, particlesAt(0.8).length]).toEqual([16, 16, 0]);
+    expect(late.every((outPt, at) => outPt > early[at] && outPt <= 195)).toBe(true);
+  });
+
+  test('flies less far with Reduce Motion', () => {
+    expect(Math.max(...particlesAt(0.79, 0.3))).toBeLessThan(Math.min(...particlesAt(0.79)));
+  });
+});
+
+describe('the radar', () => {
+  const size = { width: 170, height: 170 };
+  const centre = { x: 85, y: 85 };
+  const drawn = (radar, ground) =>
+    rasterise(size, (canvas) => {
+      canvas.drawColor(Float32Array.of(...ground, 1));
+      radarBackingPainter()(canvas, centre);
+      radarPainter()(canvas, centre, { ...radar, dot: { x: 0.5, y: 0.5 } }, 0, 1);
+    });
+  const reading = (z) => flightToward(fromStart({ x: 5, z })).radar;
+  const grey = ([r, g, b]) => 0.3 * r + 0.59 * g + 0.11 * b;
+
+  test('acceptance 6: the dot is red, yellow and then green', () => {
+    const hex = (z) => `#${Buffer.from(drawn(reading(z), [0, 0, 0]).at(121, 121)).toString('hex')}`;
+    expect([60, 30, 10].map(hex)).toEqual(Object.values(RADAR_COLORS));
+  });
+
+  test('in greyscale, on a ground brighter than any nebula, each band has a shape of its own', () => {
+    const shapes = [60, 30, 10, -10].map((z) => {
+      const { at } = drawn(reading(z), [0.6, 0.6, 0.6]);
+      return range(256).map((pixel) => grey(at(113 + (pixel % 16), 113 + (pixel >> 4))) > 90);
+    });
+    shapes.forEach((shape, index) => {
+      for (const other of shapes.slice(0, index)) {
+        expect(shape.filter((isLit, pixel) => isLit !== other[pixel]).length).toBeGreaterThan(10);
+      }
+    });
+  });
+});

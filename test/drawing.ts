@@ -1,0 +1,58 @@
+import { readFileSync } from 'node:fs';
+
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+
+import { DEFAULT_SETTINGS } from '@/models/settings';
+import { layOut } from '@/modules/render/layout';
+
+const data = (path) => Skia.Data.fromBytes(readFileSync(path));
+const image = (name) => Skia.Image.MakeImageFromEncoded(data(`assets/images/${name}.png`));
+const typeface = (weight) =>
+  Skia.Typeface.MakeFreeTypeFaceFromData(
+    data(`node_modules/@expo-google-fonts/ibm-plex-mono/${weight}/IBMPlexMono_${weight}.ttf`),
+  );
+
+/** The real images and fonts, read from disk since Jest has no asset loader. */
+export const art = {
+  atlas: image('star-atlas'),
+  nebula: image('nebula'),
+  regular: typeface('400Regular'),
+  semibold: typeface('600SemiBold'),
+};
+
+export const PHONE = { width: 390, height: 844 };
+
+export const layoutFor = (size = PHONE, facts = {}) =>
+  layOut({
+    size,
+    insets: { top: 0, right: 0, bottom: 0, left: 0 },
+    hudBottom: 60,
+    hints: { steer: false, throttle: false },
+    ...facts,
+  });
+
+export const setupWith = (settings = {}, motion = 1) => ({
+  layout: layoutFor(),
+  settings: { ...DEFAULT_SETTINGS, ...settings },
+  motion,
+});
+
+/** Draws on black, with real Skia, and gives the pixels. */
+export function rasterise({ width, height }, draw) {
+  const surface = Skia.Surface.Make(width, height);
+  const canvas = surface.getCanvas();
+  canvas.clear(Skia.Color('black'));
+  draw(canvas);
+  const snapshot = surface.makeImageSnapshot();
+  const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+  const bytes = Uint8Array.from(snapshot.readPixels(0, 0, info));
+  const png = Buffer.from(snapshot.encodeToBytes());
+  snapshot.dispose();
+  surface.dispose();
+  const at = (x, y) => {
+    const index = 4 * (Math.floor(y) * width + Math.floor(x));
+    return [...bytes.subarray(index, index + 3)];
+  };
+  const totalLight = bytes.reduce((sum, value, index) => (index % 4 === 3 ? sum : sum + value), 0);
+  return { png, at, totalLight };
+}

@@ -1,0 +1,37 @@
+/** The nth of a run of flights, an hour apart. It is as large as a typical stored one. */
+export function sessionNumber(number, changes = {}) {
+  const startedMs = Date.UTC(2026, 0, 1, number);
+  return {
+    id: `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`,
+    startedAt: new Date(startedMs).toISOString(),
+    endedAt: new Date(startedMs + 95_000).toISOString(),
+    durationSec: 95,
+    prizes: 3,
+    distancePc: 1234.56,
+    topSpeedPc: 41.25,
+    warpSec: 12.34,
+    namedStarsPassed: [
+      'Procyon',
+      'Rigil Kentaurus',
+      'Toliman',
+      'Sirius',
+      'Ran',
+      "Bessel's Star",
+      'Keid',
+      'Tabit',
+      'Alzirr',
+      'Citalá',
+      'Aldebaran',
+      'Ain',
+      'Prima Hyadum',
+      'Chamukuy',
+      'Tianguan',
+      'Elnath',
+    ],
+    status: 'completed',
+    ...changes,
+  };
+}
+
+export const manySessions = (count) =>
+  Array.from({ length: count }, (_, number) => sessionNumber(number));
