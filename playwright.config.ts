@@ -6,7 +6,10 @@ const port = Number(process.env.E2E_PORT ?? 4173);
 const chromium = process.env.CHROMIUM ?? execSync('command -v chromium').toString().trim();
 
 export default defineConfig({
-  testDir: 'e2e',
+  projects: [
+    { name: 'e2e', testDir: 'e2e' },
+    { name: 'bench', testDir: 'bench/browser', testMatch: 'run.ts', timeout: 600_000 },
+  ],
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,

@@ -72,6 +72,7 @@ async function visitEveryScreen(game, page, inspect) {
   await game.tap('Back');
   await game.tap('Fly');
   await expect(page.getByTestId('radar')).toBeVisible();
+  await game.run(400);
   await inspect('flight');
   await game.tap('Pause');
   await inspect('pause');

@@ -1,5 +1,7 @@
+import type { Session } from '@/models/session';
+
 /** The nth of a run of flights, an hour apart. It is as large as a typical stored one. */
-export function sessionNumber(number, changes = {}) {
+export function sessionNumber(number: number, changes: Partial<Session> = {}): Session {
   const startedMs = Date.UTC(2026, 0, 1, number);
   return {
     id: `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`,
@@ -33,5 +35,5 @@ export function sessionNumber(number, changes = {}) {
   };
 }
 
-export const manySessions = (count) =>
+export const manySessions = (count: number): Session[] =>
   Array.from({ length: count }, (_, number) => sessionNumber(number));

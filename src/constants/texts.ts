@@ -32,7 +32,7 @@ export const QUESTIONS = {
     action: 'Clear all',
   },
   resetData: {
-    title: 'Reset everything?',
+    title: 'Reset the game?',
     message:
       'Every flight is deleted, and the settings go back to their defaults. This cannot be undone.',
     action: 'Reset all data',

@@ -22,7 +22,7 @@ export const FONTS = {
   semibold: 'IBMPlexMono_600SemiBold',
 } as const;
 
-export const FONT_SIZES = { caption: 12, body: 15, heading: 20, title: 28 } as const;
+export const FONT_SIZES = { caption: 12, body: 15, heading: 20, title: 23 } as const;
 export const SPACE = { xs: 4, s: 8, m: 16, l: 24, xl: 32 } as const;
 export const CORNER_RADIUS_PT = 4;
 export const MIN_TOUCH_PT = 44;

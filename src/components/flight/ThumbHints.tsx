@@ -50,8 +50,8 @@ export function ThumbHints({
 }: Pick<Layout, 'steerHint' | 'throttleHint'>): ReactElement {
   return (
     <>
-      {hint(steerHint, STEER, 'Drag to centre the dot')}
-      {hint(throttleHint, THROTTLE, 'Drag up to fly faster')}
+      {hint(steerHint, STEER, 'Steer to the dot')}
+      {hint(throttleHint, THROTTLE, 'Drag up to fly')}
     </>
   );
 }

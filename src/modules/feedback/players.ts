@@ -5,7 +5,7 @@ import ambientFile from '@assets/sounds/ambient.wav';
 import chimeFile from '@assets/sounds/chime.wav';
 import warpFile from '@assets/sounds/warp.wav';
 
-export type Player = Pick<AudioPlayer, 'volume' | 'play' | 'pause' | 'seekTo' | 'setPlaybackRate'>;
+type Player = Pick<AudioPlayer, 'volume' | 'play' | 'pause' | 'seekTo' | 'setPlaybackRate'>;
 export type Players = Readonly<Record<'ambient' | 'warp' | 'chime', Player>>;
 
 /** iOS would otherwise shut its audio session whenever one sound ends, and stall the next. */
