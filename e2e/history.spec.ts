@@ -127,6 +127,7 @@ test('a long history mounts only the rows near the screen, and scrolls by touch'
 }) => {
   await game.open({ sessions: manySessions(4000) });
   await game.tap('History');
+  await expect(rows(page).nth(20)).toBeAttached();
   const newest = await rows(page).first().innerText();
   await game.fingers.swipe({ x: 200, y: 700 }, { x: 200, y: 150 });
   await expect(rows(page).filter({ hasText: newest.split('\n')[0] })).not.toBeInViewport();

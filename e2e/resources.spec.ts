@@ -26,14 +26,14 @@ async function measure(page) {
   const skiaObjects = await page.evaluate(() => window.liveSkiaObjects?.());
   await cdp.send('HeapProfiler.collectGarbage');
   const { usedSize } = await cdp.send('Runtime.getHeapUsage');
-  const { jsEventListeners } = await cdp.send('Memory.getDOMCounters');
+  const { jsEventListeners, nodes } = await cdp.send('Memory.getDOMCounters');
   // CanvasKit's memory is reserved far ahead of use. A block too large for any gap marks its top.
   const canvasKitBytes = await page.evaluate(() => {
     const top = window.CanvasKit._malloc(32 * 2 ** 20);
     window.CanvasKit._free(top);
     return top;
   });
-  return { heapBytes: usedSize, canvasKitBytes, jsEventListeners, skiaObjects };
+  return { heapBytes: usedSize, canvasKitBytes, jsEventListeners, nodes, skiaObjects };
 }
 
 test('memory grows under 5% in 10,000 frames', async ({ game, page }) => {
@@ -48,13 +48,13 @@ test('memory grows under 5% in 10,000 frames', async ({ game, page }) => {
   };
   await game.open();
   await game.fly();
-  await flyFrames(2000);
+  // The heap holds compiled code too, and the JIT takes this long to finish.
+  await flyFrames(4000);
   const warm = await measure(page);
   await flyFrames(10_000);
   const end = await measure(page);
-  console.log(warm, end);
 
-  expect(await game.hud('time')).toBeGreaterThan(190);
+  expect(await game.hud('time')).toBeGreaterThan(220);
   expect(end.heapBytes / warm.heapBytes).toBeLessThan(1.05);
   expect(end.canvasKitBytes / warm.canvasKitBytes).toBeLessThan(1.05);
 });
@@ -77,10 +77,10 @@ test('fifty flights leave no listener or Skia object behind', async ({ game, pag
   const warm = await measure(page);
   await flyAgain(50);
   const end = await measure(page);
-  console.log(warm, end);
 
   expect(end.skiaObjects).toEqual(warm.skiaObjects);
   expect(end.jsEventListeners).toBeLessThanOrEqual(warm.jsEventListeners);
+  expect(end.nodes).toBeLessThanOrEqual(warm.nodes);
 });
 
 test('no frame is asked for on the menus, or while paused', async ({ game, page }) => {

@@ -25,7 +25,7 @@
       }
       /* These take sideways drags, and leave upright ones to scroll the page. */
       [role='slider'],
-      [data-testid='swipeable'] > * {
+      [data-testid='swipeable'] * {
         touch-action: pan-y !important;
       }
     </style>

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import {
   Pressable,
   type StyleProp,
@@ -8,6 +8,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+
+import { stopGhostClicks } from './ghostClicks';
 
 import { MIN_TOUCH_PT, PRESSED_OPACITY } from '@/constants/theme';
 
@@ -43,16 +45,21 @@ export function Touch({ style, ...props }: TouchProps): ReactElement {
  */
 export function FlightTouch({ onPress, style, ...props }: TouchProps): ReactElement {
   const [isPressed, setPressed] = useState(false);
-  const tap = useTapGesture({
-    runOnJS: true,
-    maxDuration: SLOWEST_TAP_MS,
-    onBegin: () => setPressed(true),
-    onActivate: () => onPress(),
-    onFinalize: () => setPressed(false),
-  });
+  const config = useMemo(
+    () => ({
+      runOnJS: true,
+      maxDuration: SLOWEST_TAP_MS,
+      onBegin: () => setPressed(true),
+      onActivate: () => onPress(),
+      onFinalize: () => setPressed(false),
+    }),
+    [onPress],
+  );
+  const tap = useTapGesture(config);
   return (
     <GestureDetector gesture={tap} touchAction="pan-y">
       <View
+        ref={stopGhostClicks}
         role="button"
         accessible
         accessibilityActions={ACTIVATE}
