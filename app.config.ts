@@ -9,6 +9,8 @@ const BACKGROUND = '#05060f';
 /** A development build needs the network to reach Metro. No other build has it. */
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 const UNUSED_PERMISSIONS = [
+  // Merged in at build time by ExoPlayer, which plays on without it.
+  'ACCESS_NETWORK_STATE',
   'SYSTEM_ALERT_WINDOW',
   'READ_EXTERNAL_STORAGE',
   'WRITE_EXTERNAL_STORAGE',

@@ -114,6 +114,19 @@ test('going to the background pauses, and the time away is not counted', async (
   expect(await game.hud('time')).toBe(1);
 });
 
+test('a flight starts without the APIs that a browser keeps for HTTPS', async ({ game, page }) => {
+  await page.addInitScript(() => {
+    delete Crypto.prototype.randomUUID;
+    delete Navigator.prototype.wakeLock;
+  });
+  await game.open();
+  await game.fly();
+  await game.pause();
+  expect(await game.stored('sessions')).toMatchObject([
+    { id: expect.stringMatching(/^[\da-f-]{36}$/) },
+  ]);
+});
+
 for (const file of ['stars-*.js', 'star-atlas.*.png']) {
   test(`without ${file}, Home says so and Fly is disabled`, async ({ game, page }) => {
     await page.route(`**/${file}`, (route) => route.abort());

@@ -1,5 +1,6 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomBytes } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { v4 as uuid } from 'uuid';
 
 import { useLogbook } from './useLogbook';
 
@@ -7,10 +8,13 @@ import { AUTOSAVE_SEC } from '@/constants/storage';
 import type { FlightStats } from '@/models/flightStats';
 import { type Session, sessionOf } from '@/models/session';
 
+/** A browser has no `randomUUID` over plain HTTP, which is how a phone reaches a local server. */
+const newId = (): string => uuid({ random: getRandomBytes(16) });
+
 /** Saves the flight at its start, every ten seconds and when paused. Returns what ends it. */
 export function useSessionRecorder(stats: FlightStats, isPaused: boolean): () => Session {
   const logbook = useLogbook();
-  const [identity] = useState(() => ({ id: randomUUID(), startedAt: new Date().toISOString() }));
+  const [identity] = useState(() => ({ id: newId(), startedAt: new Date().toISOString() }));
 
   const save = (status: Session['status']): Session => {
     const session = sessionOf({ ...identity, endedAt: new Date().toISOString(), status }, stats);

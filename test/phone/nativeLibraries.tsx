@@ -117,7 +117,7 @@ jest.mock('expo-keep-awake', () => {
   };
 });
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@/modules/storage/store').createMemoryStore(),

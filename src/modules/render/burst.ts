@@ -3,13 +3,13 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { fill, goldGlow } from './kit';
+import type { Layout } from './layout';
 
 import { BURST_PARTICLES, BURST_SEC } from '@/constants/prize';
 import { COLORS } from '@/constants/theme';
 import { FULL_TURN_RAD, lerp } from '@/models/scalar';
-import type { Viewport } from '@/models/viewport';
 
-const START_PT = 30;
+const START_PT = 24;
 const RADIUS_PT = { start: 6, end: 2.5 };
 /** In particle radii. */
 const GLOW_RADIUS = 4;
@@ -19,7 +19,7 @@ const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 export type BurstPainter = (
   canvas: SkCanvas,
-  viewport: Viewport,
+  layout: Layout,
   ageSec: number,
   motion: number,
 ) => void;
@@ -29,20 +29,24 @@ export function burstPainter(): BurstPainter {
   const spark = fill(COLORS.gold);
   const glow = goldGlow(GLOW_RADIUS);
 
-  return (canvas, { centre }, ageSec, motion) => {
+  return (canvas, { viewport: { centre }, burst }, ageSec, motion) => {
     const progress = ageSec / BURST_SEC;
     if (progress >= 1) return;
-    const eased = 1 - (1 - progress) * (1 - progress);
-    const travelPt = motion * eased * (Math.min(centre.x, centre.y) - START_PT);
+    const travel = motion * (1 - (1 - progress) * (1 - progress));
     const radiusPt = lerp(RADIUS_PT.start, RADIUS_PT.end, progress);
     const alpha = 1 - progress * progress * progress;
     spark.setAlphaf(alpha);
     glow.setAlphaf(alpha);
     for (let particle = 0; particle < BURST_PARTICLES; particle++) {
       const angle = (FULL_TURN_RAD * particle) / BURST_PARTICLES;
-      const outPt = START_PT + travelPt * lerp(1, SLOWEST_SHARE, (particle * GOLDEN_RATIO) % 1);
+      const cos = Math.cos(angle);
+      const sin = Math.sin(angle);
+      const reach = lerp(1, SLOWEST_SHARE, (particle * GOLDEN_RATIO) % 1);
       canvas.save();
-      canvas.translate(centre.x + outPt * Math.cos(angle), centre.y + outPt * Math.sin(angle));
+      canvas.translate(
+        lerp(centre.x + START_PT * cos, burst.x + (burst.width * (1 + reach * cos)) / 2, travel),
+        lerp(centre.y + START_PT * sin, burst.y + (burst.height * (1 + reach * sin)) / 2, travel),
+      );
       canvas.scale(radiusPt, radiusPt);
       canvas.drawCircle(0, 0, GLOW_RADIUS, glow);
       canvas.drawCircle(0, 0, 1, spark);

@@ -71,7 +71,7 @@ export function runFrame(
   stage.drawLabels(canvas, labels);
   stage.drawRadarBacking(canvas, layout.radarCentre);
   if (prize) stage.drawPrize(canvas, prize, flight.stats.elapsedSec, motion);
-  stage.drawBurst(canvas, layout.viewport, flight.sinceCollectionSec, motion);
+  stage.drawBurst(canvas, layout, flight.sinceCollectionSec, motion);
   stage.drawRadar(canvas, layout.radarCentre, flight.radar, flight.pulsePhase, motion);
   stage.drawGuidance(canvas, layout, flight.radar);
   stage.drawThumbs(canvas, layout.gauge, thumbs);

@@ -3,6 +3,7 @@ import {
   BORESIGHT_RADIUS_PT,
   GAUGE,
   HINT,
+  MAX_BURST_RADIUS_PT,
   PILL,
   RADAR_BACKING_MARGIN_PT,
 } from '@/constants/instruments';
@@ -36,6 +37,8 @@ export interface Layout {
   readonly gauge: Box;
   readonly steerHint: Box | null;
   readonly throttleHint: Box | null;
+  /** The open sky that the burst spreads over. On the radar, a particle would pass for the dot. */
+  readonly burst: Box;
   readonly labelSpace: LabelSpace;
 }
 
@@ -87,12 +90,17 @@ export function layOut({ size, insets, hudBottom, hints }: ScreenFacts): Layout 
     height: gaugeHeight,
   };
 
+  const spread = Math.min(centre.x - SPACE.s, MAX_BURST_RADIUS_PT);
+  const burstTop = Math.max(hudBottom, centre.y - spread);
+  const burstBottom = Math.min(radar.y, centre.y + spread);
+
   const boresight = squareAround(centre, BORESIGHT_RADIUS_PT);
   const parts = { radar, distancePill, cuePill, gauge, steerHint, throttleHint };
   return {
     viewport,
     radarCentre,
     ...parts,
+    burst: { x: centre.x - spread, y: burstTop, width: 2 * spread, height: burstBottom - burstTop },
     labelSpace: {
       area: { x: left, y: hudBottom, width: right - left, height: bottom - hudBottom },
       obstacles: [boresight, ...Object.values(parts).filter((box) => box !== null)],

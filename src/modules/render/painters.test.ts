@@ -9,10 +9,10 @@ import { RADAR_COLORS } from '@/constants/theme';
 import { START_CAMERA } from '@/models/camera';
 import { facing } from '@/models/quat';
 import { normalize } from '@/models/vec3';
-import { viewportOf } from '@/models/viewport';
+import { isOnScreen } from '@/models/viewport';
 import { prizeSpotIn } from '@/modules/sky/prizeSpot';
 import { catalogOf, realCatalog } from '@test/catalogs';
-import { art, PHONE, rasterise } from '@test/drawing';
+import { art, layoutFor, PHONE, rasterise } from '@test/drawing';
 import { flightToward, fromStart } from '@test/flying';
 import { viewOf } from '@test/sky';
 
@@ -102,24 +102,35 @@ test('the prize is plain from 80 pc, and grows as it nears', () => {
 });
 
 describe('the burst', () => {
-  function particlesAt(ageSec, motion = 1) {
+  function particlesAt(ageSec, motion = 1, layout = layoutFor()) {
     const places = [];
     const canvas = new Proxy(
       {},
       { get: (_, name) => (x, y) => name === 'translate' && places.push({ x, y }) },
     );
-    burstPainter()(canvas, viewportOf(PHONE), ageSec, motion);
-    return places.map(({ x, y }) => Math.hypot(x - 195, y - 422));
+    burstPainter()(canvas, layout, ageSec, motion);
+    return places;
   }
+  const spreadAt = (...args) =>
+    particlesAt(...args).map(({ x, y }) => Math.hypot(x - 195, y - 422));
 
-  test('acceptance 7: 16 particles fly outward for 0.8 s, all on the screen', () => {
-    const [early, late] = [particlesAt(0.1), particlesAt(0.79)];
-    expect([early.length, late.length, particlesAt(0.8).length]).toEqual([16, 16, 0]);
-    expect(late.every((outPt, at) => outPt > early[at] && outPt <= 195)).toBe(true);
+  test('acceptance 7: 16 particles fly outward for 0.8 s', () => {
+    const [early, late] = [spreadAt(0.1), spreadAt(0.79)];
+    expect([early.length, late.length, spreadAt(0.8).length]).toEqual([16, 16, 0]);
+    expect(late.every((outPt, at) => outPt > early[at])).toBe(true);
   });
 
+  test.each([PHONE, { width: 844, height: 390 }])(
+    'stays on the screen and off the radar at %j',
+    (size) => {
+      const layout = layoutFor(size);
+      const places = range(8).flatMap((tenth) => particlesAt(tenth / 10, 1, layout));
+      expect(places.filter((at) => !isOnScreen(at, size, 0) || at.y > layout.radar.y)).toEqual([]);
+    },
+  );
+
   test('flies less far with Reduce Motion', () => {
-    expect(Math.max(...particlesAt(0.79, 0.3))).toBeLessThan(Math.min(...particlesAt(0.79)));
+    expect(Math.max(...spreadAt(0.79, 0.3))).toBeLessThan(Math.min(...spreadAt(0.79)));
   });
 });
 
