@@ -12,10 +12,20 @@ module.exports = defineConfig([
   expo,
   prettier,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/internal-regex': '^@(assets|test)?/',
+    },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'always' }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
       'import/no-restricted-paths': [
         'error',
         {

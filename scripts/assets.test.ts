@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
 import { WaveFile } from 'wavefile';
 
-import { starAtlas } from './images/starAtlas';
-
 import stars from '@assets/stars.json';
+
+import { starAtlas } from './images/starAtlas';
 
 const samplesOf = (name) => [
   ...new WaveFile(readFileSync(`assets/sounds/${name}.wav`)).getSamples(),

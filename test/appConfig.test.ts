@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process';
 
-import eas from '../eas.json';
-
 import { APP_NAME } from '@/constants/texts';
 import { COLORS } from '@/constants/theme';
+
+import eas from '../eas.json';
 
 /** The native configuration that a build with this EAS profile would have. */
 function introspect(profile) {

@@ -1,8 +1,8 @@
-import fixtureStars from './fixtures/stars.json';
-
 import { CATALOG_COUNTS } from '@/constants/catalog';
 import { toCatalog } from '@/modules/catalog/catalog';
 import stars from '@assets/stars.json';
+
+import fixtureStars from './fixtures/stars.json';
 
 export const realCatalog = toCatalog(stars, CATALOG_COUNTS);
 

@@ -1,5 +1,3 @@
-import { PHONE } from './drawing';
-
 import { NOT_TURNING } from '@/models/camera';
 import { viewportOf } from '@/models/viewport';
 import { skyViewOf } from '@/modules/sky/skyView';
@@ -7,6 +5,8 @@ import { createBatch } from '@/modules/sky/spriteBatch';
 import { buildSprites } from '@/modules/sky/sprites';
 import { buildStarIndex } from '@/modules/sky/starIndex';
 import { starPass } from '@/modules/sky/starPass';
+
+import { PHONE } from './drawing';
 
 export const viewOf = (camera, { size = PHONE, ...conditions } = {}) =>
   skyViewOf(camera, viewportOf(size), {

@@ -43,7 +43,7 @@ export async function gameOn(page) {
 
     /** From here on, time passes only in `run`. */
     async stopClock() {
-      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
     },
 
     async fly(button = 'Fly') {

@@ -1,14 +1,14 @@
 import { writeFileSync } from 'node:fs';
 
+import { CATALOG_COUNTS } from '@/constants/catalog';
+import type { Star } from '@/models/star';
+import { scale } from '@/models/vec3';
+
 import { inIndexOrder } from './indexOrder';
 import { chooseNames } from './names';
 import { starColor } from './starColor';
 import { readMeasurements, readNames } from './stellarium';
 import { readSightings } from './xhip';
-
-import { CATALOG_COUNTS } from '@/constants/catalog';
-import type { Star } from '@/models/star';
-import { scale } from '@/models/vec3';
 
 const MIN_PARALLAX_MAS = 0.25;
 

@@ -1,6 +1,6 @@
-import type { ListedName } from './stellarium';
-
 import { CATALOG_COUNTS } from '@/constants/catalog';
+
+import type { ListedName } from './stellarium';
 
 const IAU_REFERENCES = [4, 6, 12, 36];
 const ENDS_IN_ROMAN_NUMERAL = / [IVX]+$/;

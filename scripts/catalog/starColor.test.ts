@@ -1,7 +1,7 @@
-import { starColor } from './starColor';
-
 import { STAR_COLORS } from '@/constants/starColors';
 import stars from '@assets/stars.json';
+
+import { starColor } from './starColor';
 
 test.each([
   [-0.3, 'blueWhite'],

@@ -1,9 +1,9 @@
+import stars from '@assets/stars.json';
+
 import { adaptiveIcon, appIcon } from './icons';
 import { nebulaMap } from './nebulaMap';
 import { save } from './png';
 import { starAtlas } from './starAtlas';
-
-import stars from '@assets/stars.json';
 
 save(starAtlas(stars), 'assets/images/star-atlas.png', { isOpaque: false });
 save(nebulaMap(), 'assets/images/nebula.png', { isOpaque: true });

@@ -1,11 +1,11 @@
 import type { PNG } from 'pngjs';
 
-import { blankImage, paint, type Pixel } from './png';
-
 import { COLORS, PRIZE_FACET_COLORS } from '@/constants/theme';
 import { mixColors, type Rgb } from '@/models/color';
 import { seededRandom } from '@/models/random';
 import { smoothstep } from '@/models/scalar';
+
+import { blankImage, paint, type Pixel } from './png';
 
 const SIDE = 1024;
 const EDGE = 0.004;

@@ -1,12 +1,12 @@
 import type { PNG } from 'pngjs';
 import { createNoise3D } from 'simplex-noise';
 
-import { blankImage, paint } from './png';
-
 import { NEBULA_MAP_TEXELS } from '@/constants/nebula';
 import { seededRandom } from '@/models/random';
 import { smoothstep } from '@/models/scalar';
 import { addScaled, normalize, type Vec3 } from '@/models/vec3';
+
+import { blankImage, paint } from './png';
 
 const noise = createNoise3D(seededRandom(7));
 

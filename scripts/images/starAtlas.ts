@@ -1,12 +1,12 @@
 import type { PNG } from 'pngjs';
 
-import { blankImage, paint, type Pixel } from './png';
-
 import { DOT, STREAK, TINTS } from '@/constants/sprites';
 import { mixColors, type Rgb } from '@/models/color';
 import { smoothstep } from '@/models/scalar';
 import type { Star } from '@/models/star';
 import { tintLayout, tintOf } from '@/modules/sky/atlasLayout';
+
+import { blankImage, paint, type Pixel } from './png';
 
 /** No narrower, or a star would twinkle as it crosses the pixels of a low-density screen. */
 const SIGMA_PT = 0.6;

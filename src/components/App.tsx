@@ -7,11 +7,11 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Navigator } from './Navigator';
-
 import { COLORS, FONTS } from '@/constants/theme';
 import { LogbookContext, useOpenedLogbook } from '@/hooks/useLogbook';
 import { SkyContext, useLoadedSky } from '@/hooks/useSky';
+
+import { Navigator } from './Navigator';
 
 const FONT_FILES = {
   [FONTS.regular]: IBMPlexMono_400Regular,

@@ -5,6 +5,9 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { APP_NAME } from '@/constants/texts';
+import { COLORS } from '@/constants/theme';
+
 import type { Routes } from './routes';
 import { FlightScreen } from './screens/FlightScreen';
 import { HistoryScreen } from './screens/HistoryScreen';
@@ -13,9 +16,6 @@ import { HowToPlayScreen } from './screens/HowToPlayScreen';
 import { SessionDetailScreen } from './screens/SessionDetailScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 import { SummaryScreen } from './screens/SummaryScreen';
-
-import { APP_NAME } from '@/constants/texts';
-import { COLORS } from '@/constants/theme';
 
 const Stack = createNativeStackNavigator<Routes>();
 

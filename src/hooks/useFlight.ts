@@ -3,11 +3,6 @@ import { useCallback, useMemo, useState } from 'react';
 import { type SharedValue, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useFeedback } from './useFeedback';
-import { useFlightLoop } from './useFlightLoop';
-import { useStored } from './useLogbook';
-import { type ThumbGestures, useThumbs } from './useThumbs';
-
 import { CALM_MOTION } from '@/constants/sky';
 import { drawSeed } from '@/models/random';
 import { type Readout, readoutOf } from '@/modules/flight/readout';
@@ -15,6 +10,11 @@ import type { FlightEvents } from '@/modules/flight/step';
 import { IDLE_THUMBS } from '@/modules/flight/thumbs';
 import { startScene } from '@/modules/render/frame';
 import { layOut, type Layout } from '@/modules/render/layout';
+
+import { useFeedback } from './useFeedback';
+import { useFlightLoop } from './useFlightLoop';
+import { useStored } from './useLogbook';
+import { type ThumbGestures, useThumbs } from './useThumbs';
 
 interface FlightView {
   readonly picture: SharedValue<SkPicture>;

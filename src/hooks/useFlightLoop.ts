@@ -8,14 +8,14 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import { usePicture } from './usePicture';
-import { useSky } from './useSky';
-
 import { READOUT_INTERVAL_SEC } from '@/constants/flight';
 import { type Readout, readoutOf } from '@/modules/flight/readout';
 import type { FlightEvents } from '@/modules/flight/step';
 import type { Thumbs } from '@/modules/flight/thumbs';
 import { runFrame, type Scene, type Setup } from '@/modules/render/frame';
+
+import { usePicture } from './usePicture';
+import { useSky } from './useSky';
 
 interface FlightLoop {
   readonly start: Scene;
@@ -53,10 +53,8 @@ export function useFlightLoop({
       scene.set(frame.scene);
       show(frame.picture);
 
-      const {
-        events,
-        scene: { flight },
-      } = frame;
+      const { events } = frame;
+      const { flight } = frame.scene;
       const isDue = flight.stats.elapsedSec - reportedAtSec.get() >= READOUT_INTERVAL_SEC;
       if (isDue || mustReport || events.collected || events.warpSounds) {
         reportedAtSec.set(flight.stats.elapsedSec);

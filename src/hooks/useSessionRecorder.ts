@@ -2,11 +2,11 @@ import { getRandomBytes } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 
-import { useLogbook } from './useLogbook';
-
 import { AUTOSAVE_SEC } from '@/constants/storage';
 import type { FlightStats } from '@/models/flightStats';
 import { type Session, sessionOf } from '@/models/session';
+
+import { useLogbook } from './useLogbook';
 
 /** A browser has no `randomUUID` over plain HTTP, which is how a phone reaches a local server. */
 const newId = (): string => uuid({ random: getRandomBytes(16) });

@@ -3,11 +3,11 @@ import { useEffect } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { usePicture } from './usePicture';
-import { useSky } from './useSky';
-
 import { type Size, viewportOf } from '@/models/viewport';
 import { drawStartingSky } from '@/modules/render/frame';
+
+import { usePicture } from './usePicture';
+import { useSky } from './useSky';
 
 /** A still picture, blank until the catalog is loaded. */
 export function useStartingSky({ width, height }: Size): SharedValue<SkPicture> {

@@ -1,14 +1,14 @@
 'worklet';
 
-import { type Axes, facing, type Quat } from './quat';
-import { addScaled, dot, fromEquatorial, ORIGIN, subtract, type Vec3 } from './vec3';
-
 import {
   MAX_SPEED_PC_PER_SEC,
   START_DECLINATION_DEG,
   START_RIGHT_ASCENSION_DEG,
   WARP_SPEED_PC_PER_SEC,
 } from '@/constants/flight';
+
+import { type Axes, facing, type Quat } from './quat';
+import { addScaled, dot, fromEquatorial, ORIGIN, subtract, type Vec3 } from './vec3';
 
 export interface Camera {
   readonly position: Vec3;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { FlightStats } from './flightStats';
-
 import { MIN_SESSION_SEC } from '@/constants/storage';
+
+import type { FlightStats } from './flightStats';
 
 export const sessionSchema = z.object({
   id: z.string().min(1),

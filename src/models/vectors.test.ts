@@ -1,11 +1,11 @@
 import { assert, property } from 'fast-check';
 import { quat, vec3 } from 'gl-matrix';
 
+import { orientation, vector } from '@test/arbitraries';
+
 import { fromCameraFrame, START_CAMERA, toCameraFrame } from './camera';
 import { axesOf, facing, fromRotationVector, turn } from './quat';
 import { addScaled, distance, distanceSqToSegment, dot, length, normalize, subtract } from './vec3';
-
-import { orientation, vector } from '@test/arbitraries';
 
 const list = (value) => Object.values(value);
 const expectClose = (ours, theirs) =>

@@ -1,9 +1,9 @@
 'worklet';
 
+import { FIELD_OF_VIEW_DEG } from '@/constants/sky';
+
 import { RAD_PER_DEG } from './scalar';
 import type { Vec3 } from './vec3';
-
-import { FIELD_OF_VIEW_DEG } from '@/constants/sky';
 
 /** Screen measures are in points from the top left corner. */
 export interface Point {

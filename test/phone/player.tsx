@@ -5,10 +5,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AppState, BackHandler } from 'react-native';
 
+import { App } from '@/components/App';
+
 import { device } from './device';
 import { toUI } from './uiRuntime';
-
-import { App } from '@/components/App';
 
 const FRAME_MS = 1000 / 30;
 const touches = new Map();

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { bar, Drawing } from '../ui/Drawing';
-import { Figure } from '../ui/Figure';
-import { Text } from '../ui/Text';
-import { FlightTouch } from '../ui/Touch';
-import { layout } from '../ui/layout';
-
 import { WARP_BADGE } from '@/constants/texts';
 import { COLORS, FONTS, SPACE } from '@/constants/theme';
 import { isWarp } from '@/models/camera';
 import { speedPercent } from '@/models/format';
 import type { Readout } from '@/modules/flight/readout';
+
+import { bar, Drawing } from '../ui/Drawing';
+import { Figure } from '../ui/Figure';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { FlightTouch } from '../ui/Touch';
 
 /** Room for "100%", so that the other figures hold still. */
 const SPEED_WIDTH_PT = 50;

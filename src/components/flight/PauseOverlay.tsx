@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../ui/Button';
+import { layout } from '../ui/layout';
 import { Overlay } from '../ui/Overlay';
 import { StorageNotice } from '../ui/StorageNotice';
 import { FlightTouch } from '../ui/Touch';
-import { layout } from '../ui/layout';
 
 interface Props {
   readonly onResume: () => void;

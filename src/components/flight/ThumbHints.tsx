@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { chevron, Drawing, ring } from '../ui/Drawing';
-import { Text } from '../ui/Text';
-import { layout } from '../ui/layout';
-
-import { Pinned } from './Pinned';
-
 import { COLORS, SPACE } from '@/constants/theme';
 import type { Box } from '@/models/viewport';
 import type { Layout } from '@/modules/render/layout';
+
+import { chevron, Drawing, ring } from '../ui/Drawing';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+
+import { Pinned } from './Pinned';
 
 const THUMB = ring(0, 0, 10, COLORS.muted, 1.5);
 const UP = chevron(0, -17, COLORS.muted);

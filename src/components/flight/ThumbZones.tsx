@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { layout } from '../ui/layout';
-
 import type { ThumbGestures } from '@/hooks/useThumbs';
+
+import { layout } from '../ui/layout';
 
 const styles = StyleSheet.create({ halves: { flexDirection: 'row' } });
 

@@ -1,6 +1,11 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
+import { useFlight } from '@/hooks/useFlight';
+import { usePauseOnLeaving } from '@/hooks/usePauseOnLeaving';
+import { useSessionRecorder } from '@/hooks/useSessionRecorder';
+import { radarLabel } from '@/modules/flight/radarLabel';
+
 import { Hud } from '../flight/Hud';
 import { KeepAwake } from '../flight/KeepAwake';
 import { PauseOverlay } from '../flight/PauseOverlay';
@@ -8,13 +13,8 @@ import { Pinned } from '../flight/Pinned';
 import { ThumbHints } from '../flight/ThumbHints';
 import { ThumbZones } from '../flight/ThumbZones';
 import type { ScreenProps } from '../routes';
-import { SkyCanvas } from '../ui/SkyCanvas';
 import { layout as styles } from '../ui/layout';
-
-import { useFlight } from '@/hooks/useFlight';
-import { usePauseOnLeaving } from '@/hooks/usePauseOnLeaving';
-import { useSessionRecorder } from '@/hooks/useSessionRecorder';
-import { radarLabel } from '@/modules/flight/radarLabel';
+import { SkyCanvas } from '../ui/SkyCanvas';
 
 export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElement {
   const [isPaused, setPaused] = useState(false);

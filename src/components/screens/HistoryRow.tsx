@@ -2,18 +2,20 @@ import { memo, type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
-import { layout } from '../ui/layout';
-
 import { QUESTIONS } from '@/constants/texts';
 import { COLORS, SPACE } from '@/constants/theme';
 import { useLogbook } from '@/hooks/useLogbook';
 import { dateText, durationText, prizesText } from '@/models/format';
 import type { Session } from '@/models/session';
 
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
 const { deleteFlight } = QUESTIONS;
+/** A row ignores drags to the right, which on iOS go back. */
+const NEVER_PT = 10_000;
 const ACTIONS = [{ name: 'delete', label: deleteFlight.action }];
 
 const styles = StyleSheet.create({
@@ -61,6 +63,7 @@ export const HistoryRow = memo(function HistoryRow({ session, onOpen }: Props): 
         testID="swipeable"
         renderRightActions={renderUnderlay}
         overshootRight={false}
+        dragOffsetFromLeft={NEVER_PT}
         onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
         onSwipeableClose={() => (isSwiped.current = false)}
         onSwipeableWillOpen={ask}

@@ -1,19 +1,19 @@
 import { type ReactElement, useCallback } from 'react';
 import { FlatList } from 'react-native';
 
-import type { ScreenProps } from '../routes';
-import { ConfirmButton } from '../ui/ConfirmButton';
-import { Footer } from '../ui/Footer';
-import { Screen } from '../ui/Screen';
-import { StorageNotice } from '../ui/StorageNotice';
-import { Text } from '../ui/Text';
-import { layout } from '../ui/layout';
-
-import { HistoryRow } from './HistoryRow';
-
 import { MESSAGES, QUESTIONS } from '@/constants/texts';
 import { useLogbook, useStored } from '@/hooks/useLogbook';
 import type { Session } from '@/models/session';
+
+import type { ScreenProps } from '../routes';
+import { ConfirmButton } from '../ui/ConfirmButton';
+import { Footer } from '../ui/Footer';
+import { layout } from '../ui/layout';
+import { Screen } from '../ui/Screen';
+import { StorageNotice } from '../ui/StorageNotice';
+import { Text } from '../ui/Text';
+
+import { HistoryRow } from './HistoryRow';
 
 /** Rows are mounted for the screen in view and one on either side. */
 const SCREENS_MOUNTED = 3;

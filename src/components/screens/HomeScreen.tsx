@@ -2,22 +2,22 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import type { ScreenProps } from '../routes';
-import { Button } from '../ui/Button';
-import { Figure } from '../ui/Figure';
-import { Notice } from '../ui/Notice';
-import { Page } from '../ui/Page';
-import { SkyCanvas } from '../ui/SkyCanvas';
-import { StorageNotice } from '../ui/StorageNotice';
-import { Text } from '../ui/Text';
-import { layout } from '../ui/layout';
-
 import { APP_NAME, MESSAGES } from '@/constants/texts';
 import { SPACE } from '@/constants/theme';
 import { useStored } from '@/hooks/useLogbook';
 import { useSky } from '@/hooks/useSky';
 import { useStartingSky } from '@/hooks/useStartingSky';
 import { lifetimeStats } from '@/models/session';
+
+import type { ScreenProps } from '../routes';
+import { Button } from '../ui/Button';
+import { Figure } from '../ui/Figure';
+import { layout } from '../ui/layout';
+import { Notice } from '../ui/Notice';
+import { Page } from '../ui/Page';
+import { SkyCanvas } from '../ui/SkyCanvas';
+import { StorageNotice } from '../ui/StorageNotice';
+import { Text } from '../ui/Text';
 
 const styles = StyleSheet.create({
   tall: { justifyContent: 'space-between', paddingTop: SPACE.xl },

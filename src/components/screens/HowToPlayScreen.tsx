@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '@/constants/theme';
+import { useLogbook } from '@/hooks/useLogbook';
+
 import type { ScreenProps } from '../routes';
 import { Button } from '../ui/Button';
 import { Drawing } from '../ui/Drawing';
 import { Footer } from '../ui/Footer';
+import { layout } from '../ui/layout';
 import { Page } from '../ui/Page';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { layout } from '../ui/layout';
 
 import { LESSONS } from './lessons';
-
-import { SPACE } from '@/constants/theme';
-import { useLogbook } from '@/hooks/useLogbook';
 
 const styles = StyleSheet.create({
   lesson: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { QUESTIONS } from '@/constants/texts';
+import { useLogbook } from '@/hooks/useLogbook';
+import { dateText } from '@/models/format';
+
 import type { ScreenProps } from '../routes';
 import { ConfirmButton } from '../ui/ConfirmButton';
 import { Fact } from '../ui/Fact';
@@ -9,10 +13,6 @@ import { Page } from '../ui/Page';
 import { Screen } from '../ui/Screen';
 import { SessionFacts } from '../ui/SessionFacts';
 import { Text } from '../ui/Text';
-
-import { QUESTIONS } from '@/constants/texts';
-import { useLogbook } from '@/hooks/useLogbook';
-import { dateText } from '@/models/format';
 
 export function SessionDetailScreen({
   navigation,

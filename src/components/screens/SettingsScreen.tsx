@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { SENSITIVITY_RANGE, VOLUME_RANGE } from '@/constants/settings';
+import { QUESTIONS, STAR_DATA_CREDIT } from '@/constants/texts';
+import { useLogbook, useStored } from '@/hooks/useLogbook';
+import type { Settings } from '@/models/settings';
+
 import type { ScreenProps } from '../routes';
 import { ConfirmButton } from '../ui/ConfirmButton';
 import { Page } from '../ui/Page';
@@ -9,11 +14,6 @@ import { SliderRow } from '../ui/SliderRow';
 import { StorageNotice } from '../ui/StorageNotice';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
-
-import { SENSITIVITY_RANGE, VOLUME_RANGE } from '@/constants/settings';
-import { QUESTIONS, STAR_DATA_CREDIT } from '@/constants/texts';
-import { useLogbook, useStored } from '@/hooks/useLogbook';
-import type { Settings } from '@/models/settings';
 
 const TOGGLES = [
   ['soundOn', 'Sound'],

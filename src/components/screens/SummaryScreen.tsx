@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { MESSAGES } from '@/constants/texts';
+import { isTooShort } from '@/models/session';
+
 import type { ScreenProps } from '../routes';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
@@ -8,9 +11,6 @@ import { Page } from '../ui/Page';
 import { Screen } from '../ui/Screen';
 import { SessionFacts } from '../ui/SessionFacts';
 import { StorageNotice } from '../ui/StorageNotice';
-
-import { MESSAGES } from '@/constants/texts';
-import { isTooShort } from '@/models/session';
 
 export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): ReactElement {
   const { session } = route.params;

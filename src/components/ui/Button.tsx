@@ -1,10 +1,10 @@
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { COLORS, CORNER_RADIUS_PT, SPACE } from '@/constants/theme';
+
 import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
-
-import { COLORS, CORNER_RADIUS_PT, SPACE } from '@/constants/theme';
 
 const TONES = {
   primary: { ground: COLORS.gold, border: COLORS.gold, ink: COLORS.onGold },

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Modal, View } from 'react-native';
 
 import { Button } from './Button';
+import { layout } from './layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { layout } from './layout';
 
 export interface Question {
   readonly title: string;

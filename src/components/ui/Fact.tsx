@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from './Text';
 import { layout } from './layout';
+import { Text } from './Text';
 
 interface Props {
   readonly name: string;

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout } from './layout';
-
 import { SPACE } from '@/constants/theme';
+
+import { layout } from './layout';
 
 const styles = StyleSheet.create({
   footer: {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from './Text';
-
 import { COLORS, CORNER_RADIUS_PT, SPACE } from '@/constants/theme';
+
+import { Text } from './Text';
 
 const styles = StyleSheet.create({
   notice: {

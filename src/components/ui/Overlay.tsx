@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { COLORS, CORNER_RADIUS_PT, SPACE } from '@/constants/theme';
+
 import { Page } from './Page';
 import { Text } from './Text';
-
-import { COLORS, CORNER_RADIUS_PT, SPACE } from '@/constants/theme';
 
 const styles = StyleSheet.create({
   scrim: { backgroundColor: COLORS.scrim },

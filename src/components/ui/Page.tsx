@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { layout } from './layout';
-
 import { SPACE } from '@/constants/theme';
+
+import { layout } from './layout';
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingVertical: SPACE.m, gap: SPACE.l },

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { COLORS, SPACE } from '@/constants/theme';
+
+import { layout } from './layout';
 import { Text } from './Text';
 import { Touch } from './Touch';
-import { layout } from './layout';
-
-import { COLORS, SPACE } from '@/constants/theme';
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56 },

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Fact } from './Fact';
-import { Text } from './Text';
-
 import { SPACE } from '@/constants/theme';
 import { durationText } from '@/models/format';
 import type { Session } from '@/models/session';
+
+import { Fact } from './Fact';
+import { Text } from './Text';
 
 const styles = StyleSheet.create({ names: { paddingTop: SPACE.s + SPACE.xs } });
 

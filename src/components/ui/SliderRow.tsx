@@ -2,11 +2,11 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
-import { layout } from './layout';
-
 import { COLORS, MIN_TOUCH_PT } from '@/constants/theme';
 import { clamp } from '@/models/scalar';
+
+import { layout } from './layout';
+import { Text } from './Text';
 
 const styles = StyleSheet.create({
   row: { paddingBottom: 0 },

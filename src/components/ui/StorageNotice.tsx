@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from './Notice';
-
 import { MESSAGES } from '@/constants/texts';
 import { useStored } from '@/hooks/useLogbook';
+
+import { Notice } from './Notice';
 
 /** Says so when flights are not being saved, and is nothing otherwise. */
 export function StorageNotice(): ReactElement | null {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { COLORS, SPACE } from '@/constants/theme';
+
+import { layout } from './layout';
 import { Text } from './Text';
 import { Touch } from './Touch';
-import { layout } from './layout';
-
-import { COLORS, SPACE } from '@/constants/theme';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },

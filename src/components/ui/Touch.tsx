@@ -9,9 +9,9 @@ import {
 } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 
-import { stopGhostClicks } from './ghostClicks';
-
 import { MIN_TOUCH_PT, PRESSED_OPACITY } from '@/constants/theme';
+
+import { stopGhostClicks } from './ghostClicks';
 
 const SLOWEST_TAP_MS = 10_000;
 const ACTIVATE = [{ name: 'activate' }];

@@ -1,6 +1,6 @@
-import type { CatalogSource } from './catalog';
-
 import { CATALOG_COUNTS } from '@/constants/catalog';
+
+import type { CatalogSource } from './catalog';
 
 export const BUNDLED_CATALOG: CatalogSource = {
   read: async () => (await import('@assets/stars.json')).default,

@@ -1,8 +1,8 @@
-import type { Players } from './players';
-
 import { AMBIENT_RATE, AMBIENT_VOLUME } from '@/constants/audio';
 import { MAX_SPEED_PC_PER_SEC } from '@/constants/flight';
 import { clamp, lerp } from '@/models/scalar';
+
+import type { Players } from './players';
 
 interface Mix {
   readonly masterVolume: number;

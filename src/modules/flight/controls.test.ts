@@ -1,3 +1,5 @@
+import { controlsAt } from '@test/flying';
+
 import {
   dragStick,
   dragThrottle,
@@ -8,8 +10,6 @@ import {
   releaseThrottle,
   setLocked,
 } from './thumbs';
-
-import { controlsAt } from '@test/flying';
 
 describe('the steering law', () => {
   test.each([

@@ -1,12 +1,12 @@
 'worklet';
 
-import type { Thumbs } from './thumbs';
-
 import { MAX_TURN_RAD_PER_SEC, STEER_RAD_PER_SEC_PER_PT } from '@/constants/flight';
 import { NOT_TURNING, type TurnRates } from '@/models/camera';
 import { clamp } from '@/models/scalar';
 import type { Settings } from '@/models/settings';
 import type { Point } from '@/models/viewport';
+
+import type { Thumbs } from './thumbs';
 
 export type SteeringSettings = Pick<Settings, 'sensitivity' | 'invertPitch'>;
 

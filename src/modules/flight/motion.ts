@@ -1,10 +1,10 @@
 'worklet';
 
-import type { Controls } from './controls';
-
 import { type Camera, speedAt } from '@/models/camera';
 import { axesOf, fromRotationVector, turn } from '@/models/quat';
 import { addScaled, scale } from '@/models/vec3';
+
+import type { Controls } from './controls';
 
 /** Flies along the heading at the middle of the step, so the path holds at any frame rate. */
 export function moveCamera(camera: Camera, controls: Controls, stepSec: number): Camera {

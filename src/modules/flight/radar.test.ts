@@ -1,13 +1,13 @@
 import { assert, constantFrom, pre, property } from 'fast-check';
 
-import { advancePulse, readRadar } from './radar';
-import { radarLabel } from './radarLabel';
-
 import { START_CAMERA } from '@/models/camera';
 import { RAD_PER_DEG } from '@/models/scalar';
 import { length } from '@/models/vec3';
 import { between, camera, vector } from '@test/arbitraries';
 import { controlsAt, flightToward, flownFor, fromStart, hold, seenFrom } from '@test/flying';
+
+import { advancePulse, readRadar } from './radar';
+import { radarLabel } from './radarLabel';
 
 const read = (local, previous = null, speed = 0, rate = 1.5) =>
   readRadar({ ...START_CAMERA, speed }, fromStart(local), rate, previous);

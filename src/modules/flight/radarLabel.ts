@@ -1,7 +1,7 @@
-import type { RadarReading } from './radar';
-
 import { RADAR_CUES } from '@/constants/texts';
 import { RAD_PER_DEG } from '@/models/scalar';
+
+import type { RadarReading } from './radar';
 
 function bearing(angleRad: number, negative: string, positive: string): string {
   const degrees = Math.round(Math.abs(angleRad) / RAD_PER_DEG);

@@ -1,10 +1,10 @@
 'worklet';
 
+import type { FlightStats } from '@/models/flightStats';
+
 import type { RadarReading } from './radar';
 import type { Flight } from './step';
 import type { Thumbs } from './thumbs';
-
-import type { FlightStats } from '@/models/flightStats';
 
 /** The little of a flight that React needs: for the HUD, the sound and the session record. */
 export interface Readout {

@@ -1,7 +1,5 @@
 import { assert, property } from 'fast-check';
 
-import { placeFirstPrize, placeNextPrize } from './route';
-
 import { START_CAMERA, toCameraFrame } from '@/models/camera';
 import { axesOf } from '@/models/quat';
 import { seededRandom } from '@/models/random';
@@ -12,6 +10,8 @@ import { camera, seed } from '@test/arbitraries';
 import { realCatalog } from '@test/catalogs';
 import { layoutFor } from '@test/drawing';
 import { fromStart } from '@test/flying';
+
+import { placeFirstPrize, placeNextPrize } from './route';
 
 const localTo = (from, point) => toCameraFrame(point, from.position, axesOf(from.orientation));
 const offCentreDeg = (local) => Math.acos(local.z / length(local)) / RAD_PER_DEG;

@@ -1,8 +1,5 @@
 import { assert, property } from 'fast-check';
 
-import { moveCamera } from './motion';
-import { startFlight, stepFlight } from './step';
-
 import { START_CAMERA, toCameraFrame } from '@/models/camera';
 import { axesOf } from '@/models/quat';
 import { seededRandom } from '@/models/random';
@@ -10,6 +7,9 @@ import { distance } from '@/models/vec3';
 import { seed } from '@test/arbitraries';
 import { realCatalog } from '@test/catalogs';
 import { controlsAt, flightToward, flownFor, fromStart, hold, worldOf } from '@test/flying';
+
+import { moveCamera } from './motion';
+import { startFlight, stepFlight } from './step';
 
 const FULL = controlsAt(1);
 const aside = flightToward(fromStart({ x: 100 }));

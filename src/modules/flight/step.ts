@@ -1,11 +1,5 @@
 'worklet';
 
-import type { Controls } from './controls';
-import { moveCamera } from './motion';
-import { advancePulse, type RadarReading, readRadar } from './radar';
-import { placeFirstPrize, type PlacePrize } from './route';
-import { tally } from './tally';
-
 import { MAX_STEP_SEC, MAX_TURN_RAD_PER_SEC, WARP_SOUND_REARM_SEC } from '@/constants/flight';
 import { COLLECT_PC, RESPAWN_PC } from '@/constants/prize';
 import { type Camera, isWarp, START_CAMERA } from '@/models/camera';
@@ -14,6 +8,12 @@ import type { Prize } from '@/models/prize';
 import { drawSeed, seededRandom } from '@/models/random';
 import type { NamedStar } from '@/models/star';
 import { distance, distanceSqToSegment, type Vec3 } from '@/models/vec3';
+
+import type { Controls } from './controls';
+import { moveCamera } from './motion';
+import { advancePulse, type RadarReading, readRadar } from './radar';
+import { placeFirstPrize, type PlacePrize } from './route';
+import { tally } from './tally';
 
 export interface Flight {
   readonly camera: Camera;

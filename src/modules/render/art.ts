@@ -2,10 +2,10 @@ import { IBMPlexMono_400Regular } from '@expo-google-fonts/ibm-plex-mono/400Regu
 import { IBMPlexMono_600SemiBold } from '@expo-google-fonts/ibm-plex-mono/600SemiBold';
 import { type DataSourceParam, loadData, type SkData, Skia } from '@shopify/react-native-skia';
 
-import type { Art } from './kit';
-
 import nebulaFile from '@assets/images/nebula.png';
 import atlasFile from '@assets/images/star-atlas.png';
+
+import type { Art } from './kit';
 
 async function decode<T>(file: DataSourceParam, make: (data: SkData) => T | null): Promise<T> {
   const decoded = await loadData(file, make);

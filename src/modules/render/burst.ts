@@ -2,12 +2,12 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { fill, goldGlow } from './kit';
-import type { Layout } from './layout';
-
 import { BURST_PARTICLES, BURST_SEC } from '@/constants/prize';
 import { COLORS } from '@/constants/theme';
 import { FULL_TURN_RAD, lerp } from '@/models/scalar';
+
+import { fill, goldGlow } from './kit';
+import type { Layout } from './layout';
 
 const START_PT = 24;
 const RADIUS_PT = { start: 6, end: 2.5 };

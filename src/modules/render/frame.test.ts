@@ -1,8 +1,5 @@
 import { toMatchImageSnapshot } from 'jest-image-snapshot';
 
-import { drawStartingSky, runFrame, startScene } from './frame';
-import { buildStage } from './stage';
-
 import { NEBULA_COLORS } from '@/constants/nebula';
 import { START_CAMERA, toCameraFrame } from '@/models/camera';
 import { axesOf, facing } from '@/models/quat';
@@ -11,6 +8,9 @@ import { project } from '@/models/viewport';
 import { realCatalog } from '@test/catalogs';
 import { art, PHONE, rasterise, setupWith } from '@test/drawing';
 import { flightToward, fromStart, thumbsAt } from '@test/flying';
+
+import { drawStartingSky, runFrame, startScene } from './frame';
+import { buildStage } from './stage';
 
 expect.extend({ toMatchImageSnapshot });
 

@@ -2,9 +2,6 @@
 
 import type { SkPicture } from '@shopify/react-native-skia';
 
-import type { Layout } from './layout';
-import type { Stage } from './stage';
-
 import { NOT_TURNING, START_CAMERA } from '@/models/camera';
 import type { Settings } from '@/models/settings';
 import type { Viewport } from '@/models/viewport';
@@ -16,6 +13,9 @@ import { type Label, placeLabels } from '@/modules/sky/labels';
 import { nebulaColorAt } from '@/modules/sky/nebulaClock';
 import { prizeSpotIn } from '@/modules/sky/prizeSpot';
 import { skyViewOf } from '@/modules/sky/skyView';
+
+import type { Layout } from './layout';
+import type { Stage } from './stage';
 
 /** What one frame hands to the next. */
 export interface Scene {

@@ -2,14 +2,14 @@
 
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
-import { type Art, drawCentredText, drawPathAt, fill, path, smallFont, stroke } from './kit';
-import type { Layout } from './layout';
-
 import { BORESIGHT_RADIUS_PT, PILL } from '@/constants/instruments';
 import { RADAR_CUES } from '@/constants/texts';
 import { COLORS, CORNER_RADIUS_PT, RADAR_COLORS } from '@/constants/theme';
 import type { Box } from '@/models/viewport';
 import type { RadarBand, RadarReading } from '@/modules/flight/radar';
+
+import { type Art, drawCentredText, drawPathAt, fill, path, smallFont, stroke } from './kit';
+import type { Layout } from './layout';
 
 const TICK_PT = 6;
 /** Signal bars at the left of the distance: one when far, and three when near. */

@@ -2,12 +2,12 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { type Art, drawCentredText, fill, smallFont } from './kit';
-
 import { LABEL_FADE_SEC } from '@/constants/labels';
 import { COLORS } from '@/constants/theme';
 import { clamp } from '@/models/scalar';
 import type { Label } from '@/modules/sky/labels';
+
+import { type Art, drawCentredText, fill, smallFont } from './kit';
 
 /** A new label is faint rather than unseen, since in warp its star is gone in 0.3 s. */
 const FIRST_ALPHA = 0.2;

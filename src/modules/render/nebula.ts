@@ -2,11 +2,11 @@
 
 import { FilterMode, MipmapMode, type SkCanvas, Skia, TileMode } from '@shopify/react-native-skia';
 
-import type { Art } from './kit';
-
 import { NEBULA_MAP_TEXELS } from '@/constants/nebula';
 import type { Rgb } from '@/models/color';
 import type { SkyView } from '@/modules/sky/skyView';
+
+import type { Art } from './kit';
 
 const SHADER = `
 uniform shader clouds;

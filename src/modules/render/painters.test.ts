@@ -1,10 +1,3 @@
-import { burstPainter } from './burst';
-import { smallFont } from './kit';
-import { nebulaPainter } from './nebula';
-import { prizePainter } from './prize';
-import { radarBackingPainter, radarPainter } from './radar';
-import { starPainter } from './stars';
-
 import { RADAR_COLORS } from '@/constants/theme';
 import { START_CAMERA } from '@/models/camera';
 import { facing } from '@/models/quat';
@@ -15,6 +8,13 @@ import { catalogOf, realCatalog } from '@test/catalogs';
 import { art, layoutFor, PHONE, rasterise } from '@test/drawing';
 import { flightToward, fromStart } from '@test/flying';
 import { viewOf } from '@test/sky';
+
+import { burstPainter } from './burst';
+import { smallFont } from './kit';
+import { nebulaPainter } from './nebula';
+import { prizePainter } from './prize';
+import { radarBackingPainter, radarPainter } from './radar';
+import { starPainter } from './stars';
 
 const SMALL = { width: 60, height: 60 };
 const range = (count) => Array.from({ length: count }, (_, index) => index);

@@ -2,12 +2,12 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { fill, goldGlow, path, stroke } from './kit';
-
 import { GEM } from '@/constants/prize';
 import { COLORS, PRIZE_FACET_COLORS } from '@/constants/theme';
 import { FULL_TURN_RAD } from '@/models/scalar';
 import type { PrizeSpot } from '@/modules/sky/prizeSpot';
+
+import { fill, goldGlow, path, stroke } from './kit';
 
 const BREATH_SEC = 1.6;
 

@@ -2,14 +2,14 @@
 
 import type { SkCanvas, SkPaint, SkPath } from '@shopify/react-native-skia';
 
-import { drawPathAt, fill, path, stroke } from './kit';
-
 import { RADAR_BACKING_MARGIN_PT } from '@/constants/instruments';
 import { RADAR_RADIUS_PT } from '@/constants/radar';
 import { COLORS, RADAR_COLORS } from '@/constants/theme';
 import { RAD_PER_DEG } from '@/models/scalar';
 import type { Point } from '@/models/viewport';
 import type { RadarBand, RadarReading } from '@/modules/flight/radar';
+
+import { drawPathAt, fill, path, stroke } from './kit';
 
 const OPEN_RING_PT = 15;
 const CLOSED_RING_PT = 9.5;

@@ -2,6 +2,10 @@
 
 import { Skia, type SkPictureRecorder } from '@shopify/react-native-skia';
 
+import type { Catalog } from '@/models/catalog';
+import { placeNextPrize } from '@/modules/flight/route';
+import type { World } from '@/modules/flight/step';
+
 import { type BurstPainter, burstPainter } from './burst';
 import { type GuidancePainter, guidancePainter } from './guidance';
 import type { Art } from './kit';
@@ -11,10 +15,6 @@ import { type PrizePainter, prizePainter } from './prize';
 import { type BackingPainter, radarBackingPainter, type RadarPainter, radarPainter } from './radar';
 import { type StarPainter, starPainter } from './stars';
 import { type ThumbsPainter, thumbsPainter } from './thumbs';
-
-import type { Catalog } from '@/models/catalog';
-import { placeNextPrize } from '@/modules/flight/route';
-import type { World } from '@/modules/flight/step';
 
 /** All that frames reuse. It is built once, on the UI runtime, and must never be read from React. */
 export interface Stage {

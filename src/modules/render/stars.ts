@@ -8,14 +8,14 @@ import {
   type SkRSXform,
 } from '@shopify/react-native-skia';
 
-import type { Art } from './kit';
-
 import type { Catalog } from '@/models/catalog';
 import type { SkyView } from '@/modules/sky/skyView';
 import { createBatch } from '@/modules/sky/spriteBatch';
 import { buildSprites } from '@/modules/sky/sprites';
 import { buildStarIndex } from '@/modules/sky/starIndex';
 import { starPass } from '@/modules/sky/starPass';
+
+import type { Art } from './kit';
 
 /** Returns how many sprites it drew. */
 export type StarPainter = (canvas: SkCanvas, view: SkyView) => number;

@@ -2,8 +2,6 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { type Art, drawCentredText, fill, smallFont, stroke } from './kit';
-
 import { GAUGE } from '@/constants/instruments';
 import { LABEL_CHARACTER_PT } from '@/constants/labels';
 import { WARP_BADGE } from '@/constants/texts';
@@ -11,6 +9,8 @@ import { COLORS } from '@/constants/theme';
 import { WARP_THROTTLE } from '@/models/camera';
 import type { Box } from '@/models/viewport';
 import type { Thumbs } from '@/modules/flight/thumbs';
+
+import { type Art, drawCentredText, fill, smallFont, stroke } from './kit';
 
 /** Wider than a thumb, which would otherwise hide them. */
 const ORIGIN_RING_PT = 34;

@@ -1,9 +1,9 @@
 'worklet';
 
+import { addScaled, type Vec3 } from '@/models/vec3';
+
 import type { SkyView } from './skyView';
 import type { Cell, IndexedStar } from './starIndex';
-
-import { addScaled, type Vec3 } from '@/models/vec3';
 
 /** Dotted with half a box's sides, this gives how far the box extends across an edge of the view. */
 function extentAcross(axis: Vec3, forward: Vec3, edgePt: number): Vec3 {

@@ -1,11 +1,11 @@
-import { tintLayout } from './atlasLayout';
-import { adaptExposure } from './exposure';
-
 import { isOnScreen } from '@/models/viewport';
 import { startFlight, stepFlight } from '@/modules/flight/step';
 import { realCatalog } from '@test/catalogs';
 import { controlsAt, worldOf } from '@test/flying';
 import { spritesIn, viewOf } from '@test/sky';
+
+import { tintLayout } from './atlasLayout';
+import { adaptExposure } from './exposure';
 
 /** A dot of this level peaks at 24 of 255. Fainter ones are drawn too, but are not counted. */
 const FAINTEST_COUNTED = tintLayout(0).dots[7].x;

@@ -1,7 +1,5 @@
 import { assert, constantFrom, property } from 'fast-check';
 
-import { placeLabels } from './labels';
-
 import { START_CAMERA } from '@/models/camera';
 import { overlaps } from '@/models/viewport';
 import { startFlight } from '@/modules/flight/step';
@@ -10,6 +8,8 @@ import { realCatalog } from '@test/catalogs';
 import { layoutFor, PHONE } from '@test/drawing';
 import { controlsAt, fromStart, hold } from '@test/flying';
 import { viewOf } from '@test/sky';
+
+import { placeLabels } from './labels';
 
 const star = (name, local) => ({ name, ...fromStart(local) });
 const place = (stars, from = START_CAMERA, previous = [], size = PHONE) =>

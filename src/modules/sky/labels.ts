@@ -1,7 +1,5 @@
 'worklet';
 
-import type { SkyView } from './skyView';
-
 import {
   LABEL_CHARACTER_PT,
   LABEL_HEIGHT_PT,
@@ -16,6 +14,8 @@ import { clamp } from '@/models/scalar';
 import { type NamedStar, starsWithin } from '@/models/star';
 import { dot } from '@/models/vec3';
 import { type Box, grown, isOnScreen, overlaps, type Point, project } from '@/models/viewport';
+
+import type { SkyView } from './skyView';
 
 export interface Label {
   readonly name: string;

@@ -1,6 +1,6 @@
-import { nebulaColorAt } from './nebulaClock';
-
 import { NEBULA_COLORS } from '@/constants/nebula';
+
+import { nebulaColorAt } from './nebulaClock';
 
 test('acceptance 9: five colours in order, 7 s each, and then the loop repeats', () => {
   const { purple, midnightBlue, teal, crimson, magenta } = NEBULA_COLORS;

@@ -1,11 +1,11 @@
 'worklet';
 
-import type { SkyView } from './skyView';
-
 import { GEM } from '@/constants/prize';
 import { toCameraFrame } from '@/models/camera';
 import { length, type Vec3 } from '@/models/vec3';
 import { type Box, type Point, project, squareAround } from '@/models/viewport';
+
+import type { SkyView } from './skyView';
 
 /** Where the prize is on the screen, and how large. */
 export interface PrizeSpot {

@@ -1,7 +1,5 @@
 'worklet';
 
-import { faintnessFactor } from './brightness';
-
 import { WARP_SPEED_PC_PER_SEC } from '@/constants/flight';
 import {
   EDGE_MARGIN_PT,
@@ -14,6 +12,8 @@ import { type Axes, axesOf } from '@/models/quat';
 import { clamp } from '@/models/scalar';
 import { scale, type Vec3 } from '@/models/vec3';
 import type { Viewport } from '@/models/viewport';
+
+import { faintnessFactor } from './brightness';
 
 /** Everything that decides one frame's stars. */
 export interface SkyView {

@@ -1,12 +1,12 @@
 'worklet';
 
-import { coreSizePt, GLARE_FAINTNESS, glareSizePt } from './brightness';
-import type { Sprites } from './sprites';
-import type { IndexedStar } from './starIndex';
-
 import { EDGE_MARGIN_PT } from '@/constants/sky';
 import { CORE_TEXELS, GLARE_TEXELS } from '@/constants/sprites';
 import type { Viewport } from '@/models/viewport';
+
+import { coreSizePt, GLARE_FAINTNESS, glareSizePt } from './brightness';
+import type { Sprites } from './sprites';
+import type { IndexedStar } from './starIndex';
 
 /** Skia's RSXform: a scaled rotation, then a move to the sprite's top left corner. */
 interface Transform {

@@ -1,11 +1,11 @@
 'worklet';
 
-import { tintLayout } from './atlasLayout';
-import { brightnessOf, FAINTNESS_LIMIT } from './brightness';
-
 import { MAX_STREAK_PT } from '@/constants/sky';
 import { STREAK, TINTS } from '@/constants/sprites';
 import type { Box } from '@/models/viewport';
+
+import { tintLayout } from './atlasLayout';
+import { brightnessOf, FAINTNESS_LIMIT } from './brightness';
 
 export interface StreakSprite<Rect> {
   readonly rect: Rect;

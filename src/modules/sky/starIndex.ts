@@ -1,12 +1,12 @@
 'worklet';
 
-import { tintOf } from './atlasLayout';
-import { FAINTNESS_LIMIT, faintnessAt } from './brightness';
-import type { Sprites } from './sprites';
-
 import { CELLS_PER_BRANCH, STARS_PER_LEAF } from '@/constants/catalog';
 import { STAR_FIELDS } from '@/models/catalog';
 import type { Vec3 } from '@/models/vec3';
+
+import { tintOf } from './atlasLayout';
+import { FAINTNESS_LIMIT, faintnessAt } from './brightness';
+import type { Sprites } from './sprites';
 
 // Stars and cells are linked objects: Hermes reads a property far faster than an array element.
 

@@ -1,15 +1,15 @@
 'worklet';
 
+import { STARS_PER_LEAF } from '@/constants/catalog';
+import { FULL_STREAK_RADIUS_PT } from '@/constants/sky';
+import { DOT, STREAK } from '@/constants/sprites';
+
 import { FAINTNESS_LIMIT, SWELL_FAINTNESS } from './brightness';
 import { cullLeaves } from './cull';
 import type { SkyView } from './skyView';
 import { addBrightStar, reserve, type SpriteBatch, trim } from './spriteBatch';
 import type { StreakSprite } from './sprites';
 import type { Cell, IndexedStar } from './starIndex';
-
-import { STARS_PER_LEAF } from '@/constants/catalog';
-import { FULL_STREAK_RADIUS_PT } from '@/constants/sky';
-import { DOT, STREAK } from '@/constants/sprites';
 
 /** A streak, a core and a glare for every star. */
 const MAX_SPRITES_PER_LEAF = 3 * STARS_PER_LEAF;
@@ -54,7 +54,7 @@ export function starPass<Rect>(index: Cell<Rect>, view: SkyView, batch: SpriteBa
     let next: IndexedStar<Rect> | null = leaves[leaf]!;
     do {
       // Every local is set before the first `continue`. Hermes would otherwise carry each one from
-      // star to star, copying it at every branch, which makes the loop half as slow again.
+      // star to star, copying it at every branch, which nearly doubles the loop's time.
       // prettier-ignore
       let y = 0, faintness = 0, flowX = 0, flowY = 0, flow = 0, length = 0, texel = 0, cos = 0, sin = 0;
       let streak: StreakSprite<Rect> | null = null;

@@ -1,9 +1,9 @@
 import { assert, asyncProperty, constantFrom, scheduler } from 'fast-check';
 
-import { Logbook } from './logbook';
-
 import { manySessions } from '@test/sessions';
 import { fail, faultyStore } from '@test/stores';
+
+import { Logbook } from './logbook';
 
 const [old, a, b, c] = manySessions(4);
 const autosave = (session) => (logbook) => logbook.saveSession({ ...session, status: 'active' });

@@ -1,10 +1,10 @@
-import { Logbook } from './logbook';
-
 import { lifetimeStats } from '@/models/session';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import released from '@test/fixtures/storage-1.0.json';
 import { manySessions, sessionNumber } from '@test/sessions';
 import { fail, faultyStore } from '@test/stores';
+
+import { Logbook } from './logbook';
 
 const [first, second, third] = manySessions(3);
 const active = (session, changes = {}) => ({ ...session, status: 'active', ...changes });

@@ -1,3 +1,7 @@
+import { STORAGE_KEYS } from '@/constants/storage';
+import { isTooShort, type Session } from '@/models/session';
+import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/models/settings';
+
 import {
   closeInterrupted,
   completedSessions,
@@ -9,10 +13,6 @@ import {
   without,
 } from './history';
 import { createMemoryStore, type Store } from './store';
-
-import { STORAGE_KEYS } from '@/constants/storage';
-import { isTooShort, type Session } from '@/models/session';
-import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/models/settings';
 
 export interface LogbookState {
   /** Completed flights, newest first. */
