@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 
 import { transformFileSync } from '@babel/core';
 import { screen } from '@testing-library/react-native';
@@ -16,9 +16,7 @@ function workletsInSource() {
   const caller = { name: 'metro', bundler: 'metro', platform: 'ios' };
   return readdirSync('src', { recursive: true })
     .map((file) => `src/${file}`)
-    .filter(
-      (file) => /(?<!\.test)\.tsx?$/.test(file) && readFileSync(file, 'utf8').includes("'worklet'"),
-    )
+    .filter((file) => /(?<!\.test|\.web)\.tsx?$/.test(file))
     .flatMap((file) =>
       [...transformFileSync(file, { caller }).code.matchAll(/(\w+)\.__workletHash ?= ?(\d+)/g)].map(
         ([, name, hash]) => ({ name: `${file}: ${name}`, hash: Number(hash) }),

@@ -26,7 +26,6 @@ export function useLoadedSky(): Sky {
       if ('error' in loaded) return 'failed';
       const { catalog } = loaded;
       scheduleOnUI(() => {
-        'worklet';
         stage.set(buildStage(catalog, art));
       });
       return 'ready';

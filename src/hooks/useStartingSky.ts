@@ -17,7 +17,6 @@ export function useStartingSky({ width, height }: Size): SharedValue<SkPicture> 
   useEffect(() => {
     if (status !== 'ready') return;
     scheduleOnUI(() => {
-      'worklet';
       show(drawStartingSky(stage.get()!, viewportOf({ width, height })));
     });
   }, [status, stage, show, width, height]);
