@@ -62,7 +62,7 @@ test('each hint goes when its thumb is first used, and for good after "Don\'t sh
   game,
   page,
 }) => {
-  const hints = page.getByText(/^(Steer to the dot|Drag up to fly)$/).filter({ visible: true });
+  const hints = page.getByText(/^(Steer to\sthe dot|Drag up\sto fly)$/).filter({ visible: true });
   await game.open();
   await game.fly();
   await expect(hints).toHaveCount(2);

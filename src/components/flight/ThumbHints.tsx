@@ -25,7 +25,7 @@ const THROTTLE = [THUMB, UP, chevron(0, 17, COLORS.muted, 180)];
 const styles = StyleSheet.create({
   // Large text grows upward, away from the instruments.
   hint: { justifyContent: 'flex-end' },
-  panel: { alignItems: 'center', padding: SPACE.xs },
+  panel: { alignItems: 'center', paddingVertical: SPACE.xs, paddingHorizontal: SPACE.s },
   text: { textAlign: 'center' },
 });
 
@@ -50,8 +50,8 @@ export function ThumbHints({
 }: Pick<Layout, 'steerHint' | 'throttleHint'>): ReactElement {
   return (
     <>
-      {hint(steerHint, STEER, 'Steer to the dot')}
-      {hint(throttleHint, THROTTLE, 'Drag up to fly')}
+      {hint(steerHint, STEER, 'Steer to\nthe dot')}
+      {hint(throttleHint, THROTTLE, 'Drag up\nto fly')}
     </>
   );
 }
