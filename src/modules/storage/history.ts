@@ -24,8 +24,8 @@ export function historyText(history: History): string {
   return `[${history.map(({ json }) => json).join(',')}]`;
 }
 
-export function fitsInStorage(history: History): boolean {
-  return new TextEncoder().encode(historyText(history)).length <= MAX_HISTORY_BYTES;
+export function fitsInStorage(text: string): boolean {
+  return new TextEncoder().encode(text).length <= MAX_HISTORY_BYTES;
 }
 
 /** Entries that are not valid sessions are never removed. */

@@ -71,6 +71,12 @@ describe('a flight', () => {
     });
   });
 
+  test('does not rebuild the list when it autosaves', async () => {
+    const { logbook, sessions } = await launch(storing([first]));
+    await logbook.saveSession(active(second));
+    expect(logbook.getState().sessions).toBe(sessions);
+  });
+
   test('that ends too short leaves nothing behind', async () => {
     const store = storing([]);
     const { logbook } = await launch(store);

@@ -60,13 +60,13 @@ export class Logbook {
       ),
     ]);
     this.history = stored ?? [];
+    if (this.history.some(({ session }) => session?.status === 'active')) {
+      void this.keep(closeInterrupted(this.history));
+    }
     this.publish({
       settings: settings ?? DEFAULT_SETTINGS,
       sessions: completedSessions(this.history),
     });
-    if (this.history.some(({ session }) => session?.status === 'active')) {
-      void this.commit(closeInterrupted(this.history));
-    }
     const isFirstLaunch = settings === null;
     if (isFirstLaunch) void this.changeSettings({});
     return { isFirstLaunch };
@@ -79,18 +79,24 @@ export class Logbook {
     if (isEnded) this.closedIds.add(session.id);
 
     const withSession = upsert(this.history, session);
-    const isHistoryFull = !fitsInStorage(withSession);
-    const isKept = !isHistoryFull && !(isEnded && isTooShort(session));
-    const history = isKept ? withSession : without(this.history, ({ id }) => id === session.id);
-    return this.commit(history, { isHistoryFull });
+    const text = historyText(withSession);
+    const isHistoryFull = !fitsInStorage(text);
+    const isLeftOut = isHistoryFull || (isEnded && isTooShort(session));
+    const written = isLeftOut
+      ? this.keep(without(this.history, ({ id }) => id === session.id))
+      : this.keep(withSession, text);
+    // An active flight is not listed, so an autosave leaves the list and its screens alone.
+    const sessions = isEnded ? completedSessions(this.history) : this.state.sessions;
+    this.publish({ sessions, isHistoryFull });
+    return written;
   }
 
   deleteSession(id: string): Promise<void> {
-    return this.commit(this.forget((session) => session.id === id));
+    return this.remove((session) => session.id === id);
   }
 
   clearSessions(): Promise<void> {
-    return this.commit(this.forget(() => true));
+    return this.remove(() => true);
   }
 
   changeSettings(change: Partial<Settings>): Promise<void> {
@@ -139,10 +145,15 @@ export class Logbook {
     return without(this.history, isForgotten);
   }
 
-  private commit(history: History, { isHistoryFull } = { isHistoryFull: false }): Promise<void> {
+  private remove(isRemoved: (session: Session) => boolean): Promise<void> {
+    const written = this.keep(this.forget(isRemoved));
+    this.publish({ sessions: completedSessions(this.history), isHistoryFull: false });
+    return written;
+  }
+
+  private keep(history: History, text = historyText(history)): Promise<void> {
     this.history = history;
-    this.publish({ sessions: completedSessions(history), isHistoryFull });
-    return this.write((store) => store.setItem(STORAGE_KEYS.sessions, historyText(history)));
+    return this.write((store) => store.setItem(STORAGE_KEYS.sessions, text));
   }
 
   private publish(change: Partial<LogbookState>): void {
