@@ -1,5 +1,7 @@
 'worklet';
 
+import { lerp } from './scalar';
+
 /** Gives numbers in [0, 1). */
 export type Random = () => number;
 
@@ -18,7 +20,7 @@ export function within(
   { min, max }: Readonly<Record<'min' | 'max', number>>,
   random: Random,
 ): number {
-  return min + (max - min) * random();
+  return lerp(min, max, random());
 }
 
 export function drawSeed(random: Random): number {

@@ -7,6 +7,5 @@ export const device = {
   log: [],
   players: {},
   awakeLocks: 0,
-  reducesMotion: false,
   isBroken: false,
 };

@@ -8,7 +8,7 @@ jest.mock('react-native-reanimated', () => {
   const { device } = jest.requireActual('./device');
   const { makeSharedValue, toUI } = jest.requireActual('./uiRuntime');
   return {
-    useReducedMotion: () => device.reducesMotion,
+    useReducedMotion: () => false,
     useSharedValue: (initial) => useState(() => makeSharedValue(initial))[0],
     useFrameCallback(callback) {
       const [frames] = useState(() => ({

@@ -8,7 +8,16 @@ import { COLORS, CORNER_RADIUS_PT, RADAR_COLORS } from '@/constants/theme';
 import type { Box } from '@/models/viewport';
 import type { RadarBand, RadarReading } from '@/modules/flight/radar';
 
-import { type Art, drawCentredText, drawPathAt, fill, path, smallFont, stroke } from './kit';
+import {
+  type Art,
+  crosshairPath,
+  drawCentredText,
+  drawPathAt,
+  fill,
+  path,
+  smallFont,
+  stroke,
+} from './kit';
 import type { Layout } from './layout';
 
 const TICK_PT = 6;
@@ -47,10 +56,7 @@ export function guidancePainter({ semibold }: Art): GuidancePainter {
   });
   const signals = { far: signal('far', 1), closer: signal('closer', 2), near: signal('near', 3) };
 
-  const [outer, inner] = [BORESIGHT_RADIUS_PT, BORESIGHT_RADIUS_PT - TICK_PT];
-  const ticks = path(
-    `M${-outer} 0H${-inner}M${outer} 0H${inner}M0 ${-outer}V${-inner}M0 ${outer}V${inner}`,
-  );
+  const ticks = crosshairPath(BORESIGHT_RADIUS_PT - TICK_PT, BORESIGHT_RADIUS_PT);
   const searching = stroke(COLORS.text, 1.5, 0.75);
   const locked = stroke(COLORS.text, 2);
   // Keeps the boresight clear over streaks, and over the prize itself.
@@ -61,8 +67,8 @@ export function guidancePainter({ semibold }: Art): GuidancePainter {
 
   return (canvas, { viewport: { centre }, distancePill, cuePill }, radar) => {
     if (radar.isOnCourse) {
-      canvas.drawCircle(centre.x, centre.y, outer, outline);
-      canvas.drawCircle(centre.x, centre.y, outer, locked);
+      canvas.drawCircle(centre.x, centre.y, BORESIGHT_RADIUS_PT, outline);
+      canvas.drawCircle(centre.x, centre.y, BORESIGHT_RADIUS_PT, locked);
     }
     drawPathAt(canvas, ticks, centre, outline);
     drawPathAt(canvas, ticks, centre, radar.isOnCourse ? locked : searching);

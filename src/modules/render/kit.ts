@@ -63,6 +63,13 @@ export function path(svg: string): SkPath {
   return Skia.Path.MakeFromSVGString(svg)!;
 }
 
+/** Four arms around the origin, each from `inner` to `outer`. */
+export function crosshairPath(inner: number, outer: number): SkPath {
+  return path(
+    `M${-outer} 0H${-inner}M${outer} 0H${inner}M0 ${-outer}V${-inner}M0 ${outer}V${inner}`,
+  );
+}
+
 /** Unhinted and placed between pixels, so that moving text glides and keeps its width. */
 export function smallFont(typeface: SkTypeface): SkFont {
   const font = Skia.Font(typeface, LABEL_FONT_PT);

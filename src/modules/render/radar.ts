@@ -9,7 +9,7 @@ import { RAD_PER_DEG } from '@/models/scalar';
 import type { Point } from '@/models/viewport';
 import type { RadarBand, RadarReading } from '@/modules/flight/radar';
 
-import { drawPathAt, fill, path, stroke } from './kit';
+import { crosshairPath, drawPathAt, fill, path, stroke } from './kit';
 
 const OPEN_RING_PT = 15;
 const CLOSED_RING_PT = 9.5;
@@ -62,9 +62,7 @@ export function radarPainter(): RadarPainter {
   const grid = stroke(COLORS.muted, 1, 0.45);
   const openRing = stroke(COLORS.text, 1.25, 0.75);
   const closedRing = stroke(COLORS.text, 3);
-  const crosshair = path(
-    `M${-RIM} 0H${-OPEN_RING_PT}M${RIM} 0H${OPEN_RING_PT}M0 ${-RIM}V${-OPEN_RING_PT}M0 ${RIM}V${OPEN_RING_PT}`,
-  );
+  const crosshair = crosshairPath(OPEN_RING_PT, RIM);
   const chevron = path(`M${RIM - 22} -9L${RIM - 13} 0L${RIM - 22} 9`);
 
   const drawPulse = (canvas: SkCanvas, paint: SkPaint, reach: number, alpha: number): void => {
