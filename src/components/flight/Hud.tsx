@@ -10,7 +10,7 @@ import type { Readout } from '@/modules/flight/readout';
 
 import { bar, Drawing } from '../ui/Drawing';
 import { Figure } from '../ui/Figure';
-import { layout } from '../ui/layout';
+import { shared } from '../ui/sharedStyles';
 import { Text } from '../ui/Text';
 import { FlightTouch } from '../ui/Touch';
 
@@ -68,7 +68,7 @@ export function Hud({ readout: { speed, stats }, onPause, onBottomChange }: Prop
       style={[styles.hud, clearance]}
       onLayout={({ nativeEvent }) => onBottomChange(nativeEvent.layout.height)}
     >
-      <View style={[layout.backed, styles.figures]}>
+      <View style={[shared.backed, styles.figures]}>
         <View style={{ minWidth: SPEED_WIDTH_PT * fontScale }}>
           <Figure
             caption="Speed"
@@ -84,7 +84,7 @@ export function Hud({ readout: { speed, stats }, onPause, onBottomChange }: Prop
         testID="pause"
         aria-label="Pause"
         onPress={onPause}
-        style={[layout.backed, styles.pause]}
+        style={[shared.backed, styles.pause]}
       >
         <Drawing shapes={PAUSE_ICON} width={16} height={16} />
       </FlightTouch>

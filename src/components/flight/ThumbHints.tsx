@@ -6,7 +6,7 @@ import type { Box } from '@/models/viewport';
 import type { Layout } from '@/modules/render/layout';
 
 import { chevron, Drawing, ring } from '../ui/Drawing';
-import { layout } from '../ui/layout';
+import { shared } from '../ui/sharedStyles';
 import { Text } from '../ui/Text';
 
 import { Pinned } from './Pinned';
@@ -33,7 +33,7 @@ function hint(box: Box | null, shapes: readonly ViewStyle[], text: string): Reac
   return (
     box && (
       <Pinned box={box} style={styles.hint}>
-        <View style={[layout.backed, styles.panel]}>
+        <View style={[shared.backed, styles.panel]}>
           <Drawing shapes={shapes} width={48} height={48} />
           <Text variant="small" style={styles.text}>
             {text}

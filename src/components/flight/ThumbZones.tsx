@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { ThumbGestures } from '@/hooks/useThumbs';
 
-import { layout } from '../ui/layout';
+import { shared } from '../ui/sharedStyles';
 
 const styles = StyleSheet.create({ halves: { flexDirection: 'row' } });
 
@@ -15,10 +15,10 @@ export const ThumbZones = memo(function ThumbZones({
   return (
     <View style={[StyleSheet.absoluteFill, styles.halves]}>
       <GestureDetector gesture={steer}>
-        <View testID="steer-zone" collapsable={false} style={layout.fill} />
+        <View testID="steer-zone" collapsable={false} style={shared.fill} />
       </GestureDetector>
       <GestureDetector gesture={throttle}>
-        <View testID="throttle-zone" collapsable={false} style={layout.fill} />
+        <View testID="throttle-zone" collapsable={false} style={shared.fill} />
       </GestureDetector>
     </View>
   );

@@ -13,7 +13,7 @@ import { Pinned } from '../flight/Pinned';
 import { ThumbHints } from '../flight/ThumbHints';
 import { ThumbZones } from '../flight/ThumbZones';
 import type { ScreenProps } from '../routes';
-import { layout as styles } from '../ui/layout';
+import { shared } from '../ui/sharedStyles';
 import { SkyCanvas } from '../ui/SkyCanvas';
 
 export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElement {
@@ -25,7 +25,7 @@ export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElemen
   usePauseOnLeaving(pause);
 
   return (
-    <View style={styles.fill}>
+    <View style={shared.fill}>
       <SkyCanvas picture={picture} />
       <ThumbZones {...gestures} />
       <ThumbHints steerHint={layout.steerHint} throttleHint={layout.throttleHint} />

@@ -9,7 +9,7 @@ import { dateText, durationText, prizesText } from '@/models/format';
 import type { Session } from '@/models/session';
 
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { layout } from '../ui/layout';
+import { shared } from '../ui/sharedStyles';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
@@ -75,10 +75,10 @@ export const HistoryRow = memo(function HistoryRow({ session, onOpen }: Props): 
           onPress={() => isSwiped.current || onOpen(session)}
           accessibilityActions={ACTIONS}
           onAccessibilityAction={ask}
-          style={layout.ruled}
+          style={shared.ruled}
         >
-          <View style={layout.pair}>
-            <Text style={layout.shrink}>{dateText(session.startedAt)}</Text>
+          <View style={shared.pair}>
+            <Text style={shared.shrink}>{dateText(session.startedAt)}</Text>
             <Text variant="strong" style={styles.prizes}>
               {prizesText(session.prizes)}
             </Text>

@@ -8,8 +8,8 @@ import type { Session } from '@/models/session';
 import type { ScreenProps } from '../routes';
 import { ConfirmButton } from '../ui/ConfirmButton';
 import { Footer } from '../ui/Footer';
-import { layout } from '../ui/layout';
 import { Screen } from '../ui/Screen';
+import { shared } from '../ui/sharedStyles';
 import { StorageNotice } from '../ui/StorageNotice';
 import { Text } from '../ui/Text';
 
@@ -31,10 +31,10 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
         data={sessions}
         renderItem={({ item }) => <HistoryRow session={item} onOpen={open} />}
         windowSize={SCREENS_MOUNTED}
-        contentContainerStyle={layout.column}
+        contentContainerStyle={shared.column}
         ListHeaderComponent={StorageNotice}
         ListEmptyComponent={
-          <Text variant="muted" style={layout.ruled}>
+          <Text variant="muted" style={shared.ruled}>
             {MESSAGES.historyEmpty}
           </Text>
         }

@@ -12,9 +12,9 @@ import { lifetimeStats } from '@/models/session';
 import type { ScreenProps } from '../routes';
 import { Button } from '../ui/Button';
 import { Figure } from '../ui/Figure';
-import { layout } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
+import { shared } from '../ui/sharedStyles';
 import { SkyCanvas } from '../ui/SkyCanvas';
 import { StorageNotice } from '../ui/StorageNotice';
 import { Text } from '../ui/Text';
@@ -42,21 +42,21 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const isWide = size.width > size.height;
 
   return (
-    <View style={layout.fill}>
+    <View style={shared.fill}>
       <SkyCanvas picture={picture} />
-      <SafeAreaView style={layout.fill}>
+      <SafeAreaView style={shared.fill}>
         <Page style={isWide ? styles.wide : styles.tall}>
           <View style={[styles.part, isWide && styles.half]}>
             <Text variant="title" role="heading">
               {APP_NAME}
             </Text>
-            <View style={[layout.pair, layout.backed, styles.totals]}>
+            <View style={[shared.pair, shared.backed, styles.totals]}>
               <Figure caption="Prizes" value={totals.totalPrizes} testID="total-prizes" />
               <Figure caption="Sessions" value={totals.totalSessions} testID="total-sessions" />
               <Figure caption="Best session" value={totals.bestPrizes} testID="best-session" />
             </View>
           </View>
-          <View style={[layout.stack, isWide && styles.half]}>
+          <View style={[shared.stack, isWide && styles.half]}>
             {status === 'failed' && <Notice>{MESSAGES.catalogFailed}</Notice>}
             <StorageNotice />
             <Button

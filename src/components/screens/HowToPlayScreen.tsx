@@ -8,9 +8,9 @@ import type { ScreenProps } from '../routes';
 import { Button } from '../ui/Button';
 import { Drawing } from '../ui/Drawing';
 import { Footer } from '../ui/Footer';
-import { layout } from '../ui/layout';
 import { Page } from '../ui/Page';
 import { Screen } from '../ui/Screen';
+import { shared } from '../ui/sharedStyles';
 import { Text } from '../ui/Text';
 
 import { LESSONS } from './lessons';
@@ -32,7 +32,7 @@ export function HowToPlayScreen({ navigation }: ScreenProps<'HowToPlay'>): React
         {LESSONS.map(({ title, text, shapes }) => (
           <View key={title} style={styles.lesson}>
             <Drawing shapes={shapes} width={80} height={80} />
-            <View style={[layout.fill, styles.words]}>
+            <View style={[shared.fill, styles.words]}>
               <Text variant="strong" role="heading">
                 {title}
               </Text>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Modal, View } from 'react-native';
 
 import { Button } from './Button';
-import { layout } from './layout';
 import { Overlay } from './Overlay';
+import { shared } from './sharedStyles';
 import { Text } from './Text';
 
 export interface Question {
@@ -34,7 +34,7 @@ export function ConfirmDialog({ question, onConfirm, onClose }: Props): ReactEle
     >
       <Overlay title={question.title}>
         <Text variant="muted">{question.message}</Text>
-        <View style={layout.stack}>
+        <View style={shared.stack}>
           <Button title={question.action} tone="danger" onPress={confirm} />
           <Button title="Cancel" onPress={onClose} />
         </View>

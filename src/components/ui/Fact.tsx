@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { layout } from './layout';
+import { shared } from './sharedStyles';
 import { Text } from './Text';
 
 interface Props {
@@ -11,11 +11,11 @@ interface Props {
 
 export function Fact({ name, value }: Props): ReactElement {
   return (
-    <View accessible style={[layout.pair, layout.ruled]}>
-      <Text variant="muted" style={layout.shrink}>
+    <View accessible style={[shared.pair, shared.ruled]}>
+      <Text variant="muted" style={shared.shrink}>
         {name}
       </Text>
-      <Text variant="strong" style={layout.shrink}>
+      <Text variant="strong" style={shared.shrink}>
         {value}
       </Text>
     </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 
-import { layout } from './layout';
+import { shared } from './sharedStyles';
 
 const styles = StyleSheet.create({
   footer: {
@@ -16,5 +16,5 @@ const styles = StyleSheet.create({
 
 /** Buttons that stay in reach below a page. They share a line when they fit on one. */
 export function Footer({ children }: { readonly children: ReactNode }): ReactElement {
-  return <View style={[layout.column, styles.footer]}>{children}</View>;
+  return <View style={[shared.column, styles.footer]}>{children}</View>;
 }

@@ -3,7 +3,7 @@ import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-na
 
 import { SPACE } from '@/constants/theme';
 
-import { layout } from './layout';
+import { shared } from './sharedStyles';
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingVertical: SPACE.m, gap: SPACE.l },
@@ -20,7 +20,7 @@ export function Page({ children, style }: Props): ReactElement {
     <ScrollView
       tabIndex={0}
       alwaysBounceVertical={false}
-      contentContainerStyle={[layout.column, styles.content, style]}
+      contentContainerStyle={[shared.column, styles.content, style]}
     >
       {children}
     </ScrollView>

@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { COLORS, SPACE } from '@/constants/theme';
 
-import { layout } from './layout';
+import { shared } from './sharedStyles';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -29,14 +29,14 @@ interface Props {
 
 export function Screen({ title, onBack, children }: Props): ReactElement {
   return (
-    <SafeAreaView style={layout.fill}>
-      <View style={[layout.column, styles.header]}>
+    <SafeAreaView style={shared.fill}>
+      <View style={[shared.column, styles.header]}>
         {onBack && (
           <Touch aria-label="Back" onPress={onBack} style={styles.back}>
             <View style={styles.chevron} />
           </Touch>
         )}
-        <Text variant="heading" role="heading" style={layout.shrink}>
+        <Text variant="heading" role="heading" style={shared.shrink}>
           {title}
         </Text>
       </View>

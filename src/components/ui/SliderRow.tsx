@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, MIN_TOUCH_PT } from '@/constants/theme';
 import { clamp } from '@/models/scalar';
 
-import { layout } from './layout';
+import { shared } from './sharedStyles';
 import { Text } from './Text';
 
 const styles = StyleSheet.create({
@@ -26,9 +26,9 @@ export function SliderRow({ name, value, valueText, range, onChange }: Props): R
   const change = (raw: number): void =>
     onChange(clamp(Number(raw.toFixed(2)), range.min, range.max));
   return (
-    <View style={[layout.ruled, styles.row]}>
-      <View style={layout.pair}>
-        <Text style={layout.shrink}>{name}</Text>
+    <View style={[shared.ruled, styles.row]}>
+      <View style={shared.pair}>
+        <Text style={shared.shrink}>{name}</Text>
         <Text variant="strong">{valueText}</Text>
       </View>
       <Slider

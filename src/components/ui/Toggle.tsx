@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACE } from '@/constants/theme';
 
-import { layout } from './layout';
+import { shared } from './sharedStyles';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -29,9 +29,9 @@ export function Toggle({ name, isOn, onChange }: Props): ReactElement {
       aria-label={name}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
-      style={[layout.ruled, styles.row]}
+      style={[shared.ruled, styles.row]}
     >
-      <Text style={layout.fill}>{name}</Text>
+      <Text style={shared.fill}>{name}</Text>
       <View style={[styles.track, isOn && styles.trackOn]}>
         <View style={[styles.knob, isOn && styles.knobOn]} />
       </View>

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { COLORS, CORNER_RADIUS_PT, MAX_COLUMN_PT, SPACE } from '@/constants/theme';
 
-export const layout = StyleSheet.create({
+export const shared = StyleSheet.create({
   fill: { flex: 1 },
   /** Keeps lines readable in landscape and on tablets. */
   column: {
