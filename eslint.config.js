@@ -5,7 +5,7 @@ const prettier = require('eslint-plugin-prettier/recommended');
 /** Each layer may import only the layers after it. */
 const LAYERS = ['components', 'hooks', 'modules', 'models', 'constants'];
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'test/**', 'e2e/**'];
-const PURE = ['src/{constants,models}/**', 'src/modules/{flight,sky}/**'];
+const PURE = ['src/{constants,models}/**', 'src/modules/{flight,game,instruments,sky}/**'];
 
 module.exports = defineConfig([
   globalIgnores(['dist', '.expo', 'test-results']),
@@ -14,7 +14,7 @@ module.exports = defineConfig([
   {
     settings: {
       'import/resolver': { typescript: true },
-      'import/internal-regex': '^@(assets|test)?/',
+      'import/internal-regex': '^@(assets|bench|test)?/',
     },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
@@ -51,7 +51,7 @@ module.exports = defineConfig([
     files: PURE,
     ignores: TESTS,
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@shopify/*'] }],
+      'no-restricted-imports': ['error', { patterns: ['react*', 'expo', 'expo-*', '@shopify/*'] }],
       'no-restricted-properties': [
         'error',
         { object: 'Math', property: 'random', message: 'Take a seeded source as an argument.' },

@@ -18,6 +18,7 @@ module.exports = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@assets/(.*)$': '<rootDir>/assets/$1',
+    '^@bench/(.*)$': '<rootDir>/bench/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
   },
   testTimeout: 60_000,

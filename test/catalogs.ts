@@ -1,10 +1,6 @@
-import { CATALOG_COUNTS } from '@/constants/catalog';
 import { toCatalog } from '@/modules/catalog/catalog';
-import stars from '@assets/stars.json';
 
 import fixtureStars from './fixtures/stars.json';
-
-export const realCatalog = toCatalog(stars, CATALOG_COUNTS);
 
 /** Ten real stars, of which Sirius and Vega are named. */
 export const FIXTURE_SOURCE = { read: async () => fixtureStars, counts: { stars: 10, named: 2 } };

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 
 import { DEFAULT_SETTINGS } from '@/models/settings';
-import { layOut } from '@/modules/render/layout';
+import { layoutFor } from '@bench/screens';
 
 const data = (path) => Skia.Data.fromBytes(readFileSync(path));
 const image = (name) => Skia.Image.MakeImageFromEncoded(data(`assets/images/${name}.png`));
@@ -19,17 +19,6 @@ export const art = {
   regular: typeface('400Regular'),
   semibold: typeface('600SemiBold'),
 };
-
-export const PHONE = { width: 390, height: 844 };
-
-export const layoutFor = (size = PHONE, facts = {}) =>
-  layOut({
-    size,
-    insets: { top: 0, right: 0, bottom: 0, left: 0 },
-    hudBottom: 60,
-    hints: { steer: false, throttle: false },
-    ...facts,
-  });
 
 export const setupWith = (settings = {}, motion = 1) => ({
   layout: layoutFor(),

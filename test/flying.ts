@@ -1,25 +1,16 @@
 import { fromCameraFrame, START_CAMERA } from '@/models/camera';
 import { axesOf } from '@/models/quat';
-import { DEFAULT_SETTINGS } from '@/models/settings';
-import { controlsFrom } from '@/modules/flight/controls';
-import { placeNextPrize } from '@/modules/flight/route';
 import { startFlight, stepFlight } from '@/modules/flight/step';
-import { IDLE_THUMBS } from '@/modules/flight/thumbs';
+import { layoutFor } from '@bench/screens';
+import { controlsAt } from '@bench/thumbs';
 
-export const worldOf = (namedStars = []) => ({ namedStars, placePrize: placeNextPrize });
+const { clearView } = layoutFor();
+export const worldOf = (namedStars = []) => ({ namedStars, clearView });
 
 /** A point given as x to the right of the camera, y above it and z ahead. */
 export const seenFrom = (camera, { x = 0, y = 0, z = 0 }) =>
   fromCameraFrame({ x, y, z }, camera.position, axesOf(camera.orientation));
 export const fromStart = (local) => seenFrom(START_CAMERA, local);
-
-export const thumbsAt = (throttle, offset = null) => ({
-  ...IDLE_THUMBS,
-  throttle,
-  stick: offset && { origin: { x: 0, y: 0 }, offset },
-});
-export const controlsAt = (throttle, offset = null, settings = {}) =>
-  controlsFrom(thumbsAt(throttle, offset), { ...DEFAULT_SETTINGS, ...settings });
 
 export function flightToward(position, camera = START_CAMERA) {
   const flight = startFlight(1);

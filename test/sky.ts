@@ -5,8 +5,7 @@ import { createBatch } from '@/modules/sky/spriteBatch';
 import { buildSprites } from '@/modules/sky/sprites';
 import { buildStarIndex } from '@/modules/sky/starIndex';
 import { starPass } from '@/modules/sky/starPass';
-
-import { PHONE } from './drawing';
+import { PHONE } from '@bench/screens';
 
 export const viewOf = (camera, { size = PHONE, ...conditions } = {}) =>
   skyViewOf(camera, viewportOf(size), {

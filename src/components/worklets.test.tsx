@@ -6,7 +6,7 @@ import { screen } from '@testing-library/react-native';
 import { START_CAMERA } from '@/models/camera';
 import { facing } from '@/models/quat';
 import { fromEquatorial, normalize } from '@/models/vec3';
-import { startScene } from '@/modules/render/frame';
+import { startGame } from '@/modules/game/advance';
 import { device } from '@test/phone/device';
 import { player } from '@test/phone/player';
 import { toUI, workletsRun } from '@test/phone/uiRuntime';
@@ -56,7 +56,7 @@ test('every worklet runs in the UI runtime, through flight, warp and a collectio
 
   // No frame calls these, but they share files with worklets and so are worklets too.
   expect(toUI(normalize)({ x: 0, y: 2, z: 0 })).toEqual({ x: 0, y: 1, z: 0 });
-  expect(toUI(startScene)(7)).toEqual(startScene(7));
+  expect(toUI(startGame)(7)).toEqual(startGame(7));
   expect(toUI(facing)(toUI(fromEquatorial)(84.05, -4.5))).toEqual(START_CAMERA.orientation);
 
   const worklets = workletsInSource();

@@ -9,16 +9,8 @@ export const MESSAGES = {
   tooShort: 'This flight was too short to save.',
 } as const;
 
-export const RADAR_CUES = {
-  behind: 'behind',
-  onCourse: 'on course',
-  slowToTurn: 'slow to turn',
-} as const;
-
 export const STAR_DATA_CREDIT =
   'Star data: ESA Hipparcos, XHIP, d3-celestial, the IAU and Stellarium.';
-
-export const WARP_BADGE = 'WARP';
 
 export const QUESTIONS = {
   deleteFlight: {

@@ -1,11 +1,14 @@
 import { useCallback, useEffect } from 'react';
 
+import type { GameEvent } from '@/models/event';
 import type { Settings } from '@/models/settings';
 import { thump } from '@/modules/feedback/haptics';
 import { openPlayers } from '@/modules/feedback/players';
+import { RESPONSES } from '@/modules/feedback/responses';
 import { createSound } from '@/modules/feedback/sound';
-import type { Readout } from '@/modules/flight/readout';
-import type { FlightEvents } from '@/modules/flight/step';
+import type { Readout } from '@/modules/game/readout';
+
+import type { Pause } from './usePause';
 
 const sound = createSound(openPlayers);
 
@@ -13,8 +16,8 @@ const sound = createSound(openPlayers);
 export function useFeedback(
   { throttle, speed }: Readout,
   { soundOn, hapticsOn, volume }: Settings,
-  isPaused: boolean,
-): (events: FlightEvents) => void {
+  { isPaused }: Pause,
+): (events: readonly GameEvent[]) => void {
   const isAudible = soundOn && !isPaused;
 
   useEffect(() => {
@@ -24,10 +27,12 @@ export function useFeedback(
   useEffect(() => (isAudible ? sound.silence : undefined), [isAudible]);
 
   return useCallback(
-    ({ collected, warpSounds }) => {
-      if (warpSounds) sound.play('warp');
-      if (collected) sound.play('chime');
-      if (collected && hapticsOn) thump();
+    (events) => {
+      for (const event of events) {
+        const { effect, thumps } = RESPONSES[event];
+        if (effect) sound.play(effect);
+        if (thumps && hapticsOn) thump();
+      }
     },
     [hapticsOn],
   );

@@ -1,19 +1,20 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 import { useCallback, useMemo, useState } from 'react';
 import { type SharedValue, useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CALM_MOTION } from '@/constants/sky';
+import type { GameEvent } from '@/models/event';
 import { drawSeed } from '@/models/random';
-import { type Readout, readoutOf } from '@/modules/flight/readout';
-import type { FlightEvents } from '@/modules/flight/step';
 import { IDLE_THUMBS } from '@/modules/flight/thumbs';
-import { startScene } from '@/modules/render/frame';
-import { layOut, type Layout } from '@/modules/render/layout';
+import { startGame } from '@/modules/game/advance';
+import { type Readout, readoutOf } from '@/modules/game/readout';
+import { layOut, type Layout } from '@/modules/instruments/layout';
 
 import { useFeedback } from './useFeedback';
 import { useFlightLoop } from './useFlightLoop';
 import { useStored } from './useLogbook';
+import type { Pause } from './usePause';
+import { useSteadyScreen } from './useSteadyScreen';
 import { type ThumbGestures, useThumbs } from './useThumbs';
 
 interface FlightView {
@@ -24,12 +25,12 @@ interface FlightView {
 }
 
 /** One flight, from a fresh seed: its controls, frames, sound and readout. */
-export function useFlight(isPaused: boolean, hudBottom: number): FlightView {
+export function useFlight(pausing: Pause, hudBottom: number): FlightView {
+  const { isPaused } = pausing;
   const settings = useStored('settings');
-  const size = useSafeAreaFrame();
-  const insets = useSafeAreaInsets();
+  const { size, insets } = useSteadyScreen();
   const motion = useReducedMotion() ? CALM_MOTION : 1;
-  const [start] = useState(() => startScene(drawSeed(Math.random)));
+  const [start] = useState(() => startGame(drawSeed(Math.random)));
   const [readout, setReadout] = useState(() => readoutOf(start.flight, IDLE_THUMBS));
 
   const steer = !settings.tutorialSeen && !readout.hasSteered;
@@ -43,9 +44,9 @@ export function useFlight(isPaused: boolean, hudBottom: number): FlightView {
     [size, insets, hudBottom, steer, throttle, settings, motion],
   );
 
-  const answer = useFeedback(readout, settings, isPaused);
+  const answer = useFeedback(readout, settings, pausing);
   const onReport = useCallback(
-    (next: Readout, events: FlightEvents) => {
+    (next: Readout, events: readonly GameEvent[]) => {
       answer(events);
       setReadout(next);
     },

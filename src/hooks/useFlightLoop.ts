@@ -9,21 +9,23 @@ import {
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { READOUT_INTERVAL_SEC } from '@/constants/flight';
-import { type Readout, readoutOf } from '@/modules/flight/readout';
-import type { FlightEvents } from '@/modules/flight/step';
+import type { GameEvent } from '@/models/event';
 import type { Thumbs } from '@/modules/flight/thumbs';
-import { runFrame, type Scene, type Setup } from '@/modules/render/frame';
+import { advance } from '@/modules/game/advance';
+import { type Readout, readoutOf } from '@/modules/game/readout';
+import type { Game, Setup } from '@/modules/game/scene';
+import { drawScene } from '@/modules/render/frame';
 
 import { usePicture } from './usePicture';
 import { useSky } from './useSky';
 
 interface FlightLoop {
-  readonly start: Scene;
+  readonly start: Game;
   readonly setup: Setup;
   readonly thumbs: SharedValue<Thumbs>;
   readonly isPaused: boolean;
   /** Called ten times a second, at once for an event, and on pausing. It must be stable. */
-  readonly onReport: (readout: Readout, events: FlightEvents) => void;
+  readonly onReport: (readout: Readout, events: readonly GameEvent[]) => void;
 }
 
 /** Runs every frame of a flight on the UI thread, and none while it is paused. */
@@ -36,41 +38,40 @@ export function useFlightLoop({
 }: FlightLoop): SharedValue<SkPicture> {
   const { stage } = useSky();
   const { picture, show } = usePicture();
-  const scene = useSharedValue(start);
+  const game = useSharedValue(start);
   const latestSetup = useSharedValue(setup);
   const reportedAtSec = useSharedValue(0);
 
-  const advance = useCallback(
+  const runFrame = useCallback(
     (elapsedSec: number, mustReport: boolean) => {
       'worklet';
-      const frame = runFrame(
-        stage.get()!,
-        scene.get(),
+      const { scene, events } = advance(
+        stage.get()!.world,
+        game.get(),
         thumbs.get(),
         latestSetup.get(),
         elapsedSec,
       );
-      scene.set(frame.scene);
-      show(frame.picture);
+      game.set(scene);
+      show(drawScene(stage.get()!, scene));
 
-      const { events } = frame;
-      const { flight } = frame.scene;
+      const { flight } = scene;
       const isDue = flight.stats.elapsedSec - reportedAtSec.get() >= READOUT_INTERVAL_SEC;
-      if (isDue || mustReport || events.collected || events.warpSounds) {
+      if (isDue || mustReport || events.length > 0) {
         reportedAtSec.set(flight.stats.elapsedSec);
         scheduleOnRN(onReport, readoutOf(flight, thumbs.get()), events);
       }
     },
-    [stage, scene, thumbs, latestSetup, reportedAtSec, show, onReport],
+    [stage, game, thumbs, latestSetup, reportedAtSec, show, onReport],
   );
 
   const onFrame = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {
       'worklet';
       // A frame queued before the app left can run on its return, and that absence is not flown.
-      if (!thumbs.get().isLocked) advance((timeSincePreviousFrame ?? 0) / 1000, false);
+      if (!thumbs.get().isLocked) runFrame((timeSincePreviousFrame ?? 0) / 1000, false);
     },
-    [advance, thumbs],
+    [runFrame, thumbs],
   );
   const frames = useFrameCallback(onFrame, false);
 
@@ -78,8 +79,8 @@ export function useFlightLoop({
     latestSetup.set(setup);
     frames.setActive(!isPaused);
     // One still frame sends the last readout, and redraws if the screen turns while paused.
-    if (isPaused) scheduleOnUI(advance, 0, true);
-  }, [setup, isPaused, latestSetup, frames, advance]);
+    if (isPaused) scheduleOnUI(runFrame, 0, true);
+  }, [setup, isPaused, latestSetup, frames, runFrame]);
 
   return picture;
 }

@@ -1,8 +1,6 @@
 import { format } from 'date-fns/format';
 import { formatDuration } from 'date-fns/formatDuration';
 
-import { MAX_SPEED_PC_PER_SEC } from '@/constants/flight';
-
 export function dateText(iso: string): string {
   return format(iso, 'd MMM yyyy, HH:mm');
 }
@@ -19,8 +17,4 @@ export function durationText(totalSec: number): string {
 
 export function prizesText(prizes: number): string {
   return `${prizes} ${prizes === 1 ? 'prize' : 'prizes'}`;
-}
-
-export function speedPercent(speed: number): number {
-  return Math.round((100 * speed) / MAX_SPEED_PC_PER_SEC);
 }

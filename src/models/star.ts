@@ -18,7 +18,7 @@ export interface Star extends Vec3 {
 }
 
 /** A star that can be labelled and passed. */
-export interface NamedStar extends Vec3 {
+export interface NamedStar extends Star {
   readonly name: string;
 }
 

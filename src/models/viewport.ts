@@ -55,3 +55,12 @@ export function overlaps(a: Box, b: Box): boolean {
 export function squareAround({ x, y }: Point, halfSide: number): Box {
   return grown({ x, y, width: 0, height: 0 }, halfSide);
 }
+
+export function contains(outer: Box, inner: Box): boolean {
+  return (
+    inner.x >= outer.x &&
+    inner.y >= outer.y &&
+    inner.x + inner.width <= outer.x + outer.width &&
+    inner.y + inner.height <= outer.y + outer.height
+  );
+}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { WARP_BADGE } from '@/constants/texts';
+import { WARP_BADGE } from '@/constants/cues';
 import { COLORS, FONTS, SPACE } from '@/constants/theme';
+import { useSteadyScreen } from '@/hooks/useSteadyScreen';
 import { isWarp } from '@/models/camera';
-import { speedPercent } from '@/models/format';
-import type { Readout } from '@/modules/flight/readout';
+import { speedPercent } from '@/models/figures';
+import type { Readout } from '@/modules/game/readout';
 
 import { bar, Drawing } from '../ui/Drawing';
 import { Figure } from '../ui/Figure';
@@ -51,7 +51,7 @@ interface Props {
 }
 
 export function Hud({ readout: { speed, stats }, onPause, onBottomChange }: Props): ReactElement {
-  const insets = useSafeAreaInsets();
+  const { insets } = useSteadyScreen();
   const { fontScale } = useWindowDimensions();
   const clearance = {
     paddingTop: insets.top + SPACE.s,

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { COLORS, SPACE } from '@/constants/theme';
 import type { Box } from '@/models/viewport';
-import type { Layout } from '@/modules/render/layout';
+import type { Layout } from '@/modules/instruments/layout';
 
 import { chevron, Drawing, ring } from '../ui/Drawing';
 import { shared } from '../ui/sharedStyles';

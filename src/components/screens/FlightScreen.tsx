@@ -1,28 +1,27 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useFlight } from '@/hooks/useFlight';
-import { usePauseOnLeaving } from '@/hooks/usePauseOnLeaving';
+import { usePause } from '@/hooks/usePause';
 import { useSessionRecorder } from '@/hooks/useSessionRecorder';
 import { radarLabel } from '@/modules/flight/radarLabel';
 
 import { Hud } from '../flight/Hud';
-import { KeepAwake } from '../flight/KeepAwake';
 import { PauseOverlay } from '../flight/PauseOverlay';
 import { Pinned } from '../flight/Pinned';
 import { ThumbHints } from '../flight/ThumbHints';
 import { ThumbZones } from '../flight/ThumbZones';
+import { WhileFlying } from '../flight/WhileFlying';
 import type { ScreenProps } from '../routes';
 import { shared } from '../ui/sharedStyles';
 import { SkyCanvas } from '../ui/SkyCanvas';
 
 export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElement {
-  const [isPaused, setPaused] = useState(false);
+  const pausing = usePause();
+  const { isPaused, pause, resume } = pausing;
   const [hudBottom, setHudBottom] = useState(0);
-  const { picture, gestures, readout, layout } = useFlight(isPaused, hudBottom);
+  const { picture, gestures, readout, layout } = useFlight(pausing, hudBottom);
   const endSession = useSessionRecorder(readout.stats, isPaused);
-  const pause = useCallback(() => setPaused(true), []);
-  usePauseOnLeaving(pause);
 
   return (
     <View style={shared.fill}>
@@ -39,12 +38,12 @@ export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElemen
       <Hud readout={readout} onPause={pause} onBottomChange={setHudBottom} />
       {isPaused ? (
         <PauseOverlay
-          onResume={() => setPaused(false)}
+          onResume={resume}
           onHowToPlay={() => navigation.navigate('HowToPlay')}
           onEnd={() => navigation.replace('Summary', { session: endSession() })}
         />
       ) : (
-        <KeepAwake />
+        <WhileFlying />
       )}
     </View>
   );

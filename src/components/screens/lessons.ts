@@ -4,7 +4,7 @@ import { WARP_SPEED_PC_PER_SEC } from '@/constants/flight';
 import { BURST_PARTICLES } from '@/constants/prize';
 import { RADAR_FAR_PC, RADAR_NEAR_PC } from '@/constants/radar';
 import { COLORS, RADAR_COLORS } from '@/constants/theme';
-import { speedPercent } from '@/models/format';
+import { speedPercent } from '@/models/figures';
 import { RAD_PER_DEG } from '@/models/scalar';
 
 import { bar, chevron, disc, ring } from '../ui/Drawing';

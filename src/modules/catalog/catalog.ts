@@ -21,14 +21,15 @@ export function toCatalog(records: unknown, counts: Counts): Catalog {
   const packedStars = new Float64Array(counts.stars * STAR_FIELDS);
   const namedStars: NamedStar[] = [];
   let at = 0;
-  for (const { id, name, x, y, z, mag, r, b } of records as Star[]) {
+  for (const star of records as Star[]) {
+    const { id, name, x, y, z, mag, r, b } = star;
     if (!Number.isFinite(x + y + z + mag + r + b)) throw new Error(`Star ${id} is damaged.`);
     packedStars[at++] = x;
     packedStars[at++] = y;
     packedStars[at++] = z;
     packedStars[at++] = mag;
     packedStars[at++] = r - b;
-    if (typeof name === 'string') namedStars.push({ name, x, y, z });
+    if (typeof name === 'string') namedStars.push({ ...star, name });
   }
   if (namedStars.length !== counts.named) {
     throw new Error(`The catalog names ${namedStars.length} stars, not ${counts.named}.`);

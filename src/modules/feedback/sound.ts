@@ -4,6 +4,8 @@ import { clamp, lerp } from '@/models/scalar';
 
 import type { Players } from './players';
 
+export type Effect = 'warp' | 'chime';
+
 interface Mix {
   readonly masterVolume: number;
   readonly throttle: number;
@@ -15,7 +17,7 @@ export interface Sound {
   /** Starts the ambient loop, or brings it into line with the ship. */
   follow(mix: Mix): void;
   /** Does nothing while silenced. */
-  play(effect: 'warp' | 'chime'): void;
+  play(effect: Effect): void;
   silence(): void;
 }
 

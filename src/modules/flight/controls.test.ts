@@ -1,4 +1,4 @@
-import { controlsAt } from '@test/flying';
+import { controlsAt } from '@bench/thumbs';
 
 import {
   dragStick,

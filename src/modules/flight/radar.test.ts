@@ -3,8 +3,9 @@ import { assert, constantFrom, pre, property } from 'fast-check';
 import { START_CAMERA } from '@/models/camera';
 import { RAD_PER_DEG } from '@/models/scalar';
 import { length } from '@/models/vec3';
+import { controlsAt } from '@bench/thumbs';
 import { between, camera, vector } from '@test/arbitraries';
-import { controlsAt, flightToward, flownFor, fromStart, hold, seenFrom } from '@test/flying';
+import { flightToward, flownFor, fromStart, hold, seenFrom } from '@test/flying';
 
 import { advancePulse, readRadar } from './radar';
 import { radarLabel } from './radarLabel';

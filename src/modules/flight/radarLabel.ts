@@ -1,4 +1,4 @@
-import { RADAR_CUES } from '@/constants/texts';
+import { RADAR_CUES } from '@/constants/cues';
 import { RAD_PER_DEG } from '@/models/scalar';
 
 import type { RadarReading } from './radar';

@@ -2,21 +2,20 @@ import { assert, property } from 'fast-check';
 
 import { START_CAMERA, toCameraFrame } from '@/models/camera';
 import { axesOf } from '@/models/quat';
-import { seededRandom } from '@/models/random';
 import { RAD_PER_DEG } from '@/models/scalar';
 import { distance, distanceSqToSegment, length, ORIGIN } from '@/models/vec3';
 import { isOnScreen, overlaps, project, squareAround } from '@/models/viewport';
+import { realCatalog } from '@bench/catalog';
+import { layoutFor } from '@bench/screens';
 import { camera, seed } from '@test/arbitraries';
-import { realCatalog } from '@test/catalogs';
-import { layoutFor } from '@test/drawing';
 import { fromStart } from '@test/flying';
 
-import { placeFirstPrize, placeNextPrize } from './route';
+import { nextLeg, startRoute } from './route';
 
 const localTo = (from, point) => toCameraFrame(point, from.position, axesOf(from.orientation));
 const offCentreDeg = (local) => Math.acos(local.z / length(local)) / RAD_PER_DEG;
 const next = (from, value, namedStars = [], passed = []) =>
-  placeNextPrize(from, { random: seededRandom(value), namedStars, passed });
+  nextLeg({ seed: value }, { camera: from, namedStars, passed }).prize;
 
 function expectLegal(local) {
   expect(length(local)).toBeGreaterThanOrEqual(40 - 1e-9);
@@ -41,14 +40,14 @@ test.each([
   [844, 390],
   [568, 320],
 ])('the first prize is legal, off centre and in the clear at %d×%d', (width, height) => {
-  const { viewport, labelSpace, gauge, radarCentre } = layoutFor({ width, height });
+  const { viewport, clearView, gauge, radarCentre } = layoutFor({ width, height });
   assert(
     property(seed, (value) => {
-      const local = localTo(START_CAMERA, placeFirstPrize(START_CAMERA, seededRandom(value)));
+      const local = localTo(START_CAMERA, startRoute(START_CAMERA, value).prize);
       const at = project(local, viewport);
       expectLegal(local);
       expect(offCentreDeg(local)).toBeGreaterThan(10);
-      expect(isOnScreen(at, viewport, 15) && at.y > labelSpace.area.y + 15).toBe(true);
+      expect(isOnScreen(at, viewport, 15) && at.y > clearView.area.y + 15).toBe(true);
       expect(overlaps(squareAround(at, 15), gauge)).toBe(false);
       expect(distance({ ...at, z: 0 }, { ...radarCentre, z: 0 })).toBeGreaterThan(90);
     }),

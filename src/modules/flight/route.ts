@@ -2,8 +2,9 @@
 
 import { FIRST_PRIZE, ROUTE, SPAWN_CONE_DEG, SPAWN_RANGE_PC } from '@/constants/prize';
 import { type Camera, fromCameraFrame, toCameraFrame } from '@/models/camera';
+import type { ClearView } from '@/models/clearView';
 import { axesOf } from '@/models/quat';
-import { type Random, within } from '@/models/random';
+import { drawSeed, seededRandom, type Random, within } from '@/models/random';
 import { FULL_TURN_RAD, lerp, RAD_PER_DEG } from '@/models/scalar';
 import { type NamedStar, starsWithin } from '@/models/star';
 import { addScaled, length, ORIGIN, scale, type Vec3 } from '@/models/vec3';
@@ -17,14 +18,19 @@ interface Leg {
   readonly rangePc: number;
 }
 
-/** The seed, the stars and the past that the choice of a prize depends on. */
+/** What the choice of a prize depends on. */
 export interface RouteContext {
-  readonly random: Random;
+  readonly camera: Camera;
   readonly namedStars: readonly NamedStar[];
   readonly passed: readonly string[];
+  readonly clearView: ClearView;
 }
 
-export type PlacePrize = (camera: Camera, context: RouteContext) => Vec3;
+/** The prize being chased, and what decides those after it. */
+export interface Route {
+  readonly prize: Vec3;
+  readonly seed: number;
+}
 
 /** The bearing runs anticlockwise from the right of the screen. */
 function headingAt(offCentreCos: number, bearingRad: number): Vec3 {
@@ -37,26 +43,28 @@ function headingAt(offCentreCos: number, bearingRad: number): Vec3 {
 }
 
 /** Uniform over the directions and distances that a prize may take. */
-export function randomLeg(random: Random): Leg {
+function randomLeg(random: Random): Leg {
   return {
     heading: headingAt(lerp(CONE_COS, 1, random()), FULL_TURN_RAD * random()),
     rangePc: within(SPAWN_RANGE_PC, random),
   };
 }
 
-export function endOf({ heading, rangePc }: Leg, camera: Camera): Vec3 {
+function endOf({ heading, rangePc }: Leg, camera: Camera): Vec3 {
   return fromCameraFrame(scale(heading, rangePc), camera.position, axesOf(camera.orientation));
 }
 
-export function placeFirstPrize(camera: Camera, random: Random): Vec3 {
+export function startRoute(camera: Camera, seed: number): Route {
+  const random = seededRandom(seed);
   const offCentreRad = within(FIRST_PRIZE.offCentreDeg, random) * RAD_PER_DEG;
   const bearingRad = within(FIRST_PRIZE.bearingDeg, random) * RAD_PER_DEG;
   const heading = headingAt(Math.cos(offCentreRad), bearingRad);
-  return endOf({ heading, rangePc: within(FIRST_PRIZE.rangePc, random) }, camera);
+  const prize = endOf({ heading, rangePc: within(FIRST_PRIZE.rangePc, random) }, camera);
+  return { prize, seed: drawSeed(random) };
 }
 
 /** The unpassed named stars that some leg could lead past, in the camera's frame. */
-function starsInReach(camera: Camera, { namedStars, passed }: RouteContext): Vec3[] {
+function starsInReach({ camera, namedStars, passed }: RouteContext): Vec3[] {
   const axes = axesOf(camera.orientation);
   const inReach: Vec3[] = [];
   for (const star of starsWithin(namedStars, camera.position, SPAWN_RANGE_PC.max)) {
@@ -79,11 +87,13 @@ function countStarsAlong({ heading, rangePc }: Leg, stars: readonly Vec3[]): num
 }
 
 /** Of many legal positions, the one that best bends the route home and leads past named stars. */
-export function placeNextPrize(camera: Camera, context: RouteContext): Vec3 {
-  const stars = starsInReach(camera, context);
+export function nextLeg({ seed }: Route, context: RouteContext): Route {
+  const { camera } = context;
+  const random = seededRandom(seed);
+  const stars = starsInReach(context);
   const sun = toCameraFrame(ORIGIN, camera.position, axesOf(camera.orientation));
 
-  let best = randomLeg(context.random);
+  let best = randomLeg(random);
   let bestScore = -Infinity;
   for (let leg = best, tried = 0; tried < ROUTE.candidates; tried++) {
     const strayPc = length(addScaled(sun, leg.heading, -(leg.rangePc + ROUTE.lookAheadPc)));
@@ -92,7 +102,7 @@ export function placeNextPrize(camera: Camera, context: RouteContext): Vec3 {
       best = leg;
       bestScore = score;
     }
-    leg = randomLeg(context.random);
+    leg = randomLeg(random);
   }
-  return endOf(best, camera);
+  return { prize: endOf(best, camera), seed: drawSeed(random) };
 }

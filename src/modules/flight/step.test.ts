@@ -4,16 +4,17 @@ import { START_CAMERA, toCameraFrame } from '@/models/camera';
 import { axesOf } from '@/models/quat';
 import { seededRandom } from '@/models/random';
 import { distance } from '@/models/vec3';
+import { realCatalog } from '@bench/catalog';
+import { controlsAt } from '@bench/thumbs';
 import { seed } from '@test/arbitraries';
-import { realCatalog } from '@test/catalogs';
-import { controlsAt, flightToward, flownFor, fromStart, hold, worldOf } from '@test/flying';
+import { flightToward, flownFor, fromStart, hold, worldOf } from '@test/flying';
 
 import { moveCamera } from './motion';
 import { startFlight, stepFlight } from './step';
 
 const FULL = controlsAt(1);
 const aside = flightToward(fromStart({ x: 100 }));
-const count = (steps, event) => steps.filter(({ events }) => events[event]).length;
+const count = (steps, event) => steps.filter(({ events }) => events.includes(event)).length;
 
 describe('motion', () => {
   test.each([
@@ -54,15 +55,15 @@ describe('the warp sound', () => {
   const inWarp = flownFor(aside, FULL, 0.1);
 
   test('acceptance 5: plays once on entering warp, which starts above 30 pc/s', () => {
-    expect(count(hold(aside, controlsAt(0.774), 1), 'warpSounds')).toBe(0);
-    expect(count(hold(aside, controlsAt(0.775), 3), 'warpSounds')).toBe(1);
+    expect(count(hold(aside, controlsAt(0.774), 1), 'warpEntered')).toBe(0);
+    expect(count(hold(aside, controlsAt(0.775), 3), 'warpEntered')).toBe(1);
   });
 
   test.each([
     [0.9, 0],
     [1.1, 1],
   ])('after %d s out of warp it plays %d times', (seconds, times) => {
-    expect(count(hold(flownFor(inWarp, controlsAt(0), seconds), FULL, 1), 'warpSounds')).toBe(
+    expect(count(hold(flownFor(inWarp, controlsAt(0), seconds), FULL, 1), 'warpEntered')).toBe(
       times,
     );
   });
@@ -79,7 +80,7 @@ describe('the prize', () => {
 
   test('the count, the burst and the next dot come in the same step', () => {
     const steps = hold(flightToward(fromStart({ z: 10 })), FULL, 0.3);
-    const { flight } = steps.find(({ events }) => events.collected);
+    const { flight } = steps.find(({ events }) => events.includes('collected'));
     expect(count(steps, 'collected')).toBe(1);
     expect(flight).toMatchObject({ stats: { prizes: 1 }, sinceCollectionSec: 0 });
     expect(flight.radar.distancePc).toBeGreaterThanOrEqual(40);

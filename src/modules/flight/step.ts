@@ -3,16 +3,17 @@
 import { MAX_STEP_SEC, MAX_TURN_RAD_PER_SEC, WARP_SOUND_REARM_SEC } from '@/constants/flight';
 import { COLLECT_PC, RESPAWN_PC } from '@/constants/prize';
 import { type Camera, isWarp, START_CAMERA } from '@/models/camera';
+import type { ClearView } from '@/models/clearView';
+import type { GameEvent } from '@/models/event';
 import { type FlightStats, NO_STATS } from '@/models/flightStats';
 import type { Prize } from '@/models/prize';
-import { drawSeed, seededRandom } from '@/models/random';
 import type { NamedStar } from '@/models/star';
-import { distance, distanceSqToSegment, type Vec3 } from '@/models/vec3';
+import { distance, distanceSqToSegment } from '@/models/vec3';
 
 import type { Controls } from './controls';
 import { moveCamera } from './motion';
 import { advancePulse, type RadarReading, readRadar } from './radar';
-import { placeFirstPrize, type PlacePrize } from './route';
+import { nextLeg, type Route, startRoute } from './route';
 import { tally } from './tally';
 
 export interface Flight {
@@ -21,37 +22,30 @@ export interface Flight {
   readonly radar: RadarReading;
   readonly pulsePhase: number;
   readonly stats: FlightStats;
-  /** Decides the next prize. */
-  readonly seed: number;
+  readonly route: Route;
   readonly sinceWarpSec: number;
   readonly sinceCollectionSec: number;
 }
 
-/** What stays the same through a flight. */
-export interface World {
+export interface Surroundings {
   readonly namedStars: readonly NamedStar[];
-  readonly placePrize: PlacePrize;
+  readonly clearView: ClearView;
 }
 
-export interface FlightEvents {
-  readonly collected: boolean;
-  readonly warpSounds: boolean;
-}
-
-function prizeAt(position: Vec3, seed: number, flightSec: number): Prize {
-  return { id: String(seed), position, spawnedAt: flightSec * 1000 };
+function prizeOf({ prize, seed }: Route, flightSec: number): Prize {
+  return { id: String(seed), position: prize, spawnedAt: flightSec * 1000 };
 }
 
 export function startFlight(seed: number): Flight {
-  const random = seededRandom(seed);
-  const prize = prizeAt(placeFirstPrize(START_CAMERA, random), seed, 0);
+  const route = startRoute(START_CAMERA, seed);
+  const prize = prizeOf(route, 0);
   return {
     camera: START_CAMERA,
     prize,
     radar: readRadar(START_CAMERA, prize.position, MAX_TURN_RAD_PER_SEC, null),
     pulsePhase: 0,
     stats: NO_STATS,
-    seed: drawSeed(random),
+    route,
     sinceWarpSec: Infinity,
     sinceCollectionSec: Infinity,
   };
@@ -62,25 +56,26 @@ export function stepFlight(
   flight: Flight,
   controls: Controls,
   elapsedSec: number,
-  { namedStars, placePrize }: World,
-): { flight: Flight; events: FlightEvents } {
+  { namedStars, clearView }: Surroundings,
+): { flight: Flight; events: GameEvent[] } {
   const from = flight.camera.position;
   const camera = moveCamera(flight.camera, controls, Math.min(elapsedSec, MAX_STEP_SEC));
   const collected =
     distanceSqToSegment(flight.prize.position, from, camera.position) <= COLLECT_PC * COLLECT_PC;
   const stats = tally(flight.stats, { from, camera, elapsedSec, collected }, namedStars);
 
-  let { prize, seed } = flight;
+  let { prize, route } = flight;
   if (collected || distance(camera.position, prize.position) > RESPAWN_PC) {
-    const random = seededRandom(seed);
-    const position = placePrize(camera, { random, namedStars, passed: stats.namedStarsPassed });
-    prize = prizeAt(position, seed, stats.elapsedSec);
-    seed = drawSeed(random);
+    route = nextLeg(route, { camera, namedStars, passed: stats.namedStarsPassed, clearView });
+    prize = prizeOf(route, stats.elapsedSec);
   }
 
   const lastReading = prize === flight.prize ? flight.radar : null;
   const radar = readRadar(camera, prize.position, controls.reachableRate, lastReading);
   const inWarp = isWarp(camera.speed);
+  const events: GameEvent[] = [];
+  if (inWarp && flight.sinceWarpSec >= WARP_SOUND_REARM_SEC) events.push('warpEntered');
+  if (collected) events.push('collected');
   return {
     flight: {
       camera,
@@ -88,10 +83,10 @@ export function stepFlight(
       radar,
       pulsePhase: advancePulse(flight.pulsePhase, radar.distancePc, elapsedSec),
       stats,
-      seed,
+      route,
       sinceWarpSec: inWarp ? 0 : flight.sinceWarpSec + elapsedSec,
       sinceCollectionSec: collected ? 0 : flight.sinceCollectionSec + elapsedSec,
     },
-    events: { collected, warpSounds: inWarp && flight.sinceWarpSec >= WARP_SOUND_REARM_SEC },
+    events,
   };
 }

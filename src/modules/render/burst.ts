@@ -5,9 +5,9 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { BURST_PARTICLES, BURST_SEC } from '@/constants/prize';
 import { COLORS } from '@/constants/theme';
 import { FULL_TURN_RAD, lerp } from '@/models/scalar';
+import type { Layout } from '@/modules/instruments/layout';
 
 import { fill, goldGlow } from './kit';
-import type { Layout } from './layout';
 
 const START_PT = 24;
 const RADIUS_PT = { start: 6, end: 2.5 };

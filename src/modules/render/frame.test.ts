@@ -5,19 +5,27 @@ import { START_CAMERA, toCameraFrame } from '@/models/camera';
 import { axesOf, facing } from '@/models/quat';
 import { normalize, scale } from '@/models/vec3';
 import { project } from '@/models/viewport';
-import { realCatalog } from '@test/catalogs';
-import { art, PHONE, rasterise, setupWith } from '@test/drawing';
-import { flightToward, fromStart, thumbsAt } from '@test/flying';
+import { advance, startGame } from '@/modules/game/advance';
+import { realCatalog } from '@bench/catalog';
+import { PHONE } from '@bench/screens';
+import { thumbsAt } from '@bench/thumbs';
+import { art, rasterise, setupWith } from '@test/drawing';
+import { flightToward, fromStart } from '@test/flying';
 
-import { drawStartingSky, runFrame, startScene } from './frame';
+import { drawScene, drawStartingSky } from './frame';
 import { buildStage } from './stage';
 
 expect.extend({ toMatchImageSnapshot });
 
 const stage = buildStage(realCatalog, art);
 const named = (wanted) => realCatalog.namedStars.find(({ name }) => name === wanted);
-const sceneWith = (flight) => ({ ...startScene(1), flight });
+const sceneWith = (flight) => ({ ...startGame(1), flight });
 const pixelsOf = (picture) => rasterise(PHONE, (canvas) => canvas.drawPicture(picture));
+
+function runFrame(on, ...args) {
+  const { scene } = advance(on.world, ...args);
+  return { scene, picture: drawScene(on, scene) };
+}
 
 function play(scene, frames, thumbs = thumbsAt(0), setup = setupWith()) {
   let frame = { scene };
@@ -45,9 +53,9 @@ const nearAlphaCentauri = () => {
 };
 
 describe('images', () => {
-  test('the start view', () => expectImage(play(startScene(1), 30), 'start'));
+  test('the start view', () => expectImage(play(startGame(1), 30), 'start'));
 
-  test('warp', () => expectImage(play(startScene(1), 20, thumbsAt(1)), 'warp'));
+  test('warp', () => expectImage(play(startGame(1), 20, thumbsAt(1)), 'warp'));
 
   test('the labels at Alpha Centauri', () => {
     const frame = play(nearAlphaCentauri(), 30);
@@ -128,7 +136,7 @@ test.each([0, 1])('all the stars go in one call, at a throttle of %d', (throttle
     },
   );
   const recorder = { beginRecording: () => canvas, finishRecordingAsPicture: () => null };
-  runFrame({ ...stage, recorder }, startScene(1), thumbsAt(throttle), setupWith(), 1 / 60);
+  runFrame({ ...stage, recorder }, startGame(1), thumbsAt(throttle), setupWith(), 1 / 60);
   const atlasCalls = calls.filter(({ name }) => name === 'drawAtlas');
   expect(atlasCalls.map(({ args }) => args[1].length > 500)).toEqual([true]);
   expect(calls.length).toBeLessThan(80);

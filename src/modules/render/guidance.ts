@@ -2,11 +2,12 @@
 
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
+import { RADAR_CUES } from '@/constants/cues';
 import { BORESIGHT_RADIUS_PT, PILL } from '@/constants/instruments';
-import { RADAR_CUES } from '@/constants/texts';
 import { COLORS, CORNER_RADIUS_PT, RADAR_COLORS } from '@/constants/theme';
 import type { Box } from '@/models/viewport';
 import type { RadarBand, RadarReading } from '@/modules/flight/radar';
+import type { Layout } from '@/modules/instruments/layout';
 
 import {
   type Art,
@@ -18,7 +19,6 @@ import {
   smallFont,
   stroke,
 } from './kit';
-import type { Layout } from './layout';
 
 const TICK_PT = 6;
 /** Signal bars at the left of the distance: one when far, and three when near. */

@@ -5,7 +5,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { LABEL_FADE_SEC } from '@/constants/labels';
 import { COLORS } from '@/constants/theme';
 import { clamp } from '@/models/scalar';
-import type { Label } from '@/modules/sky/labels';
+import type { Label } from '@/modules/instruments/labels';
 
 import { type Art, drawCentredText, fill, smallFont } from './kit';
 

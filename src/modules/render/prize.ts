@@ -5,7 +5,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { GEM } from '@/constants/prize';
 import { COLORS, PRIZE_FACET_COLORS } from '@/constants/theme';
 import { FULL_TURN_RAD } from '@/models/scalar';
-import type { PrizeSpot } from '@/modules/sky/prizeSpot';
+import type { PrizeSpot } from '@/modules/instruments/prizeSpot';
 
 import { fill, goldGlow, path, stroke } from './kit';
 

@@ -3,8 +3,7 @@
 import { Skia, type SkPictureRecorder } from '@shopify/react-native-skia';
 
 import type { Catalog } from '@/models/catalog';
-import { placeNextPrize } from '@/modules/flight/route';
-import type { World } from '@/modules/flight/step';
+import type { World } from '@/modules/game/scene';
 
 import { type BurstPainter, burstPainter } from './burst';
 import { type GuidancePainter, guidancePainter } from './guidance';
@@ -13,7 +12,7 @@ import { type LabelPainter, labelPainter } from './labels';
 import { type NebulaPainter, nebulaPainter } from './nebula';
 import { type PrizePainter, prizePainter } from './prize';
 import { type BackingPainter, radarBackingPainter, type RadarPainter, radarPainter } from './radar';
-import { type StarPainter, starPainter } from './stars';
+import { buildStars, type Stars } from './stars';
 import { type ThumbsPainter, thumbsPainter } from './thumbs';
 
 /** All that frames reuse. It is built once, on the UI runtime, and must never be read from React. */
@@ -21,7 +20,7 @@ export interface Stage {
   readonly world: World;
   readonly recorder: SkPictureRecorder;
   readonly drawNebula: NebulaPainter;
-  readonly drawStars: StarPainter;
+  readonly drawStars: Stars['draw'];
   readonly drawLabels: LabelPainter;
   readonly drawPrize: PrizePainter;
   readonly drawBurst: BurstPainter;
@@ -32,11 +31,12 @@ export interface Stage {
 }
 
 export function buildStage(catalog: Catalog, art: Art): Stage {
+  const stars = buildStars(art, catalog);
   return {
-    world: { namedStars: catalog.namedStars, placePrize: placeNextPrize },
+    world: { namedStars: catalog.namedStars, starField: stars.field },
     recorder: Skia.PictureRecorder(),
     drawNebula: nebulaPainter(art),
-    drawStars: starPainter(art, catalog),
+    drawStars: stars.draw,
     drawLabels: labelPainter(art),
     drawPrize: prizePainter(),
     drawBurst: burstPainter(),

@@ -9,29 +9,29 @@ import {
 } from '@shopify/react-native-skia';
 
 import type { Catalog } from '@/models/catalog';
-import type { SkyView } from '@/modules/sky/skyView';
+import type { StarField } from '@/modules/sky/sky';
 import { createBatch } from '@/modules/sky/spriteBatch';
 import { buildSprites } from '@/modules/sky/sprites';
 import { buildStarIndex } from '@/modules/sky/starIndex';
-import { starPass } from '@/modules/sky/starPass';
 
 import type { Art } from './kit';
 
-/** Returns how many sprites it drew. */
-export type StarPainter = (canvas: SkCanvas, view: SkyView) => number;
+/** A field of Skia's own rects and transforms, and what draws the last look at it. */
+export interface Stars {
+  readonly field: StarField;
+  readonly draw: (canvas: SkCanvas) => void;
+}
 
-export function starPainter({ atlas }: Art, { packedStars }: Catalog): StarPainter {
+export function buildStars({ atlas }: Art, { packedStars }: Catalog): Stars {
   const sprites = buildSprites<SkRect>(({ x, y, width, height }) =>
     Skia.XYWHRect(x, y, width, height),
   );
-  const index = buildStarIndex(packedStars, sprites);
   const batch = createBatch<SkRect, SkRSXform>(() => Skia.RSXform(1, 0, 0, 0));
   const paint = Skia.Paint();
   paint.setBlendMode(BlendMode.Plus);
 
-  return (canvas, view) => {
-    starPass(index, view, batch);
-    canvas.drawAtlas(atlas, batch.rects, batch.transforms, paint);
-    return batch.rects.length;
+  return {
+    field: { index: buildStarIndex(packedStars, sprites), batch },
+    draw: (canvas) => canvas.drawAtlas(atlas, batch.rects, batch.transforms, paint),
   };
 }

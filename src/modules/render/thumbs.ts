@@ -2,9 +2,9 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
+import { WARP_BADGE } from '@/constants/cues';
 import { GAUGE } from '@/constants/instruments';
 import { LABEL_CHARACTER_PT } from '@/constants/labels';
-import { WARP_BADGE } from '@/constants/texts';
 import { COLORS } from '@/constants/theme';
 import { WARP_THROTTLE } from '@/models/camera';
 import type { Box } from '@/models/viewport';

@@ -1,7 +1,8 @@
 import { isOnScreen } from '@/models/viewport';
 import { startFlight, stepFlight } from '@/modules/flight/step';
-import { realCatalog } from '@test/catalogs';
-import { controlsAt, worldOf } from '@test/flying';
+import { realCatalog } from '@bench/catalog';
+import { controlsAt } from '@bench/thumbs';
+import { worldOf } from '@test/flying';
 import { spritesIn, viewOf } from '@test/sky';
 
 import { tintLayout } from './atlasLayout';

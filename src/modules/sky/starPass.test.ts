@@ -5,8 +5,9 @@ import { distance, length } from '@/models/vec3';
 import { project } from '@/models/viewport';
 import { moveCamera } from '@/modules/flight/motion';
 import stars from '@assets/stars.json';
+import { realCatalog } from '@bench/catalog';
 import { between, camera } from '@test/arbitraries';
-import { catalogOf, realCatalog } from '@test/catalogs';
+import { catalogOf } from '@test/catalogs';
 import { fromStart } from '@test/flying';
 import { spritesIn, viewOf } from '@test/sky';
 

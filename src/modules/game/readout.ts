@@ -1,10 +1,9 @@
 'worklet';
 
 import type { FlightStats } from '@/models/flightStats';
-
-import type { RadarReading } from './radar';
-import type { Flight } from './step';
-import type { Thumbs } from './thumbs';
+import type { RadarReading } from '@/modules/flight/radar';
+import type { Flight } from '@/modules/flight/step';
+import type { Thumbs } from '@/modules/flight/thumbs';
 
 /** The little of a flight that React needs: for the HUD, the sound and the session record. */
 export interface Readout {

@@ -9,6 +9,7 @@ import {
 } from '@/constants/instruments';
 import { RADAR_RADIUS_PT } from '@/constants/radar';
 import { SPACE } from '@/constants/theme';
+import type { ClearView } from '@/models/clearView';
 import {
   type Box,
   type Point,
@@ -17,7 +18,6 @@ import {
   type Viewport,
   viewportOf,
 } from '@/models/viewport';
-import type { LabelSpace } from '@/modules/sky/labels';
 
 export interface ScreenFacts {
   readonly size: Size;
@@ -39,7 +39,7 @@ export interface Layout {
   readonly throttleHint: Box | null;
   /** The open sky that the burst spreads over. On the radar, a particle would pass for the dot. */
   readonly burst: Box;
-  readonly labelSpace: LabelSpace;
+  readonly clearView: ClearView;
 }
 
 /** Above the radar where there is height to spare, and on either side of it where there is not. */
@@ -101,7 +101,8 @@ export function layOut({ size, insets, hudBottom, hints }: ScreenFacts): Layout 
     radarCentre,
     ...parts,
     burst: { x: centre.x - spread, y: burstTop, width: 2 * spread, height: burstBottom - burstTop },
-    labelSpace: {
+    clearView: {
+      viewport,
       area: { x: left, y: hudBottom, width: right - left, height: bottom - hudBottom },
       obstacles: [boresight, ...Object.values(parts).filter((box) => box !== null)],
     },

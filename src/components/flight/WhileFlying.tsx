@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 
 /** Holds the screen on for as long as it is mounted. */
-export function KeepAwake(): null {
+export function WhileFlying(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
 }

@@ -1,5 +1,5 @@
 import { overlaps } from '@/models/viewport';
-import { layoutFor } from '@test/drawing';
+import { layoutFor } from '@bench/screens';
 
 const NONE = { top: 0, right: 0, bottom: 0, left: 0 };
 

@@ -2,10 +2,9 @@
 
 import { GEM } from '@/constants/prize';
 import { toCameraFrame } from '@/models/camera';
+import type { Eye } from '@/models/eye';
 import { length, type Vec3 } from '@/models/vec3';
 import { type Box, type Point, project, squareAround } from '@/models/viewport';
-
-import type { SkyView } from './skyView';
 
 /** Where the prize is on the screen, and how large. */
 export interface PrizeSpot {
@@ -14,7 +13,7 @@ export interface PrizeSpot {
   readonly box: Box;
 }
 
-export function prizeSpotIn({ position, axes, viewport }: SkyView, prize: Vec3): PrizeSpot | null {
+export function prizeSpotIn({ position, axes, viewport }: Eye, prize: Vec3): PrizeSpot | null {
   const local = toCameraFrame(prize, position, axes);
   const at = project(local, viewport);
   const halfHeightPt = GEM.leastPt + (GEM.halfHeightPc * viewport.focalLength) / length(local);

@@ -3,17 +3,18 @@ import { assert, constantFrom, property } from 'fast-check';
 import { START_CAMERA } from '@/models/camera';
 import { overlaps } from '@/models/viewport';
 import { startFlight } from '@/modules/flight/step';
+import { realCatalog } from '@bench/catalog';
+import { layoutFor, PHONE } from '@bench/screens';
+import { controlsAt } from '@bench/thumbs';
 import { camera } from '@test/arbitraries';
-import { realCatalog } from '@test/catalogs';
-import { layoutFor, PHONE } from '@test/drawing';
-import { controlsAt, fromStart, hold } from '@test/flying';
+import { fromStart, hold } from '@test/flying';
 import { viewOf } from '@test/sky';
 
 import { placeLabels } from './labels';
 
 const star = (name, local) => ({ name, ...fromStart(local) });
 const place = (stars, from = START_CAMERA, previous = [], size = PHONE) =>
-  placeLabels(stars, viewOf(from, { size }), layoutFor(size).labelSpace, previous, 1 / 60);
+  placeLabels(stars, viewOf(from, { size }), layoutFor(size).clearView, previous, 1 / 60);
 const names = (labels) => labels.map(({ name }) => name);
 
 test('a label needs its star within 15 pc, in front and on the screen', () => {
@@ -40,7 +41,7 @@ test('labels stay inside their area, off the instruments and off each other', ()
       camera(8),
       constantFrom(PHONE, { width: 844, height: 390 }, { width: 320, height: 568 }),
       (from, size) => {
-        const { area, obstacles } = layoutFor(size).labelSpace;
+        const { area, obstacles } = layoutFor(size).clearView;
         const boxes = place(realCatalog.namedStars, from, [], size).map(({ box }) => box);
         boxes.forEach((box, at) => {
           expect(

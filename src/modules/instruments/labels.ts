@@ -10,12 +10,12 @@ import {
   MAX_LABELS,
 } from '@/constants/labels';
 import { toCameraFrame } from '@/models/camera';
+import { isInPlainView } from '@/models/clearView';
+import type { Eye } from '@/models/eye';
 import { clamp } from '@/models/scalar';
 import { type NamedStar, starsWithin } from '@/models/star';
 import { dot } from '@/models/vec3';
-import { type Box, grown, isOnScreen, overlaps, type Point, project } from '@/models/viewport';
-
-import type { SkyView } from './skyView';
+import { type Box, grown, isOnScreen, type Point, project } from '@/models/viewport';
 
 export interface Label {
   readonly name: string;
@@ -40,7 +40,7 @@ interface Sighting {
 
 function nearestOnScreen(
   stars: readonly NamedStar[],
-  { position, axes, viewport }: SkyView,
+  { position, axes, viewport }: Eye,
   previous: readonly Label[],
 ): Sighting[] {
   const sightings: Sighting[] = [];
@@ -67,15 +67,10 @@ function rowsToTry(last: Label | undefined): readonly number[] {
   return last && last.ageSec < LABEL_SETTLE_SEC ? [last.rowPt, ...LABEL_ROWS_PT] : LABEL_ROWS_PT;
 }
 
-function isFree(box: Box, area: Box, taken: readonly Box[]): boolean {
-  const isInside = box.y >= area.y && box.y + box.height <= area.y + area.height;
-  return isInside && !taken.some((other) => overlaps(box, other));
-}
-
 /** Nearest first. A star with no free row near it goes without. */
 export function placeLabels(
   stars: readonly NamedStar[],
-  view: SkyView,
+  view: Eye,
   { area, obstacles }: LabelSpace,
   previous: readonly Label[],
   elapsedSec: number,
@@ -87,7 +82,13 @@ export function placeLabels(
     for (const rowPt of rowsToTry(last)) {
       const box = boxFor(sighting, rowPt, area);
       const isHeld = last?.rowPt === rowPt;
-      if (!isFree(isHeld ? box : grown(box, LABEL_SLACK_PT), area, taken)) continue;
+      if (
+        !isInPlainView(isHeld ? box : grown(box, LABEL_SLACK_PT), {
+          area: { ...grown(area, LABEL_SLACK_PT), y: area.y, height: area.height },
+          obstacles: taken,
+        })
+      )
+        continue;
       labels.push({ name, box, rowPt, ageSec: isHeld ? last.ageSec + elapsedSec : 0 });
       taken.push(box);
       break;

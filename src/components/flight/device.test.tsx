@@ -1,0 +1,98 @@
+import { device } from '@test/phone/device';
+import { listeners, player } from '@test/phone/player';
+import { heard, takeOff, withSmallSky } from '@test/phone/takeOff';
+
+const activity = () => ({
+  frameCallbacks: device.frameCallbacks.size,
+  awakeLocks: device.awakeLocks,
+  audible: Object.values(device.players).filter(({ isPlaying, volume }) => isPlaying && volume > 0)
+    .length,
+});
+const AT_REST = { frameCallbacks: 0, awakeLocks: 0, audible: 0 };
+
+beforeEach(withSmallSky);
+
+describe('sound and haptics', () => {
+  test("the player's own music is left playing, and nothing plays in the background", async () => {
+    await takeOff();
+    const mode = {
+      interruptionMode: 'mixWithOthers',
+      shouldPlayInBackground: false,
+      playsInSilentMode: false,
+    };
+    expect(Object.values(device.players).map(({ modeWhenMade }) => modeWhenMade)).toEqual([
+      mode,
+      mode,
+      mode,
+    ]);
+  });
+
+  test('the pitch and volume rise with the throttle', async () => {
+    await takeOff({ volume: 0.5 });
+    expect(device.players.ambient).toMatchObject({ rate: 0.8, volume: 0.1, loopsWithPitch: true });
+    player.drag('throttle-zone', 0, -200);
+    await player.fly(0.2);
+    expect(device.players.ambient).toMatchObject({ rate: 1.3, volume: 0.4, movesPitch: true });
+  });
+
+  test('acceptance 7: each collection chimes, vibrates and puts a new prize on the radar', async () => {
+    await takeOff();
+    await player.collect(2);
+    expect([heard('chime'), heard('medium impact')]).toEqual([2, 2]);
+    expect(parseInt(player.radar().slice('Prize '.length), 10)).toBeGreaterThan(35);
+  });
+
+  test('with both off, a flight is silent and still', async () => {
+    await takeOff({ soundOn: false, hapticsOn: false });
+    await player.collect(1);
+    player.drag('throttle-zone', 0, -200);
+    await player.fly(0.2);
+    expect(device.log).toEqual(['frame callback registered']);
+  });
+
+  test('a failure of either never blocks a collection', async () => {
+    await takeOff();
+    device.isBroken = true;
+    await player.collect(2);
+    expect([heard('chime'), heard('medium impact')]).toEqual([0, 0]);
+  });
+});
+
+describe('the battery', () => {
+  test('nothing runs on the menus, or while paused', async () => {
+    await player.launch();
+    expect(activity()).toEqual(AT_REST);
+    await player.tap('Fly');
+    expect(activity()).toEqual({ frameCallbacks: 1, awakeLocks: 1, audible: 1 });
+    await player.emit('change', 'background');
+    expect(activity()).toEqual(AT_REST);
+    expect(device.players.ambient.volume).toBe(0);
+    await player.emit('change', 'active');
+    await player.tap('End Session');
+    expect(activity()).toEqual(AT_REST);
+  });
+
+  test('at 120 Hz React renders ten times a second, and the frame callback is registered once', async () => {
+    await takeOff();
+    player.drag('throttle-zone', 0, -100);
+    const before = player.renders;
+    await player.fly(2, 1000 / 120);
+    expect(player.renders - before).toBeGreaterThan(15);
+    expect(player.renders - before).toBeLessThanOrEqual(20);
+    expect(heard('frame callback registered')).toBe(1);
+  });
+
+  test('fifty flights leave no listener or player behind', async () => {
+    await takeOff();
+    const listening = listeners.size;
+    for (let flight = 0; flight < 50; flight++) {
+      await player.fly(0.1);
+      await player.tap('Pause');
+      await player.tap('End Session');
+      await player.tap('Fly Again');
+    }
+    expect(listeners.size).toBe(listening);
+    expect(activity()).toEqual({ frameCallbacks: 1, awakeLocks: 1, audible: 1 });
+    expect(Object.keys(device.players)).toHaveLength(3);
+  });
+});

@@ -1,0 +1,14 @@
+import type { GameEvent } from '@/models/event';
+
+import type { Effect } from './sound';
+
+interface Response {
+  readonly effect: Effect | null;
+  readonly thumps: boolean;
+}
+
+/** What the player hears and feels for each event. */
+export const RESPONSES: Readonly<Record<GameEvent, Response>> = {
+  collected: { effect: 'chime', thumps: true },
+  warpEntered: { effect: 'warp', thumps: false },
+};

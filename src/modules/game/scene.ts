@@ -1,0 +1,37 @@
+import type { Settings } from '@/models/settings';
+import type { NamedStar } from '@/models/star';
+import type { Flight } from '@/modules/flight/step';
+import type { Thumbs } from '@/modules/flight/thumbs';
+import type { Label } from '@/modules/instruments/labels';
+import type { Layout } from '@/modules/instruments/layout';
+import type { PrizeSpot } from '@/modules/instruments/prizeSpot';
+import type { Sky, StarField } from '@/modules/sky/sky';
+
+/** What is the same in every flight. */
+export interface World {
+  readonly namedStars: readonly NamedStar[];
+  readonly starField: StarField;
+}
+
+/** What React decides. */
+export interface Setup {
+  readonly layout: Layout;
+  readonly settings: Settings;
+  /** 1, or less with Reduce Motion. */
+  readonly motion: number;
+}
+
+/** What one frame hands to the next. */
+export interface Game {
+  readonly flight: Flight;
+  readonly sky: Sky | null;
+  readonly labels: readonly Label[];
+}
+
+/** All that there is to draw. */
+export interface Scene extends Game {
+  readonly sky: Sky;
+  readonly prize: PrizeSpot | null;
+  readonly thumbs: Thumbs;
+  readonly setup: Setup;
+}

@@ -1,0 +1,45 @@
+jest.mock('expo-audio', () => {
+  const { device } = jest.requireActual('./device');
+  const failIfBroken = () => {
+    if (device.isBroken) throw new Error('No audio device.');
+  };
+  return {
+    setAudioModeAsync: async (mode) => void (device.audioMode = mode),
+    createAudioPlayer(name) {
+      if (device.players[name]) throw new Error(`A second player for ${name}.`);
+      const player = {
+        modeWhenMade: device.audioMode,
+        shouldCorrectPitch: true,
+        volume: 1,
+        setPlaybackRate: (rate) =>
+          Object.assign(player, { rate, movesPitch: !player.shouldCorrectPitch }),
+        // The looped copy of a sound keeps the pitch setting that it had when looping began.
+        set loop(isLooping) {
+          player.loopsWithPitch = isLooping && player.movesPitch;
+        },
+        seekTo: async () => void (player.hasEnded = false),
+        pause: () => void (player.isPlaying = false),
+        play() {
+          failIfBroken();
+          if (!player.hasEnded) device.log.push(name);
+          Object.assign(player, { isPlaying: true, hasEnded: name !== 'ambient' });
+        },
+      };
+      return (device.players[name] = player);
+    },
+  };
+});
+jest.mock('@assets/sounds/ambient.wav', () => 'ambient');
+jest.mock('@assets/sounds/chime.wav', () => 'chime');
+jest.mock('@assets/sounds/warp.wav', () => 'warp');
+
+jest.mock('expo-haptics', () => {
+  const { device } = jest.requireActual('./device');
+  return {
+    ImpactFeedbackStyle: { Medium: 'medium' },
+    async impactAsync(style) {
+      if (device.isBroken) throw new Error('No vibrator.');
+      device.log.push(`${style} impact`);
+    },
+  };
+});
