@@ -5,7 +5,7 @@ const prettier = require('eslint-plugin-prettier/recommended');
 /** Each layer may import only the layers after it. */
 const LAYERS = ['components', 'hooks', 'modules', 'models', 'constants'];
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'test/**', 'e2e/**'];
-const PURE = ['src/{constants,models}/**', 'src/modules/{flight,game,instruments,sky}/**'];
+const PURE = ['src/{constants,models}/**', 'src/modules/{flight,game,instruments,route,sky}/**'];
 
 module.exports = defineConfig([
   globalIgnores(['dist', '.expo', 'test-results']),

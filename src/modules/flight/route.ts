@@ -1,6 +1,7 @@
 'worklet';
 
-import { FIRST_PRIZE, ROUTE, SPAWN_CONE_DEG, SPAWN_RANGE_PC } from '@/constants/prize';
+import { SPAWN_CONE_DEG, SPAWN_RANGE_PC } from '@/constants/prize';
+import { FIRST_PRIZE, ROUTE } from '@/constants/route';
 import { type Camera, fromCameraFrame, toCameraFrame } from '@/models/camera';
 import type { ClearView } from '@/models/clearView';
 import { axesOf } from '@/models/quat';
