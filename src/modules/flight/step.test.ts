@@ -35,9 +35,9 @@ describe('motion', () => {
     expect(flownFor(turned, controlsAt(0), 1).radar.yawRad).toBeCloseTo(turned.radar.yawRad, 9);
   });
 
-  test('a long frame moves the ship 50 ms, but counts its whole time', () => {
+  test('a stall is 50 ms of flight and of warp, but the clock counts all of it', () => {
     const { stats } = stepFlight(aside, FULL, 2, worldOf()).flight;
-    expect(stats).toMatchObject({ distancePc: expect.closeTo(2.5), elapsedSec: 2, warpSec: 2 });
+    expect(stats).toMatchObject({ distancePc: expect.closeTo(2.5), elapsedSec: 2, warpSec: 0.05 });
   });
 
   test('the orientation is still a unit quaternion after an hour of turning', () => {

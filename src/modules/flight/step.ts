@@ -59,10 +59,11 @@ export function stepFlight(
   { namedStars, clearView }: Surroundings,
 ): { flight: Flight; events: GameEvent[] } {
   const from = flight.camera.position;
-  const camera = moveCamera(flight.camera, controls, Math.min(elapsedSec, MAX_STEP_SEC));
+  const motionSec = Math.min(elapsedSec, MAX_STEP_SEC);
+  const camera = moveCamera(flight.camera, controls, motionSec);
   const collected =
     distanceSqToSegment(flight.prize.position, from, camera.position) <= COLLECT_PC * COLLECT_PC;
-  const stats = tally(flight.stats, { from, camera, elapsedSec, collected }, namedStars);
+  const stats = tally(flight.stats, { from, camera, elapsedSec, motionSec, collected }, namedStars);
 
   let { prize, route } = flight;
   if (collected || distance(camera.position, prize.position) > RESPAWN_PC) {

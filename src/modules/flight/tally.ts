@@ -10,13 +10,15 @@ export interface Progress {
   readonly from: Vec3;
   readonly camera: Camera;
   readonly elapsedSec: number;
+  /** The part of `elapsedSec` that the ship moved for. A stall is not time in warp. */
+  readonly motionSec: number;
   readonly collected: boolean;
 }
 
 /** Adds one step to a flight's figures. A star is passed only while the ship moves. */
 export function tally(
   stats: FlightStats,
-  { from, camera, elapsedSec, collected }: Progress,
+  { from, camera, elapsedSec, motionSec, collected }: Progress,
   namedStars: readonly NamedStar[],
 ): FlightStats {
   const flownPc = distance(from, camera.position);
@@ -32,7 +34,7 @@ export function tally(
     prizes: stats.prizes + (collected ? 1 : 0),
     distancePc: stats.distancePc + flownPc,
     topSpeedPc: Math.max(stats.topSpeedPc, camera.speed),
-    warpSec: stats.warpSec + (isWarp(camera.speed) ? elapsedSec : 0),
+    warpSec: stats.warpSec + (isWarp(camera.speed) ? motionSec : 0),
     namedStarsPassed: passed,
   };
 }
