@@ -9,6 +9,11 @@ export const MAX_TURN_RAD_PER_SEC = 1.5;
 /** The drag that takes the throttle from 0 to 1. */
 export const THROTTLE_TRAVEL_PT = 200;
 
+/** A finger that stays this near where it landed is resting, if another is there too. */
+export const RESTING_DRIFT_PT = 10;
+/** What counts as having used a control, which removes its hint. */
+export const THUMB_USED = { steerPt: 15, throttle: 0.15 } as const;
+
 export const STAR_PASSED_PC = 5;
 
 /** Just under Orion's belt, which the boresight would otherwise hide. */

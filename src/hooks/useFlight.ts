@@ -5,7 +5,7 @@ import { type SharedValue, useReducedMotion } from 'react-native-reanimated';
 import { CALM_MOTION } from '@/constants/sky';
 import type { GameEvent } from '@/models/event';
 import { drawSeed } from '@/models/random';
-import { IDLE_THUMBS } from '@/modules/flight/thumbs';
+import { NO_HANDS } from '@/modules/flight/hands';
 import { startGame } from '@/modules/game/advance';
 import { type Readout, readoutOf } from '@/modules/game/readout';
 import { layOut, type Layout } from '@/modules/instruments/layout';
@@ -26,12 +26,11 @@ interface FlightView {
 
 /** One flight, from a fresh seed: its controls, frames, sound and readout. */
 export function useFlight(pausing: Pause, hudBottom: number): FlightView {
-  const { isPaused } = pausing;
   const settings = useStored('settings');
   const { size, insets } = useSteadyScreen();
   const motion = useReducedMotion() ? CALM_MOTION : 1;
   const [start] = useState(() => startGame(drawSeed(Math.random)));
-  const [readout, setReadout] = useState(() => readoutOf(start.flight, IDLE_THUMBS));
+  const [readout, setReadout] = useState(() => readoutOf(start.flight, NO_HANDS));
 
   const steer = !settings.tutorialSeen && !readout.hasSteered;
   const throttle = !settings.tutorialSeen && !readout.hasThrottled;
@@ -53,7 +52,7 @@ export function useFlight(pausing: Pause, hudBottom: number): FlightView {
     [answer],
   );
 
-  const { thumbs, gestures } = useThumbs(isPaused, size);
-  const picture = useFlightLoop({ start, setup, thumbs, isPaused, onReport });
+  const { hands, gestures } = useThumbs(pausing, size);
+  const picture = useFlightLoop({ start, setup, hands, pausing, onReport });
   return { picture, gestures, readout, layout: setup.layout };
 }

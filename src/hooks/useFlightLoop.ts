@@ -10,20 +10,21 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { READOUT_INTERVAL_SEC } from '@/constants/flight';
 import type { GameEvent } from '@/models/event';
-import type { Thumbs } from '@/modules/flight/thumbs';
+import { type Hands, thumbsOf } from '@/modules/flight/hands';
 import { advance } from '@/modules/game/advance';
 import { type Readout, readoutOf } from '@/modules/game/readout';
 import type { Game, Setup } from '@/modules/game/scene';
 import { drawScene } from '@/modules/render/frame';
 
+import type { Pause } from './usePause';
 import { usePicture } from './usePicture';
 import { useSky } from './useSky';
 
 interface FlightLoop {
   readonly start: Game;
   readonly setup: Setup;
-  readonly thumbs: SharedValue<Thumbs>;
-  readonly isPaused: boolean;
+  readonly hands: SharedValue<Hands>;
+  readonly pausing: Pause;
   /** Called ten times a second, at once for an event, and on pausing. It must be stable. */
   readonly onReport: (readout: Readout, events: readonly GameEvent[]) => void;
 }
@@ -32,8 +33,8 @@ interface FlightLoop {
 export function useFlightLoop({
   start,
   setup,
-  thumbs,
-  isPaused,
+  hands,
+  pausing: { isPaused, isPausedOnUI },
   onReport,
 }: FlightLoop): SharedValue<SkPicture> {
   const { stage } = useSky();
@@ -48,7 +49,7 @@ export function useFlightLoop({
       const { scene, events } = advance(
         stage.get()!.world,
         game.get(),
-        thumbs.get(),
+        thumbsOf(hands.get()),
         latestSetup.get(),
         elapsedSec,
       );
@@ -59,19 +60,19 @@ export function useFlightLoop({
       const isDue = flight.stats.elapsedSec - reportedAtSec.get() >= READOUT_INTERVAL_SEC;
       if (isDue || mustReport || events.length > 0) {
         reportedAtSec.set(flight.stats.elapsedSec);
-        scheduleOnRN(onReport, readoutOf(flight, thumbs.get()), events);
+        scheduleOnRN(onReport, readoutOf(flight, hands.get()), events);
       }
     },
-    [stage, game, thumbs, latestSetup, reportedAtSec, show, onReport],
+    [stage, game, hands, latestSetup, reportedAtSec, show, onReport],
   );
 
   const onFrame = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {
       'worklet';
       // A frame queued before the app left can run on its return, and that absence is not flown.
-      if (!thumbs.get().isLocked) runFrame((timeSincePreviousFrame ?? 0) / 1000, false);
+      if (!isPausedOnUI.get()) runFrame((timeSincePreviousFrame ?? 0) / 1000, false);
     },
-    [runFrame, thumbs],
+    [runFrame, isPausedOnUI],
   );
   const frames = useFrameCallback(onFrame, false);
 

@@ -1,9 +1,12 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 export interface Pause {
   readonly isPaused: boolean;
+  /** The same, for worklets. */
+  readonly isPausedOnUI: SharedValue<boolean>;
   readonly pause: () => void;
   readonly resume: () => void;
 }
@@ -13,6 +16,9 @@ export function usePause(): Pause {
   const [isPaused, setPaused] = useState(false);
   const pause = useCallback(() => setPaused(true), []);
   const resume = useCallback(() => setPaused(false), []);
+
+  const isPausedOnUI = useSharedValue(isPaused);
+  useEffect(() => isPausedOnUI.set(isPaused), [isPausedOnUI, isPaused]);
 
   const isInFront = useIsFocused();
   if (!isInFront && !isPaused) pause();
@@ -33,5 +39,5 @@ export function usePause(): Pause {
     return () => subscriptions.forEach((subscription) => subscription?.remove());
   }, [pause]);
 
-  return { isPaused, pause, resume };
+  return { isPaused, isPausedOnUI, pause, resume };
 }

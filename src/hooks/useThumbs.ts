@@ -6,79 +6,79 @@ import {
 } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import type { Point, Size } from '@/models/viewport';
-import {
-  dragStick,
-  dragThrottle,
-  IDLE_THUMBS,
-  pressStick,
-  pressThrottle,
-  releaseBoth,
-  releaseStick,
-  releaseThrottle,
-  setLocked,
-  type Thumbs,
-} from '@/modules/flight/thumbs';
+import type { Size } from '@/models/viewport';
+import { type Control, type Hands, NO_HANDS, withZone } from '@/modules/flight/hands';
+import { EMPTY_ZONE, land, lift, move, type Touch, type Zone } from '@/modules/flight/zone';
 
-type Change = (thumbs: Thumbs, point: Point) => Thumbs;
+import type { Pause } from './usePause';
 
+/**
+ * A pan's own translation follows the newest finger on Android and the average on iOS, so only its
+ * touches are read. Being a pan, it ends by itself when the last of them lifts or is cancelled.
+ */
 function useZone(
-  thumbs: SharedValue<Thumbs>,
-  press: Change,
-  drag: Change,
-  release: (thumbs: Thumbs) => Thumbs,
+  hands: SharedValue<Hands>,
+  control: Control,
+  isPaused: SharedValue<boolean>,
 ): PanGesture {
-  const config = useMemo(
-    (): PanGestureConfig => ({
-      // With any slop, the first points of a drag would be lost.
+  const config = useMemo((): PanGestureConfig => {
+    const apply = (touches: readonly Touch[], change: (zone: Zone, touch: Touch) => Zone): void => {
+      'worklet';
+      for (const touch of touches) {
+        const current = hands.get();
+        hands.set(withZone(current, control, change(current[control], touch), isPaused.get()));
+      }
+    };
+    return {
+      // Active from the start, so that no other gesture can take a finger that is still at rest.
       minDistance: 0,
-      // So that an extra finger in the zone moves nothing as it lands or lifts.
-      averageTouches: true,
-      onBegin: ({ x, y }) => {
+      onTouchesDown: ({ changedTouches }) => {
         'worklet';
-        thumbs.set(press(thumbs.get(), { x, y }));
+        apply(changedTouches, land);
       },
-      onUpdate: ({ changeX, changeY }) => {
+      onTouchesMove: ({ changedTouches }) => {
         'worklet';
-        thumbs.set(drag(thumbs.get(), { x: changeX, y: changeY }));
+        apply(changedTouches, move);
+      },
+      onTouchesUp: ({ changedTouches }) => {
+        'worklet';
+        apply(changedTouches, lift);
       },
       onFinalize: () => {
         'worklet';
-        thumbs.set(release(thumbs.get()));
+        hands.set({ ...hands.get(), [control]: EMPTY_ZONE });
       },
-    }),
-    [thumbs, press, drag, release],
-  );
+    };
+  }, [hands, control, isPaused]);
   return usePanGesture(config);
 }
 
-export interface ThumbGestures {
-  readonly steer: PanGesture;
-  readonly throttle: PanGesture;
-}
+export type ThumbGestures = Readonly<Record<Control, PanGesture>>;
 
 export function useThumbs(
-  isPaused: boolean,
+  { isPaused, isPausedOnUI }: Pause,
   { width, height }: Size,
-): { thumbs: SharedValue<Thumbs>; gestures: ThumbGestures } {
-  const thumbs = useSharedValue(IDLE_THUMBS);
+): { hands: SharedValue<Hands>; gestures: ThumbGestures } {
+  const hands = useSharedValue(NO_HANDS);
 
+  // A thumb that is held through a pause resumes at zero.
   useEffect(() => {
-    thumbs.modify((current) => {
+    if (!isPaused) return;
+    hands.modify((current) => {
       'worklet';
-      return setLocked(current, isPaused);
+      return withZone(current, 'steering', current.steering, true) as typeof current;
     });
-  }, [thumbs, isPaused]);
+  }, [hands, isPaused]);
 
   // Turning the screen moves it under the thumbs, which would read as a drag.
   useEffect(() => {
-    thumbs.modify((current) => {
+    hands.modify((current) => {
       'worklet';
-      return releaseBoth(current);
+      return { ...current, steering: EMPTY_ZONE, throttling: EMPTY_ZONE };
     });
-  }, [thumbs, width, height]);
+  }, [hands, width, height]);
 
-  const steer = useZone(thumbs, pressStick, dragStick, releaseStick);
-  const throttle = useZone(thumbs, pressThrottle, dragThrottle, releaseThrottle);
-  return { thumbs, gestures: useMemo(() => ({ steer, throttle }), [steer, throttle]) };
+  const steering = useZone(hands, 'steering', isPausedOnUI);
+  const throttling = useZone(hands, 'throttling', isPausedOnUI);
+  return { hands, gestures: useMemo(() => ({ steering, throttling }), [steering, throttling]) };
 }

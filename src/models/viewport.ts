@@ -40,6 +40,10 @@ export function project(local: Vec3, { centre, focalLength }: Viewport): Point |
   return { x: centre.x + local.x * zoom, y: centre.y - local.y * zoom };
 }
 
+export function pointsApart(a: Point, b: Point): number {
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
+
 export function isOnScreen({ x, y }: Point, { width, height }: Size, inset: number): boolean {
   return x >= inset && x <= width - inset && y >= inset && y <= height - inset;
 }

@@ -8,19 +8,30 @@ const FRAME_MS = 1000 / 30;
 /** The fingers on the flight controls. */
 export const touches = new Map();
 
+const fingersOn = (wanted) => [...touches.values()].filter(({ zone }) => zone === wanted);
+const send = (event, { zone, ...touch }) =>
+  toUI(device.pans[zone][event])(toUI({ changedTouches: [touch] }));
+
 /** The part of a player that flies. */
 export const pilot = {
-  /** Moves a thumb to this offset from where it landed. */
-  drag(zone, x, y) {
-    const { onBegin, onUpdate } = device.pans[zone];
-    if (!touches.has(zone)) toUI(onBegin)({ x: 100, y: 500 });
-    const last = touches.get(zone) ?? { x: 0, y: 0 };
-    touches.set(zone, { x, y });
-    toUI(onUpdate)({ changeX: x - last.x, changeY: y - last.y });
+  /** Moves a finger to this offset from where it landed. */
+  drag(zone, x, y, finger = 'thumb') {
+    const key = `${zone} ${finger}`;
+    if (!touches.has(key)) {
+      // As on both systems, a finger takes the lowest id that is free.
+      const taken = fingersOn(zone).map(({ id }) => id);
+      const id = [0, 1, 2, 3].find((free) => !taken.includes(free));
+      touches.set(key, { zone, id, x: 100, y: 500 });
+      send('onTouchesDown', touches.get(key));
+    }
+    send('onTouchesMove', Object.assign(touches.get(key), { x: 100 + x, y: 500 + y }));
   },
 
-  lift(zone) {
-    if (touches.delete(zone)) toUI(device.pans[zone].onFinalize)();
+  lift(zone, finger = 'thumb') {
+    const touch = touches.get(`${zone} ${finger}`);
+    if (!touches.delete(`${zone} ${finger}`)) return;
+    send('onTouchesUp', touch);
+    if (fingersOn(zone).length === 0) toUI(device.pans[zone].onFinalize)();
   },
 
   async fly(seconds, frameMs = FRAME_MS) {
@@ -35,7 +46,7 @@ export const pilot = {
   },
 
   hud: (name) => parseInt(screen.getByTestId(`hud-${name}`).props.children, 10),
-  radar: () => screen.getByTestId('radar').props['aria-label'],
+  radar: () => screen.getByTestId('radar', { includeHiddenElements: true }).props['aria-label'],
 
   async collect(prizes) {
     pilot.drag('throttle-zone', 0, -130);

@@ -9,15 +9,15 @@ import { shared } from '../ui/sharedStyles';
 const styles = StyleSheet.create({ halves: { flexDirection: 'row' } });
 
 export const ThumbZones = memo(function ThumbZones({
-  steer,
-  throttle,
+  steering,
+  throttling,
 }: ThumbGestures): ReactElement {
   return (
     <View style={[StyleSheet.absoluteFill, styles.halves]}>
-      <GestureDetector gesture={steer}>
+      <GestureDetector gesture={steering}>
         <View testID="steer-zone" collapsable={false} style={shared.fill} />
       </GestureDetector>
-      <GestureDetector gesture={throttle}>
+      <GestureDetector gesture={throttling}>
         <View testID="throttle-zone" collapsable={false} style={shared.fill} />
       </GestureDetector>
     </View>

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { device } from '@test/phone/device';
 import { player } from '@test/phone/player';
 import { isPaused, takeOff, withSmallSky } from '@test/phone/takeOff';
 
@@ -14,11 +13,32 @@ describe('touch and navigation', () => {
     expect(stack.at(-1).props.gestureEnabled).toBe(false);
   });
 
-  test('the zones have no slop, and average extra fingers', async () => {
+  test('each control follows the finger that drags, beside one that rests', async () => {
     await takeOff();
-    const steady = { minDistance: 0, averageTouches: true };
-    expect(device.pans).toMatchObject({ 'steer-zone': steady, 'throttle-zone': steady });
-    expect(device.pans['steer-zone']).not.toHaveProperty('maxPointers');
+    for (const zone of ['steer-zone', 'throttle-zone']) player.drag(zone, 0, 0, 'palm');
+    player.drag('steer-zone', 50, 0);
+    await player.fly(1);
+    player.lift('steer-zone');
+    player.drag('steer-zone', 2, 2, 'palm');
+    await player.fly(0.2);
+    const turned = player.radar();
+    await player.fly(2);
+    expect([turned, player.radar()]).toEqual([expect.stringMatching(/2\d degrees left/), turned]);
+
+    player.drag('throttle-zone', 0, -160);
+    await player.fly(0.2);
+    expect(player.hud('speed')).toBe(64);
+  });
+
+  test('a thumb held still through a pause resumes with no turn', async () => {
+    await takeOff();
+    player.drag('steer-zone', 50, 0);
+    await player.fly(0.2);
+    await player.tap('Pause');
+    const paused = player.radar();
+    await player.tap('Resume');
+    await player.fly(1);
+    expect(player.radar()).toBe(paused);
   });
 
   test("Android's Back pauses, and stays in the flight", async () => {

@@ -1,9 +1,9 @@
 'worklet';
 
 import type { FlightStats } from '@/models/flightStats';
+import type { Hands } from '@/modules/flight/hands';
 import type { RadarReading } from '@/modules/flight/radar';
 import type { Flight } from '@/modules/flight/step';
-import type { Thumbs } from '@/modules/flight/thumbs';
 
 /** The little of a flight that React needs: for the HUD, the sound and the session record. */
 export interface Readout {
@@ -17,7 +17,7 @@ export interface Readout {
 
 export function readoutOf(
   { camera, radar, stats }: Flight,
-  { hasSteered, hasThrottled }: Thumbs,
+  { hasSteered, hasThrottled }: Hands,
 ): Readout {
   return { throttle: camera.throttle, speed: camera.speed, radar, stats, hasSteered, hasThrottled };
 }
