@@ -45,3 +45,14 @@ export function rasterise({ width, height }, draw) {
   const totalLight = bytes.reduce((sum, value, index) => (index % 4 === 3 ? sum : sum + value), 0);
   return { png, at, totalLight };
 }
+
+/** The calls that `draw` makes on a canvas, in order. */
+export function callsOf(draw) {
+  const calls = [];
+  const record =
+    (name) =>
+    (...args) =>
+      void calls.push({ name, args });
+  draw(new Proxy({}, { get: (_, name) => record(name) }));
+  return calls;
+}

@@ -1,11 +1,14 @@
 import type { PNG } from 'pngjs';
 
-import { COLORS, PRIZE_FACET_COLORS } from '@/constants/theme';
+import { COLORS } from '@/constants/theme';
 import { mixColors, type Rgb } from '@/models/color';
 import { seededRandom } from '@/models/random';
 import { smoothstep } from '@/models/scalar';
 
 import { blankImage, paint, type Pixel } from './png';
+
+/** Upper left, upper right, lower left and lower right. */
+const FACET_COLORS = ['#fff3c2', '#ffd05a', '#ffbe2e', '#d98a0b'] as const;
 
 const SIDE = 1024;
 const EDGE = 0.004;
@@ -44,7 +47,7 @@ function mark(below: Pixel, u: number, v: number): Pixel {
   const radius = Math.hypot(u, v);
   const glow = over(below, rgb(COLORS.gold), 0.5 * smoothstep(0.95, 0, radius) ** 2);
   const ring = over(glow, rgb(COLORS.gold), inside(Math.abs(radius - 0.94) - 0.035));
-  const facet = PRIZE_FACET_COLORS[(u < 0 ? 0 : 1) + (v < 0 ? 0 : 2)]!;
+  const facet = FACET_COLORS[(u < 0 ? 0 : 1) + (v < 0 ? 0 : 2)]!;
   return over(ring, rgb(facet), inside((Math.abs(u) / 0.72 + Math.abs(v) - 0.62) / 2));
 }
 

@@ -33,7 +33,7 @@ test('a plain function that a worklet calls throws, as it does on a phone', () =
   expect(toUI(worklet)).toThrow('not a worklet');
 });
 
-test('every worklet runs in the UI runtime, through flight, warp and a collection', async () => {
+test('every worklet runs in the UI runtime, from a collection to a run out of the catalog', async () => {
   jest.spyOn(Math, 'random').mockReturnValue(0.25);
   await player.launch();
   await player.tap('Fly');
@@ -44,6 +44,10 @@ test('every worklet runs in the UI runtime, through flight, warp and a collectio
   await player.fly(2);
   expect(screen.getByTestId('hud-warp')).toHaveTextContent('WARP');
   expect(player.radar()).toContain('behind');
+  player.lift('steer-zone');
+  await player.fly(8, 50);
+  player.drag('steer-zone', 120, 0, 'other');
+  await player.fly(0.1);
   player.lift('throttle-zone');
   await player.tap('Pause');
   expect(device.log).toEqual([

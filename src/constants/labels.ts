@@ -1,15 +1,22 @@
 export const LABEL_RANGE_PC = 15;
 export const MAX_LABELS = 8;
-export const LABEL_FADE_SEC = 0.3;
-/** A label that was pushed aside stays there this long before it tries to go back. */
-export const LABEL_SETTLE_SEC = 1;
-/** A label needs this much more room to take a place than to keep it, so it never flickers. */
-export const LABEL_SLACK_PT = 6;
+export const LABEL_FADE_SEC = 0.2;
+/** A label that has to move goes at this many times the way that is left, each second. */
+export const LABEL_GLIDE_PER_SEC = 10;
+/** A label needs this much more room to take a place than to keep it, so it never dithers. */
+export const LABEL_SLACK_PT = 4;
+/** It fades out over the last points before its star is hidden. */
+export const LABEL_EDGE_FADE_PT = 6;
 
 export const LABEL_FONT_PT = 12;
 /** Every character of IBM Plex Mono is 0.6 em wide. */
 export const LABEL_CHARACTER_PT = 0.6 * LABEL_FONT_PT;
-export const LABEL_HEIGHT_PT = 16;
+export const LABEL_HEIGHT_PT = 18;
+export const LABEL_PADDING_PT = 4;
+/** The ring around a named star. */
+export const STAR_MARK_PT = 7;
+/** How far a label may stand from its star, across and down, nearest first. */
+export const LABEL_GAPS_PT = [14, 36, 62] as const;
 
-/** Where a label's top may be, from its star, best first. */
-export const LABEL_ROWS_PT = [10, -26, 33, -49, 56, -72] as const;
+/** A caption stays for the first time, or the second if another star has been passed. */
+export const CAPTION = { sec: 2, leastSec: 1 } as const;

@@ -8,6 +8,6 @@ export const NEBULA_COLORS = {
 
 /** Each colour's time, which ends with its blend into the next. */
 export const NEBULA_COLOR_SEC = 7;
-export const NEBULA_BLEND_SEC = 3;
+export const NEBULA_BLEND_SEC = 4;
 
 export const NEBULA_MAP_TEXELS = 512;

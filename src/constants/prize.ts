@@ -4,13 +4,23 @@ export const COLLECT_PC = 1.5;
 export const RESPAWN_PC = 300;
 
 export const GEM = {
-  /** Its true size, which is added to a least size that keeps it plain from afar. */
-  halfHeightPc: 0.7,
-  leastPt: 6,
-  /** In half-heights. */
-  ringRadius: 1.5,
-  glowRadius: 3.4,
+  /** The half-height that it nears as the ship reaches it, in focal lengths. */
+  largest: 0.17,
+  /** From this far, a prize that will be hit is drawn easing onto the ship's path. */
+  easesInPc: 14,
+  arrivalSec: 0.5,
+  /** A label any nearer would read as its name. */
+  labelGapPt: 18,
 } as const;
 
 export const BURST_PARTICLES = 16;
 export const BURST_SEC = 0.8;
+export const BURST = {
+  /** The least half-height of the gem that breaks, and how far its shards fly, in focal lengths. */
+  leastSize: 0.1,
+  spread: 0.42,
+  /** Each shard's share of that way, and of the gem's half-height. */
+  reach: { min: 0.45, max: 1 },
+  shardSize: { min: 0.22, max: 0.5 },
+  spinRad: { min: -7, max: 7 },
+} as const;

@@ -8,4 +8,20 @@ export const MIN_PULSE_SEC = 0.25;
 export const ON_COURSE_ENTER_PC = 1.2;
 export const ON_COURSE_LEAVE_PC = 1.4;
 
+/** The jaws start to close this far outside the aim that is on course. */
+export const JAWS_OPEN_DEG = 15;
+
+/**
+ * "Slow down" asks whether the ship could reach the prize at the rate that its pilot has lately
+ * been turning. It comes on at the first share of that rate, and goes only at the second.
+ */
+export const SLOW_DOWN = {
+  comesOn: 0.9,
+  goesOff: 0.5,
+  leastRadPerSec: 0.4,
+  /** How fast a hard turn is forgotten. */
+  fadeRadPerSecSq: 0.2,
+} as const;
+
+/** On a screen with room for it. */
 export const RADAR_RADIUS_PT = 72;

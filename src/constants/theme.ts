@@ -28,6 +28,10 @@ export const CORNER_RADIUS_PT = 4;
 export const MIN_TOUCH_PT = 44;
 export const PRESSED_OPACITY = 0.6;
 
-/** Upper left, upper right, lower left and lower right. */
-export const PRIZE_FACET_COLORS = ['#fff3c2', '#ffd05a', '#ffbe2e', '#d98a0b'] as const;
+export const GOLD_SHADES = {
+  shade: [190, 108, 6],
+  plain: [255, 196, 56],
+  glint: [255, 248, 214],
+} as const;
+
 export const MAX_COLUMN_PT = 520;

@@ -5,10 +5,12 @@ import { type SharedValue, useReducedMotion } from 'react-native-reanimated';
 import { CALM_MOTION } from '@/constants/sky';
 import type { GameEvent } from '@/models/event';
 import { drawSeed } from '@/models/random';
+import type { Size } from '@/models/viewport';
 import { NO_HANDS } from '@/modules/flight/hands';
 import { startGame } from '@/modules/game/advance';
 import { type Readout, readoutOf } from '@/modules/game/readout';
-import { layOut, type Layout } from '@/modules/instruments/layout';
+import type { Setup } from '@/modules/game/scene';
+import { layOut } from '@/modules/instruments/layout';
 
 import { useFeedback } from './useFeedback';
 import { useFlightLoop } from './useFlightLoop';
@@ -21,26 +23,26 @@ interface FlightView {
   readonly picture: SharedValue<SkPicture>;
   readonly gestures: ThumbGestures;
   readonly readout: Readout;
-  readonly layout: Layout;
+  readonly setup: Setup;
 }
 
 /** One flight, from a fresh seed: its controls, frames, sound and readout. */
-export function useFlight(pausing: Pause, hudBottom: number): FlightView {
+export function useFlight(pausing: Pause, figures: Size): FlightView {
   const settings = useStored('settings');
   const { size, insets } = useSteadyScreen();
   const motion = useReducedMotion() ? CALM_MOTION : 1;
   const [start] = useState(() => startGame(drawSeed(Math.random)));
-  const [readout, setReadout] = useState(() => readoutOf(start.flight, NO_HANDS));
+  const [readout, setReadout] = useState(() => readoutOf(start, NO_HANDS));
 
   const steer = !settings.tutorialSeen && !readout.hasSteered;
   const throttle = !settings.tutorialSeen && !readout.hasThrottled;
   const setup = useMemo(
     () => ({
-      layout: layOut({ size, insets, hudBottom, hints: { steer, throttle } }),
+      layout: layOut({ size, insets, figures, hints: { steer, throttle } }),
       settings,
       motion,
     }),
-    [size, insets, hudBottom, steer, throttle, settings, motion],
+    [size, insets, figures, steer, throttle, settings, motion],
   );
 
   const answer = useFeedback(readout, settings, pausing);
@@ -54,5 +56,5 @@ export function useFlight(pausing: Pause, hudBottom: number): FlightView {
 
   const { hands, gestures } = useThumbs(pausing, size);
   const picture = useFlightLoop({ start, setup, hands, pausing, onReport });
-  return { picture, gestures, readout, layout: setup.layout };
+  return { picture, gestures, readout, setup };
 }

@@ -60,7 +60,7 @@ export function useFlightLoop({
       const isDue = flight.stats.elapsedSec - reportedAtSec.get() >= READOUT_INTERVAL_SEC;
       if (isDue || mustReport || events.length > 0) {
         reportedAtSec.set(flight.stats.elapsedSec);
-        scheduleOnRN(onReport, readoutOf(flight, hands.get()), events);
+        scheduleOnRN(onReport, readoutOf(scene, hands.get()), events);
       }
     },
     [stage, game, hands, latestSetup, reportedAtSec, show, onReport],

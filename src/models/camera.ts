@@ -34,12 +34,16 @@ export const START_CAMERA: Camera = {
   speed: 0,
 };
 
-/** The throttle above which the ship is in warp. */
-export const WARP_THROTTLE = Math.sqrt(WARP_SPEED_PC_PER_SEC / MAX_SPEED_PC_PER_SEC);
-
 export function speedAt(throttle: number): number {
   return throttle * throttle * MAX_SPEED_PC_PER_SEC;
 }
+
+export function throttleFor(speed: number): number {
+  return Math.sqrt(speed / MAX_SPEED_PC_PER_SEC);
+}
+
+/** The throttle above which the ship is in warp. */
+export const WARP_THROTTLE = throttleFor(WARP_SPEED_PC_PER_SEC);
 
 export function isWarp(speed: number): boolean {
   return speed > WARP_SPEED_PC_PER_SEC;

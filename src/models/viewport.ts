@@ -56,6 +56,10 @@ export function overlaps(a: Box, b: Box): boolean {
   return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 }
 
+export function boxAround({ x, y }: Point, { width, height }: Size): Box {
+  return { x: x - width / 2, y: y - height / 2, width, height };
+}
+
 export function squareAround({ x, y }: Point, halfSide: number): Box {
   return grown({ x, y, width: 0, height: 0 }, halfSide);
 }

@@ -5,7 +5,9 @@ jest.mock('react-native-reanimated', () => {
   const { device } = jest.requireActual('./device');
   const { makeSharedValue, toUI } = jest.requireActual('./uiRuntime');
   return {
-    useReducedMotion: () => false,
+    __esModule: true,
+    default: { View: jest.requireActual('react-native').View },
+    useReducedMotion: () => device.reducesMotion ?? false,
     useSharedValue: (initial) => useState(() => makeSharedValue(initial))[0],
     useFrameCallback(callback) {
       const [frames] = useState(() => ({

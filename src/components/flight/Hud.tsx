@@ -1,39 +1,31 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { WARP_BADGE } from '@/constants/cues';
+import { GAP_PT } from '@/constants/instruments';
 import { COLORS, FONTS, SPACE } from '@/constants/theme';
-import { useSteadyScreen } from '@/hooks/useSteadyScreen';
-import { isWarp } from '@/models/camera';
-import { speedPercent } from '@/models/figures';
-import type { Readout } from '@/modules/game/readout';
+import type { Size } from '@/models/viewport';
+import type { Layout } from '@/modules/instruments/layout';
 
-import { bar, Drawing } from '../ui/Drawing';
 import { Figure } from '../ui/Figure';
 import { shared } from '../ui/sharedStyles';
 import { Text } from '../ui/Text';
-import { FlightTouch } from '../ui/Touch';
 
-/** Room for "100%", so that the other figures hold still. */
-const SPEED_WIDTH_PT = 50;
-const PAUSE_ICON = [bar(-4, 0, 4, 16, COLORS.text), bar(4, 0, 4, 16, COLORS.text)];
+import { Pinned } from './Pinned';
+import { Pulse } from './Pulse';
+
+/** Room for "100%" and "99s", so that the panel holds still. */
+const LEAST_WIDTH_PT = { speed: 50, time: 38 };
 
 const styles = StyleSheet.create({
-  hud: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    alignItems: 'flex-start',
-    gap: SPACE.s,
-    pointerEvents: 'box-none',
-  },
+  room: { alignItems: 'flex-start', height: 'auto' },
   figures: {
-    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    maxWidth: '100%',
     columnGap: SPACE.m,
     paddingHorizontal: SPACE.s,
     paddingVertical: SPACE.xs,
-    pointerEvents: 'none',
   },
   badge: {
     color: COLORS.background,
@@ -41,53 +33,48 @@ const styles = StyleSheet.create({
     fontFamily: FONTS.semibold,
     textAlign: 'center',
   },
-  pause: { alignItems: 'center', width: 50, height: 50 },
 });
 
 interface Props {
-  readonly readout: Readout;
-  readonly onPause: () => void;
-  readonly onBottomChange: (bottom: number) => void;
+  readonly layout: Layout;
+  readonly speedPercent: number;
+  readonly isWarp: boolean;
+  readonly prizes: number;
+  readonly seconds: number;
+  readonly motion: number;
+  readonly onResize: (size: Size) => void;
 }
 
-export function Hud({ readout: { speed, stats }, onPause, onBottomChange }: Props): ReactElement {
-  const { insets } = useSteadyScreen();
+/** It takes the figures as they are shown, so it renders only when one of them changes. */
+export const Hud = memo(function Hud(props: Props): ReactElement {
+  const { layout, speedPercent, isWarp, prizes, seconds, motion, onResize } = props;
+  const { figures, pause } = layout;
   const { fontScale } = useWindowDimensions();
-  const clearance = {
-    paddingTop: insets.top + SPACE.s,
-    paddingLeft: insets.left + SPACE.s,
-    paddingRight: insets.right + SPACE.s,
-  };
-  const badge = isWarp(speed) && (
+  const badge = isWarp && (
     <Text variant="caption" testID="hud-warp" style={styles.badge}>
       {WARP_BADGE}
     </Text>
   );
   return (
-    <View
-      style={[styles.hud, clearance]}
-      onLayout={({ nativeEvent }) => onBottomChange(nativeEvent.layout.height)}
-    >
-      <View style={[shared.backed, styles.figures]}>
-        <View style={{ minWidth: SPEED_WIDTH_PT * fontScale }}>
-          <Figure
-            caption="Speed"
-            badge={badge}
-            value={`${speedPercent(speed)}%`}
-            testID="hud-speed"
-          />
-        </View>
-        <Figure caption="Prizes" value={stats.prizes} testID="hud-prizes" />
-        <Figure caption="Time" value={`${Math.floor(stats.elapsedSec)}s`} testID="hud-time" />
-      </View>
-      <FlightTouch
-        testID="pause"
-        aria-label="Pause"
-        onPress={onPause}
-        style={[shared.backed, styles.pause]}
+    <Pinned box={{ ...figures, width: pause.x - 2 * GAP_PT - figures.x }} style={styles.room}>
+      <View
+        style={[shared.backed, styles.figures]}
+        onLayout={({
+          nativeEvent: {
+            layout: { width, height },
+          },
+        }) => onResize({ width, height })}
       >
-        <Drawing shapes={PAUSE_ICON} width={16} height={16} />
-      </FlightTouch>
-    </View>
+        <View style={{ minWidth: LEAST_WIDTH_PT.speed * fontScale }}>
+          <Figure caption="Speed" badge={badge} value={`${speedPercent}%`} testID="hud-speed" />
+        </View>
+        <Pulse count={prizes} motion={motion}>
+          <Figure caption="Prizes" value={prizes} testID="hud-prizes" />
+        </Pulse>
+        <View style={{ minWidth: LEAST_WIDTH_PT.time * fontScale }}>
+          <Figure caption="Time" value={`${seconds}s`} testID="hud-time" />
+        </View>
+      </View>
+    </Pinned>
   );
-}
+});

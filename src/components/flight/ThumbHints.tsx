@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { COLORS, SPACE } from '@/constants/theme';
@@ -44,7 +44,7 @@ function hint(box: Box | null, shapes: readonly ViewStyle[], text: string): Reac
   );
 }
 
-export function ThumbHints({
+export const ThumbHints = memo(function ThumbHints({
   steerHint,
   throttleHint,
 }: Pick<Layout, 'steerHint' | 'throttleHint'>): ReactElement {
@@ -54,4 +54,4 @@ export function ThumbHints({
       {hint(throttleHint, THROTTLE, 'Drag up\nto fly')}
     </>
   );
-}
+});

@@ -4,11 +4,15 @@ import { View } from 'react-native';
 import { useFlight } from '@/hooks/useFlight';
 import { usePause } from '@/hooks/usePause';
 import { useSessionRecorder } from '@/hooks/useSessionRecorder';
+import { isWarp } from '@/models/camera';
+import { speedPercent } from '@/models/figures';
 import { radarLabel } from '@/modules/flight/radarLabel';
 
 import { Hud } from '../flight/Hud';
+import { PauseButton } from '../flight/PauseButton';
 import { PauseOverlay } from '../flight/PauseOverlay';
 import { Pinned } from '../flight/Pinned';
+import { StarCaption } from '../flight/StarCaption';
 import { ThumbHints } from '../flight/ThumbHints';
 import { ThumbZones } from '../flight/ThumbZones';
 import { WhileFlying } from '../flight/WhileFlying';
@@ -19,9 +23,11 @@ import { SkyCanvas } from '../ui/SkyCanvas';
 export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElement {
   const pausing = usePause();
   const { isPaused, pause, resume } = pausing;
-  const [hudBottom, setHudBottom] = useState(0);
-  const { picture, gestures, readout, layout } = useFlight(pausing, hudBottom);
-  const endSession = useSessionRecorder(readout.stats, isPaused);
+  const [figures, setFigures] = useState({ width: 0, height: 0 });
+  const { picture, gestures, readout, setup } = useFlight(pausing, figures);
+  const { layout, motion } = setup;
+  const { speed, stats, caption } = readout;
+  const endSession = useSessionRecorder(stats, isPaused);
 
   return (
     <View style={shared.fill}>
@@ -35,7 +41,17 @@ export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElemen
         role="img"
         aria-label={radarLabel(readout.radar)}
       />
-      <Hud readout={readout} onPause={pause} onBottomChange={setHudBottom} />
+      {caption && layout.caption && <StarCaption box={layout.caption} {...caption} />}
+      <Hud
+        layout={layout}
+        speedPercent={speedPercent(speed)}
+        isWarp={isWarp(speed)}
+        prizes={stats.prizes}
+        seconds={Math.floor(stats.elapsedSec)}
+        motion={motion}
+        onResize={setFigures}
+      />
+      <PauseButton box={layout.pause} onPress={pause} />
       {isPaused ? (
         <PauseOverlay
           onResume={resume}

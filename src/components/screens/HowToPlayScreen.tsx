@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
-import { useLogbook } from '@/hooks/useLogbook';
+import { useLogbook, useStored } from '@/hooks/useLogbook';
 
 import type { ScreenProps } from '../routes';
 import { Button } from '../ui/Button';
@@ -13,7 +13,9 @@ import { Screen } from '../ui/Screen';
 import { shared } from '../ui/sharedStyles';
 import { Text } from '../ui/Text';
 
-import { LESSONS } from './lessons';
+import { lessonsFor } from './lessons';
+
+const DONT_SHOW_NOTE = `“Don't show again” removes the two thumb hints from the start of each flight. This page stays in the menu.`;
 
 const styles = StyleSheet.create({
   lesson: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
@@ -22,6 +24,7 @@ const styles = StyleSheet.create({
 
 export function HowToPlayScreen({ navigation }: ScreenProps<'HowToPlay'>): ReactElement {
   const logbook = useLogbook();
+  const settings = useStored('settings');
   const dismissForGood = (): void => {
     void logbook.changeSettings({ tutorialSeen: true });
     navigation.goBack();
@@ -29,7 +32,7 @@ export function HowToPlayScreen({ navigation }: ScreenProps<'HowToPlay'>): React
   return (
     <Screen title="How to Play">
       <Page>
-        {LESSONS.map(({ title, text, shapes }) => (
+        {lessonsFor(settings).map(({ title, text, shapes }) => (
           <View key={title} style={styles.lesson}>
             <Drawing shapes={shapes} width={80} height={80} />
             <View style={[shared.fill, styles.words]}>
@@ -40,6 +43,7 @@ export function HowToPlayScreen({ navigation }: ScreenProps<'HowToPlay'>): React
             </View>
           </View>
         ))}
+        <Text variant="small">{DONT_SHOW_NOTE}</Text>
       </Page>
       <Footer>
         <Button title="Got it" tone="primary" onPress={() => navigation.goBack()} />

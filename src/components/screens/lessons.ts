@@ -1,11 +1,11 @@
 import type { ViewStyle } from 'react-native';
 
-import { WARP_SPEED_PC_PER_SEC } from '@/constants/flight';
 import { BURST_PARTICLES } from '@/constants/prize';
 import { RADAR_FAR_PC, RADAR_NEAR_PC } from '@/constants/radar';
 import { COLORS, RADAR_COLORS } from '@/constants/theme';
-import { speedPercent } from '@/models/figures';
+import { WARP_PERCENT } from '@/models/figures';
 import { RAD_PER_DEG } from '@/models/scalar';
+import type { Settings } from '@/models/settings';
 
 import { bar, chevron, disc, ring } from '../ui/Drawing';
 
@@ -31,7 +31,7 @@ function around(
   });
 }
 
-export const LESSONS: readonly Lesson[] = [
+export const lessonsFor = ({ invertPitch }: Settings): readonly Lesson[] => [
   {
     title: 'Right thumb: speed',
     text: 'Drag up to fly faster and down to slow. The speed stays where you leave it.',
@@ -39,7 +39,11 @@ export const LESSONS: readonly Lesson[] = [
   },
   {
     title: 'Left thumb: steer',
-    text: 'Touch anywhere on the left and drag the way you want to turn. Let go to fly straight.',
+    text:
+      (invertPitch
+        ? 'Drag sideways to turn, down to climb and up to dive. '
+        : 'Drag the way you want to turn. ') +
+      'Make a big drag to swing round, and a small one to finish. Let go to fly straight.',
     shapes: [
       ...PHONE,
       ring(-23, 8, 13, muted),
@@ -50,9 +54,8 @@ export const LESSONS: readonly Lesson[] = [
   {
     title: 'Follow the radar',
     text:
-      'Steer toward the dot until it is centred and ON COURSE shows, then let go. ' +
-      `It is red when far, yellow from ${RADAR_FAR_PC} parsecs (pc) and green under ${RADAR_NEAR_PC}. ` +
-      'A hollow dot is behind you.',
+      `The dot is the prize: red when far, yellow from ${RADAR_FAR_PC} parsecs (pc), green under ${RADAR_NEAR_PC}, and hollow when behind you. ` +
+      'Turn toward it, and ease off as the white ring closes. At ON COURSE, let go.',
     shapes: [
       ring(0, 0, 40, muted),
       bar(22, -22, 8, 8, RADAR_COLORS.far),
@@ -63,7 +66,7 @@ export const LESSONS: readonly Lesson[] = [
   },
   {
     title: 'Warp',
-    text: `Above ${speedPercent(WARP_SPEED_PC_PER_SEC)}% speed the stars streak and turns get wide. If SLOW TO TURN shows, ease off.`,
+    text: `Above ${WARP_PERCENT}% speed the stars streak and turns get wide. If SLOW DOWN shows, drag down to the gauge's SLOW mark, or you will only circle.`,
     shapes: around(12, (cos, sin, deg, index) =>
       index % 2
         ? bar(22 * cos, 22 * sin, 14, 1.5, muted, deg)
@@ -72,13 +75,13 @@ export const LESSONS: readonly Lesson[] = [
   },
   {
     title: 'Collect the prize',
-    text: 'Fly into the gold prize. The next one appears ahead at once.',
+    text: 'Fly into the gold prize, and the next appears ahead. When it is out of sight, a gold arrow points to it.',
     shapes: [
       bar(0, 0, 15, 15, gold, 45),
       ring(0, 0, 17, gold, 1.5),
-      ...around(BURST_PARTICLES, (cos, sin, _, index) => {
-        const radius = index % 2 ? 28 : 37;
-        return disc(radius * cos, radius * sin, 2, gold);
+      ...around(BURST_PARTICLES, (cos, sin, deg, index) => {
+        const radius = index % 2 ? 27 : 36;
+        return bar(radius * cos, radius * sin, 6, 2.5, gold, deg);
       }),
     ],
   },

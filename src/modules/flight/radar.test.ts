@@ -7,7 +7,7 @@ import { controlsAt } from '@bench/thumbs';
 import { between, camera, vector } from '@test/arbitraries';
 import { flightToward, flownFor, fromStart, hold, seenFrom } from '@test/flying';
 
-import { advancePulse, readRadar } from './radar';
+import { advancePulse, centreMarkOf, readRadar, wholeParsecs } from './radar';
 import { radarLabel } from './radarLabel';
 
 const read = (local, previous = null, speed = 0, rate = 1.5) =>
@@ -130,15 +130,73 @@ describe('the cues', () => {
     );
   });
 
-  test.each([
-    [33, 50, 1.5, true],
-    [34, 50, 1.5, false],
-    [34, 50, 0.75, true],
-    [33, 12.5, 1.5, false],
-  ])('"slow to turn" at 30° and %d pc, %d pc/s and %d rad/s is %s', (pc, speed, rate, shown) => {
-    const local = { x: pc * Math.sin(30 * RAD_PER_DEG), z: pc * Math.cos(30 * RAD_PER_DEG) };
-    expect(read(local, null, speed, rate).isSlowToTurn).toBe(shown);
+  test('a dot inside the centre mark is on course', () => {
+    const miss = between(-2, 2);
+    assert(
+      property(miss, miss, between(-80, 80), (x, y, z) => {
+        const radar = read({ x, y, z });
+        pre(radar.distancePc > 1.5);
+        expect(radius(radar) < centreMarkOf(radar)).toBe(radar.isOnCourse);
+      }),
+    );
   });
+
+  test('under a steady 20 pt drag, the jaws close evenly for a second before "on course"', () => {
+    const steps = hold(
+      flightToward(fromStart({ x: 25, z: 55 })),
+      controlsAt(0, { x: 20, y: 0 }),
+      2,
+    );
+    const radars = steps.map(({ flight }) => flight.radar);
+    const closing = radars
+      .slice(
+        0,
+        radars.findIndex(({ isOnCourse }) => isOnCourse),
+      )
+      .map(({ closeness }) => closeness)
+      .filter(Boolean);
+    expect(closing.length / 60).toBeGreaterThan(1);
+    closing
+      .slice(1)
+      .forEach((closeness, at) => expect(closeness - closing[at]).toBeCloseTo(0.0153, 3));
+  });
+
+  // At 30 degrees the turning circle's chord is its radius: speed over rate.
+  test.each([
+    [37, 50, 1.5, false, true],
+    [38, 50, 1.5, false, false],
+    [66, 50, 1.5, true, true],
+    [67, 50, 1.5, true, false],
+    [30, 15, 0.54, false, true],
+    [30, 15, 1.5, false, false],
+  ])(
+    'at 30° and %d pc, %d pc/s and %d rad/s, "slow down" goes from %s to %s',
+    (pc, speed, rate, was, is) => {
+      const local = { x: pc * Math.sin(30 * RAD_PER_DEG), z: pc * Math.cos(30 * RAD_PER_DEG) };
+      expect(read(local, { isTooFast: was }, speed, rate).isTooFast).toBe(is);
+    },
+  );
+
+  test('"slow down" goes at the speed that it asks for', () => {
+    const local = { x: 9, z: -3 };
+    const shown = read(local, null, 30, 0.6);
+    const at = (speed) => read(local, shown, speed, 0.6).isTooFast;
+    expect([shown.slowEnough, at(1.49), at(1.51)]).toEqual([expect.closeTo(1.5), false, true]);
+  });
+});
+
+test.each([
+  [50.3, 51, 'far'],
+  [49.7, 50, 'closer'],
+  [15.3, 15, 'closer'],
+  [14.7, 14, 'near'],
+])('%d pc reads as %d, in the %s band', (z, whole, band) => {
+  const radar = read({ z });
+  expect([wholeParsecs(radar), radar.band, radarLabel(radar)]).toEqual([
+    whole,
+    band,
+    expect.stringContaining(` ${whole} parsecs`),
+  ]);
 });
 
 test.each([
@@ -147,7 +205,7 @@ test.each([
   [
     { x: 10, y: 0.1, z: -10 },
     50,
-    'Prize 14 parsecs, 135 degrees right, 0 degrees up, behind, slow to turn',
+    'Prize 14 parsecs, 135 degrees right, 0 degrees up, behind, slow down',
   ],
 ])('the label for %j', (local, speed, label) => {
   expect(radarLabel(read(local, null, speed))).toBe(label);

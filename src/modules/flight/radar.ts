@@ -1,15 +1,19 @@
 'worklet';
 
+import type { Cue } from '@/constants/cues';
 import {
+  JAWS_OPEN_DEG,
   MIN_PULSE_SEC,
   ON_COURSE_ENTER_PC,
   ON_COURSE_LEAVE_PC,
   PULSE_PC_PER_SEC,
   RADAR_FAR_PC,
   RADAR_NEAR_PC,
+  SLOW_DOWN,
 } from '@/constants/radar';
 import { type Camera, toCameraFrame } from '@/models/camera';
 import { axesOf } from '@/models/quat';
+import { clamp, RAD_PER_DEG } from '@/models/scalar';
 import { length, type Vec3 } from '@/models/vec3';
 import type { Point } from '@/models/viewport';
 
@@ -28,8 +32,12 @@ export interface RadarReading {
   readonly isBehind: boolean;
   /** While this holds, flying straight collects the prize. */
   readonly isOnCourse: boolean;
-  /** The prize lies inside the turning circle, so steering alone would only orbit it. */
-  readonly isSlowToTurn: boolean;
+  /** Rises evenly from 0 to 1 over the last degrees before the ship is on course. */
+  readonly closeness: number;
+  /** The prize lies inside the pilot's turning circle, so steering alone would only orbit it. */
+  readonly isTooFast: boolean;
+  /** The speed at which it no longer would, in parsecs a second. */
+  readonly slowEnough: number;
 }
 
 function bandAt(distancePc: number): RadarBand {
@@ -47,7 +55,7 @@ function pinnedToRim(dot: Point, previous: RadarReading | null): Point {
 export function readRadar(
   camera: Camera,
   prize: Vec3,
-  reachableRate: number,
+  recentTurnRate: number,
   previous: RadarReading | null,
 ): RadarReading {
   const local = toCameraFrame(prize, camera.position, axesOf(camera.orientation));
@@ -56,7 +64,13 @@ export function readRadar(
   const isBehind = local.z < 0;
   const isOnCourse =
     !isBehind && missPc < (previous?.isOnCourse ? ON_COURSE_LEAVE_PC : ON_COURSE_ENTER_PC);
-  const turningDiameterPc = (2 * camera.speed) / reachableRate;
+  const offCourseRad =
+    Math.atan2(missPc, local.z) - Math.asin(Math.min(1, ON_COURSE_ENTER_PC / distancePc));
+  // At this speed the turning circle runs through the prize.
+  const turnRate = Math.max(recentTurnRate, SLOW_DOWN.leastRadPerSec);
+  const circlingSpeed = (turnRate * distancePc * distancePc) / (2 * missPc);
+  const slowEnough = SLOW_DOWN.goesOff * circlingSpeed;
+  const tooFast = previous?.isTooFast ? slowEnough : SLOW_DOWN.comesOn * circlingSpeed;
   const dot = { x: local.x / distancePc, y: -local.y / distancePc };
   return {
     dot: isBehind ? pinnedToRim(dot, previous) : dot,
@@ -66,8 +80,32 @@ export function readRadar(
     band: bandAt(distancePc),
     isBehind,
     isOnCourse,
-    isSlowToTurn: !isOnCourse && distancePc < turningDiameterPc * (missPc / distancePc),
+    closeness: clamp(1 - offCourseRad / (JAWS_OPEN_DEG * RAD_PER_DEG), 0, 1),
+    isTooFast: !isOnCourse && camera.speed > tooFast,
+    slowEnough,
   };
+}
+
+/** The centre mark's true size, in radar radii: a dot is inside it only when on course. */
+export function centreMarkOf({ distancePc }: RadarReading): number {
+  return Math.min(1, ON_COURSE_ENTER_PC / distancePc);
+}
+
+/** The one of `cues`, listed as `CUES` is, that the screen shows. */
+export function cueShown<Shown extends Pick<Cue, 'when'>>(
+  radar: RadarReading,
+  cues: readonly Shown[],
+): Shown | undefined {
+  let shown: Shown | undefined;
+  for (const cue of cues) if (radar[cue.when]) shown = cue;
+  return shown;
+}
+
+/** Rounded, but never to a figure that belongs to another colour. */
+export function wholeParsecs({ distancePc, band }: RadarReading): number {
+  const whole = Math.round(distancePc);
+  if (band === 'far') return Math.max(whole, RADAR_FAR_PC + 1);
+  return band === 'near' ? Math.min(whole, RADAR_NEAR_PC - 1) : whole;
 }
 
 /** Advancing a phase, from 0 to 1, keeps the rings smooth while their period changes. */

@@ -1,7 +1,7 @@
-import { RADAR_CUES } from '@/constants/cues';
+import { CUES } from '@/constants/cues';
 import { RAD_PER_DEG } from '@/models/scalar';
 
-import type { RadarReading } from './radar';
+import { type RadarReading, wholeParsecs } from './radar';
 
 function bearing(angleRad: number, negative: string, positive: string): string {
   const degrees = Math.round(Math.abs(angleRad) / RAD_PER_DEG);
@@ -11,13 +11,9 @@ function bearing(angleRad: number, negative: string, positive: string): string {
 /** The radar in words, for screen readers. */
 export function radarLabel(radar: RadarReading): string {
   return [
-    `Prize ${Math.round(radar.distancePc)} parsecs`,
+    `Prize ${wholeParsecs(radar)} parsecs`,
     bearing(radar.yawRad, 'left', 'right'),
     bearing(radar.pitchRad, 'down', 'up'),
-    radar.isBehind && RADAR_CUES.behind,
-    radar.isOnCourse && RADAR_CUES.onCourse,
-    radar.isSlowToTurn && RADAR_CUES.slowToTurn,
-  ]
-    .filter(Boolean)
-    .join(', ');
+    ...CUES.filter(({ when }) => radar[when]).map(({ words }) => words),
+  ].join(', ');
 }

@@ -2,9 +2,8 @@ import type { Settings } from '@/models/settings';
 import type { NamedStar } from '@/models/star';
 import type { Flight } from '@/modules/flight/step';
 import type { Thumbs } from '@/modules/flight/thumbs';
-import type { Label } from '@/modules/instruments/labels';
+import type { Instruments } from '@/modules/instruments/instruments';
 import type { Layout } from '@/modules/instruments/layout';
-import type { PrizeSpot } from '@/modules/instruments/prizeSpot';
 import type { Sky, StarField } from '@/modules/sky/sky';
 
 /** What is the same in every flight. */
@@ -25,13 +24,15 @@ export interface Setup {
 export interface Game {
   readonly flight: Flight;
   readonly sky: Sky | null;
-  readonly labels: readonly Label[];
+  readonly instruments: Instruments;
 }
 
 /** All that there is to draw. */
 export interface Scene extends Game {
   readonly sky: Sky;
-  readonly prize: PrizeSpot | null;
   readonly thumbs: Thumbs;
   readonly setup: Setup;
 }
+
+/** The part of a scene that stands in front of the sky. */
+export type Foreground = Omit<Scene, 'sky'>;

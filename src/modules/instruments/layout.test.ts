@@ -1,35 +1,85 @@
-import { overlaps } from '@/models/viewport';
-import { layoutFor } from '@bench/screens';
+import { assert, integer, oneof, property, record } from 'fast-check';
 
-const NONE = { top: 0, right: 0, bottom: 0, left: 0 };
+import { contains, overlaps, squareAround } from '@/models/viewport';
+import { LANDSCAPE, layoutFor, PORTRAIT } from '@bench/screens';
 
-test.each([
-  [320, 568, { ...NONE, top: 20 }],
-  [390, 844, { ...NONE, top: 47, bottom: 34 }],
-  [844, 390, { ...NONE, left: 47, right: 47, bottom: 21 }],
-  [568, 320, NONE],
-  [1024, 1366, { ...NONE, top: 24, bottom: 20 }],
-])('at %d×%d the instruments are apart, and inside the safe area', (width, height, insets) => {
-  const hudBottom = insets.top + 60;
-  const layout = layoutFor(
-    { width, height },
-    { insets, hudBottom, hints: { steer: true, throttle: true } },
+const upTo = (max, min = 0) => integer({ min, max });
+const ALWAYS = ['figures', 'pause', 'radar', 'gauge', 'distancePill', 'cuePill'];
+const PARTS = [...ALWAYS, 'caption', 'steerHint', 'throttleHint'];
+const HINTS = { steer: true, throttle: true };
+
+/** Small screens are where it is hard, so half the sizes are small. */
+const side = (max) => oneof(upTo(max, 320), upTo(400, 320));
+/** A notch and a home bar at the ends, or both at the sides with little above and below. */
+const screens = record({
+  size: record({ width: side(1366), height: side(1024) }),
+  insets: oneof(
+    record({ top: upTo(62), bottom: upTo(48), left: upTo(0), right: upTo(0) }),
+    record({ top: upTo(28), bottom: upTo(24), left: upTo(62), right: upTo(62) }),
+  ),
+}).filter(({ size, insets }) => size.width - insets.left - insets.right >= 272);
+
+test('from 320×320 to 1366×1024, nothing is off screen, inverted or overlapping, and the middle is clear', () => {
+  assert(
+    property(screens, ({ size, insets }) => {
+      const layout = layoutFor(size, { insets, hints: HINTS });
+      const safe = {
+        x: insets.left,
+        y: insets.top,
+        width: size.width - insets.left - insets.right,
+        height: size.height - insets.top - insets.bottom,
+      };
+      const middle = squareAround({ x: size.width / 2, y: size.height / 2 }, 39.9);
+      const shown = PARTS.filter((part) => layout[part]);
+      const faults = shown.flatMap((part, at) => {
+        const box = layout[part];
+        return [
+          !contains(safe, box) && `${part} is off screen`,
+          (box.width < 24 || box.height < 24) && `${part} is crushed`,
+          overlaps(box, middle) && `${part} is in the middle`,
+          ...shown
+            .slice(0, at)
+            .map((other) => overlaps(box, layout[other]) && `${part} is on ${other}`),
+        ].filter(Boolean);
+      });
+      expect(faults).toEqual([]);
+      expect(shown).toEqual(expect.arrayContaining(ALWAYS));
+      expect(layout.radarCentre.x).toBe(size.width / 2);
+      expect(safe.y + safe.height - layout.radar.y - layout.radar.height).toBeLessThan(10);
+    }),
+    { numRuns: 1500 },
   );
-  const parts = ['radar', 'distancePill', 'cuePill', 'gauge', 'steerHint', 'throttleHint'];
-  const isOutside = ({ x, y, width: across, height: down }) =>
-    x < insets.left ||
-    y < hudBottom ||
-    x + across > width - insets.right ||
-    y + down > height - insets.bottom;
+});
 
-  expect(parts.filter((part) => isOutside(layout[part]))).toEqual([]);
-  expect(
-    parts.flatMap((a, at) =>
-      parts
-        .slice(0, at)
-        .filter((b) => overlaps(layout[a], layout[b]))
-        .map((b) => [a, b]),
-    ),
-  ).toEqual([]);
-  expect(layout.radarCentre.x).toBe(width / 2);
+const PHONES = [
+  [320, 568],
+  [360, 370],
+  [390, 844],
+  [568, 320],
+  [844, 390],
+  [1366, 1024],
+];
+
+test.each(PHONES)(
+  'at %d×%d every part shows, and only the radar is down with the thumbs',
+  (width, height) => {
+    const layout = layoutFor({ width, height }, { hints: HINTS });
+    expect(PARTS.filter((part) => !layout[part])).toEqual([]);
+    const isLow = (part) => layout[part].y + layout[part].height > 0.56 * height;
+    expect(PARTS.filter(isLow)).toEqual(['radar', 'steerHint', 'throttleHint']);
+    expect(layout.steerHint.x + layout.steerHint.width).toBeLessThan(width / 2);
+    expect(layout.throttleHint.x).toBeGreaterThan(width / 2);
+  },
+);
+
+test('the parts make way for large text', () => {
+  const layout = layoutFor(undefined, { figures: { width: 260, height: 190 } });
+  const others = PARTS.slice(1).filter((part) => layout[part]);
+  expect(others.filter((part) => overlaps(layout[part], layout.figures))).toEqual([]);
+});
+
+test('the radar has its full size upright, and shrinks on a short screen', () => {
+  expect(PORTRAIT.radarRadius).toBe(72);
+  expect(LANDSCAPE.radar.y - 195).toBeGreaterThan(48);
+  expect(LANDSCAPE.radarRadius).toBeGreaterThan(48);
 });

@@ -1,17 +1,24 @@
 import { THROTTLE_TRAVEL_PT } from '@/constants/flight';
 import {
-  BORESIGHT_RADIUS_PT,
+  CAPTION_SIZES,
+  CLEAR_MIDDLE,
+  CUE_HEIGHT,
+  GAP_PT,
   GAUGE,
   HINT,
-  MAX_BURST_RADIUS_PT,
+  PAUSE_BUTTON_PT,
   PILL,
   RADAR_BACKING_MARGIN_PT,
+  THUMBS_TOP,
 } from '@/constants/instruments';
 import { RADAR_RADIUS_PT } from '@/constants/radar';
 import { SPACE } from '@/constants/theme';
 import type { ClearView } from '@/models/clearView';
+import { clamp } from '@/models/scalar';
 import {
   type Box,
+  boxAround,
+  grown,
   type Point,
   type Size,
   squareAround,
@@ -19,92 +26,137 @@ import {
   viewportOf,
 } from '@/models/viewport';
 
+import { freePlaceNear } from './freePlace';
+import { rimOf } from './rim';
+
 export interface ScreenFacts {
   readonly size: Size;
   readonly insets: Readonly<Record<'top' | 'right' | 'bottom' | 'left', number>>;
-  /** Where the row of figures at the top ends. It grows with the system's text size. */
-  readonly hudBottom: number;
+  /** The panel of figures at the top left. It grows with the system's text size. */
+  readonly figures: Size;
   readonly hints: { readonly steer: boolean; readonly throttle: boolean };
 }
 
-/** Where each part of the flight screen goes. */
+/** Where each part of the flight screen goes. One that is null is not shown. */
 export interface Layout {
   readonly viewport: Viewport;
-  readonly radarCentre: Point;
+  /** The square around the aim point, where no part goes. */
+  readonly middle: Box;
+  readonly figures: Box;
+  readonly pause: Box;
   readonly radar: Box;
+  readonly radarCentre: Point;
+  readonly radarRadius: number;
+  readonly gauge: Box;
   readonly distancePill: Box;
   readonly cuePill: Box;
-  readonly gauge: Box;
+  readonly caption: Box | null;
   readonly steerHint: Box | null;
   readonly throttleHint: Box | null;
-  /** The open sky that the burst spreads over. On the radar, a particle would pass for the dot. */
-  readonly burst: Box;
+  /** The panels that always hide the sky, besides the radar's disc. */
+  readonly panels: readonly Box[];
   readonly clearView: ClearView;
+  /** The pointer's track. */
+  readonly rim: readonly number[];
 }
 
-/** Above the radar where there is height to spare, and on either side of it where there is not. */
-function pillsBy(radar: Box, isPortrait: boolean): Pick<Layout, 'distancePill' | 'cuePill'> {
-  const pill = (x: number, y: number): Box => ({ x, y, width: PILL.width, height: PILL.height });
-  if (isPortrait) {
-    const x = radar.x + (radar.width - PILL.width) / 2;
-    const step = PILL.height + PILL.gap;
-    return { distancePill: pill(x, radar.y - step), cuePill: pill(x, radar.y - 2 * step) };
-  }
-  const y = radar.y + (radar.height - PILL.height) / 2;
-  return {
-    distancePill: pill(radar.x + radar.width + PILL.gap, y),
-    cuePill: pill(radar.x - PILL.gap - PILL.width, y),
-  };
+function safeAreaOf({ size, insets: { top, right, bottom, left } }: ScreenFacts): Box {
+  return { x: left, y: top, width: size.width - left - right, height: size.height - top - bottom };
 }
 
-export function layOut({ size, insets, hudBottom, hints }: ScreenFacts): Layout {
-  const viewport = viewportOf(size);
-  const { centre } = viewport;
-  const isPortrait = size.height >= size.width;
-  const left = insets.left + SPACE.s;
-  const right = size.width - insets.right - SPACE.s;
-  const bottom = size.height - Math.max(insets.bottom, isPortrait ? SPACE.m : SPACE.s);
-
-  const backingRadius = RADAR_RADIUS_PT + RADAR_BACKING_MARGIN_PT;
+/** The parts with places of their own: the corners, the right edge and the bottom centre. */
+function anchoredIn(
+  area: Box,
+  { centre, height }: Viewport,
+  middle: Box,
+  figures: Size,
+): Pick<Layout, 'figures' | 'pause' | 'gauge' | 'radar' | 'radarCentre' | 'radarRadius'> {
+  const right = area.x + area.width;
+  const bottom = area.y + area.height;
+  const gaugeTop = area.y + PAUSE_BUTTON_PT + GAP_PT;
+  const fullGauge = THROTTLE_TRAVEL_PT + 2 * GAUGE.knobRadius;
+  const roomPt = bottom - (middle.y + middle.height);
+  const backingRadius = Math.min(RADAR_RADIUS_PT + RADAR_BACKING_MARGIN_PT, Math.floor(roomPt / 2));
   const radarCentre = { x: centre.x, y: bottom - backingRadius };
-  const radar = squareAround(radarCentre, backingRadius);
-  const { distancePill, cuePill } = pillsBy(radar, isPortrait);
-
-  // Upright, the hints flank the pills and the gauge stands above, where no thumb covers it.
-  // Sideways, the hints stand over the pills and the gauge runs down the edge.
-  const hintWidth = isPortrait ? Math.min(HINT.width, cuePill.x - PILL.gap - left) : HINT.width;
-  const hintTop = (isPortrait ? radar.y : cuePill.y - PILL.gap) - HINT.height;
-  const hintInset = isPortrait
-    ? left
-    : Math.max(left + GAUGE.columnWidth, size.width / 4 - hintWidth / 2);
-  const hintAt = (x: number): Box => ({ x, y: hintTop, width: hintWidth, height: HINT.height });
-  const steerHint = hints.steer ? hintAt(hintInset) : null;
-  const throttleHint = hints.throttle ? hintAt(size.width - hintInset - hintWidth) : null;
-
-  const gaugeBottom = (isPortrait ? hintTop : bottom) - SPACE.l;
-  const gaugeHeight = Math.min(THROTTLE_TRAVEL_PT, gaugeBottom - hudBottom - SPACE.l);
-  const gauge = {
-    x: right - GAUGE.columnWidth,
-    y: gaugeBottom - gaugeHeight,
-    width: GAUGE.columnWidth,
-    height: gaugeHeight,
+  return {
+    figures: { x: area.x, y: area.y, ...figures },
+    pause: {
+      x: right - PAUSE_BUTTON_PT,
+      y: area.y,
+      width: PAUSE_BUTTON_PT,
+      height: PAUSE_BUTTON_PT,
+    },
+    gauge: {
+      x: right - GAUGE.width,
+      y: gaugeTop,
+      width: GAUGE.width,
+      height: clamp(THUMBS_TOP * height - gaugeTop, GAUGE.leastHeight, fullGauge),
+    },
+    radar: squareAround(radarCentre, backingRadius),
+    radarCentre,
+    radarRadius: backingRadius - RADAR_BACKING_MARGIN_PT,
   };
+}
 
-  const spread = Math.min(centre.x - SPACE.s, MAX_BURST_RADIUS_PT);
-  const burstTop = Math.max(hudBottom, centre.y - spread);
-  const burstBottom = Math.min(radar.y, centre.y + spread);
+export function layOut(facts: ScreenFacts): Layout {
+  const viewport = viewportOf(facts.size);
+  const { width, height, centre } = viewport;
+  const safeArea = safeAreaOf(facts);
+  const area = grown(safeArea, -SPACE.s);
+  const aboveThumbs = { ...area, height: THUMBS_TOP * height - area.y };
+  const middle = squareAround(centre, (CLEAR_MIDDLE * Math.min(width, height)) / 2);
+  const anchored = anchoredIn(area, viewport, middle, facts.figures);
+  const { figures, pause, gauge, radar } = anchored;
 
-  const boresight = squareAround(centre, BORESIGHT_RADIUS_PT);
-  const parts = { radar, distancePill, cuePill, gauge, steerHint, throttleHint };
+  // Each other part takes the free place nearest to its own, the most needed first.
+  const taken = [middle, figures, pause, gauge, radar];
+  const place = (wanted: Box, within: Box): Box | null => {
+    const box = freePlaceNear(wanted, within, taken);
+    if (box) taken.push(box);
+    return box;
+  };
+  const placePill = (x: number, y: number): Box => {
+    const wanted = boxAround({ x, y }, PILL);
+    return place(wanted, aboveThumbs) ?? place(wanted, area) ?? wanted;
+  };
+  const besideFigures = figures.x + figures.width + GAP_PT + PILL.width / 2;
+  const distancePill = placePill(Math.max(centre.x, besideFigures), area.y + PAUSE_BUTTON_PT / 2);
+  // Upright, the caption stands between the two pills, so the cue leaves it room if it can.
+  const isWide = width > height;
+  const belowCaption = distancePill.y + 1.5 * PILL.height + CAPTION_SIZES[0].height + 2 * GAP_PT;
+  const cueY = Math.max(CUE_HEIGHT * height, isWide ? 0 : belowCaption);
+  const cuePill = placePill(centre.x, Math.min(cueY, middle.y - GAP_PT - PILL.height / 2));
+  const caption = CAPTION_SIZES.reduce<Box | null>((found, size) => {
+    const x = isWide ? area.x : centre.x - size.width / 2;
+    return found ?? place({ x, y: figures.y + figures.height, ...size }, aboveThumbs);
+  }, null);
+
+  // Both hints keep their places, so that one does not move when the other goes.
+  const [steerPlace, throttlePlace] = [0, centre.x].map((x) => {
+    const half = { x: Math.max(x, area.x), y: centre.y, height: area.y + area.height - centre.y };
+    const within = { ...half, width: Math.min(x + centre.x, area.x + area.width) - half.x };
+    return place(boxAround({ x: x + width / 4, y: 0.72 * height }, HINT), within);
+  });
+  const steerHint = facts.hints.steer ? steerPlace! : null;
+  const throttleHint = facts.hints.throttle ? throttlePlace! : null;
+
+  const panels = [figures, pause, distancePill, steerHint, throttleHint].filter((box) => !!box);
+  const instruments = [...panels, gauge, radar];
   return {
     viewport,
-    radarCentre,
-    ...parts,
-    burst: { x: centre.x - spread, y: burstTop, width: 2 * spread, height: burstBottom - burstTop },
+    middle,
+    ...anchored,
+    distancePill,
+    cuePill,
+    caption,
+    steerHint,
+    throttleHint,
+    panels,
     clearView: {
       viewport,
-      area: { x: left, y: hudBottom, width: right - left, height: bottom - hudBottom },
-      obstacles: [boresight, ...Object.values(parts).filter((box) => box !== null)],
+      area: safeArea,
+      obstacles: caption ? [...instruments, caption] : instruments,
     },
+    rim: rimOf(centre, safeArea, instruments),
   };
 }

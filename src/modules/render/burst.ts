@@ -2,55 +2,49 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { BURST_PARTICLES, BURST_SEC } from '@/constants/prize';
-import { COLORS } from '@/constants/theme';
-import { FULL_TURN_RAD, lerp } from '@/models/scalar';
-import type { Layout } from '@/modules/instruments/layout';
+import { BURST_SEC } from '@/constants/prize';
+import { lerp } from '@/models/scalar';
+import type { Burst } from '@/modules/instruments/burst';
 
-import { fill, goldGlow } from './kit';
+import { drawFacet, goldGlow, goldShades, shadeOf, UNIT_TRIANGLE } from './gold';
+import { path } from './kit';
 
-const START_PT = 24;
-const RADIUS_PT = { start: 6, end: 2.5 };
-/** In particle radii. */
-const GLOW_RADIUS = 4;
-const SLOWEST_SHARE = 0.55;
-/** Steps of the golden ratio give neighbours unlike speeds, so they scatter and form no ring. */
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+/** The gem's own glow, in half-heights, and the share of the burst over which it dies. */
+const AFTERGLOW = { radius: 1.9, share: 0.35 };
+/** How many times a shard turns over for each turn that it spins. */
+const TUMBLE = 1.7;
 
-export type BurstPainter = (
-  canvas: SkCanvas,
-  layout: Layout,
-  ageSec: number,
-  motion: number,
-) => void;
+export type BurstPainter = (canvas: SkCanvas, burst: Burst, ageSec: number) => void;
 
-/** Drawn around the middle of the view, since the ship would outrun a burst left in space. */
 export function burstPainter(): BurstPainter {
-  const spark = fill(COLORS.gold);
-  const glow = goldGlow(GLOW_RADIUS);
+  const glow = goldGlow();
+  const shades = goldShades();
+  const triangle = path(UNIT_TRIANGLE);
 
-  return (canvas, { viewport: { centre }, burst }, ageSec, motion) => {
+  return (canvas, { origin, sizePt, shards }, ageSec) => {
     const progress = ageSec / BURST_SEC;
-    if (progress >= 1) return;
-    const travel = motion * (1 - (1 - progress) * (1 - progress));
-    const radiusPt = lerp(RADIUS_PT.start, RADIUS_PT.end, progress);
-    const alpha = 1 - progress * progress * progress;
-    spark.setAlphaf(alpha);
-    glow.setAlphaf(alpha);
-    for (let particle = 0; particle < BURST_PARTICLES; particle++) {
-      const angle = (FULL_TURN_RAD * particle) / BURST_PARTICLES;
-      const cos = Math.cos(angle);
-      const sin = Math.sin(angle);
-      const reach = lerp(1, SLOWEST_SHARE, (particle * GOLDEN_RATIO) % 1);
-      canvas.save();
-      canvas.translate(
-        lerp(centre.x + START_PT * cos, burst.x + (burst.width * (1 + reach * cos)) / 2, travel),
-        lerp(centre.y + START_PT * sin, burst.y + (burst.height * (1 + reach * sin)) / 2, travel),
+    const travel = 1 - (1 - progress) ** 3;
+    const dwindle = (1 - 0.5 * travel) * (1 - progress ** 3);
+    if (progress < AFTERGLOW.share) {
+      glow(canvas, origin, AFTERGLOW.radius * sizePt, 1 - progress / AFTERGLOW.share);
+    }
+    for (const shard of shards) {
+      const x = lerp(shard.from.x, shard.to.x, travel);
+      const y = lerp(shard.from.y, shard.to.y, travel);
+      const angleRad = shard.angleRad + shard.spinRad * progress;
+      const alongX = dwindle * shard.sizePt * Math.cos(angleRad);
+      const alongY = dwindle * shard.sizePt * Math.sin(angleRad);
+      // Face on, a shard is widest and catches the light.
+      const facing = Math.abs(Math.cos(TUMBLE * angleRad));
+      const width = 0.2 + 0.35 * facing;
+      drawFacet(
+        canvas,
+        triangle,
+        { x: x + alongX, y: y + alongY },
+        { x: x - 0.6 * alongX - width * alongY, y: y - 0.6 * alongY + width * alongX },
+        { x: x - 0.2 * alongX + width * alongY, y: y - 0.2 * alongY - width * alongX },
+        shadeOf(shades, 0.15 + 0.75 * facing),
       );
-      canvas.scale(radiusPt, radiusPt);
-      canvas.drawCircle(0, 0, GLOW_RADIUS, glow);
-      canvas.drawCircle(0, 0, 1, spark);
-      canvas.restore();
     }
   };
 }

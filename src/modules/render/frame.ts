@@ -1,37 +1,52 @@
 'worklet';
 
-import type { SkPicture } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 
 import { NOT_TURNING, START_CAMERA } from '@/models/camera';
-import type { Viewport } from '@/models/viewport';
-import type { Scene } from '@/modules/game/scene';
+import { isOnScreen, type Viewport } from '@/models/viewport';
+import { REHEARSAL } from '@/modules/game/rehearsal';
+import type { Foreground, Scene } from '@/modules/game/scene';
 import { nebulaColorAt } from '@/modules/sky/nebulaClock';
 import { lookAtSky } from '@/modules/sky/sky';
 
+import { GEM_REACH_PT } from './prize';
 import type { Stage } from './stage';
 
 /** Back to front. */
-export function drawScene(stage: Stage, scene: Scene): SkPicture {
-  const { flight, sky, labels, prize, thumbs } = scene;
+function drawForeground(stage: Stage, canvas: SkCanvas, scene: Foreground): void {
+  const { flight, thumbs } = scene;
+  const { gem, pointer, burst, labels, caption, wayHome } = scene.instruments;
   const { layout, motion } = scene.setup;
+  const { radar, stats } = flight;
+  stage.drawLabels(canvas, labels.shown);
+  if (wayHome) stage.drawWayHome(canvas, wayHome, caption ? null : layout.caption);
+  stage.drawPills(canvas, layout, radar);
+  stage.drawGauge(canvas, layout.gauge, thumbs, radar);
+  if (gem && isOnScreen(gem.at, layout.viewport, -GEM_REACH_PT)) {
+    stage.drawPrize(canvas, gem, stats.elapsedSec, motion);
+  }
+  if (burst) stage.drawBurst(canvas, burst, flight.sinceCollectionSec);
+  stage.drawRadar(canvas, layout, flight, motion);
+  if (pointer) stage.drawPointer(canvas, pointer);
+  stage.drawBoresight(canvas, layout.viewport.centre, radar, gem);
+  if (thumbs.stick) stage.drawStick(canvas, thumbs.stick);
+}
+
+export function drawScene(stage: Stage, scene: Scene): SkPicture {
   const canvas = stage.recorder.beginRecording();
-  stage.drawNebula(canvas, sky.view, nebulaColorAt(flight.stats.elapsedSec));
+  stage.drawNebula(canvas, scene.sky.view, nebulaColorAt(scene.flight.stats.elapsedSec));
   stage.drawStars(canvas);
-  stage.drawLabels(canvas, labels);
-  stage.drawRadarBacking(canvas, layout.radarCentre);
-  if (prize) stage.drawPrize(canvas, prize, flight.stats.elapsedSec, motion);
-  stage.drawBurst(canvas, layout, flight.sinceCollectionSec, motion);
-  stage.drawRadar(canvas, layout.radarCentre, flight.radar, flight.pulsePhase, motion);
-  stage.drawGuidance(canvas, layout, flight.radar);
-  stage.drawThumbs(canvas, layout.gauge, thumbs);
+  drawForeground(stage, canvas, scene);
   return stage.recorder.finishRecordingAsPicture();
 }
 
-/** The sky that every flight starts with, and nothing else. */
+/** The sky that every flight starts with. Nothing else shows. */
 export function drawStartingSky(stage: Stage, viewport: Viewport): SkPicture {
   const still = { turn: NOT_TURNING, motion: 1 };
   const { view } = lookAtSky(stage.world.starField, null, START_CAMERA, viewport, still, 0);
   const canvas = stage.recorder.beginRecording();
+  // A GPU compiles each shader at its first use. Here that is hidden, and costs no flight a frame.
+  for (const scene of REHEARSAL) drawForeground(stage, canvas, scene);
   stage.drawNebula(canvas, view, nebulaColorAt(0));
   stage.drawStars(canvas);
   return stage.recorder.finishRecordingAsPicture();

@@ -1,7 +1,6 @@
 'worklet';
 
 import {
-  BlendMode,
   PaintStyle,
   type SkCanvas,
   type SkFont,
@@ -12,11 +11,10 @@ import {
   type SkTypeface,
   StrokeCap,
   StrokeJoin,
-  TileMode,
 } from '@shopify/react-native-skia';
 
 import { LABEL_CHARACTER_PT, LABEL_FONT_PT } from '@/constants/labels';
-import { COLORS } from '@/constants/theme';
+import { CORNER_RADIUS_PT } from '@/constants/theme';
 import type { Box, Point } from '@/models/viewport';
 
 // Makers of the Skia objects that each painter builds once and reuses every frame.
@@ -47,18 +45,6 @@ export function stroke(color: string, width: number, alpha = 1): SkPaint {
   return paint;
 }
 
-/** Light that fades from the origin to nothing at `radius`. */
-export function goldGlow(radius: number): SkPaint {
-  const colors = ['b0', '48', '14', '00'].map((alpha) => Skia.Color(COLORS.gold + alpha));
-  const stops = [0, 0.35, 0.65, 1];
-  const paint = Skia.Paint();
-  paint.setBlendMode(BlendMode.Plus);
-  paint.setShader(
-    Skia.Shader.MakeRadialGradient({ x: 0, y: 0 }, radius, colors, stops, TileMode.Clamp),
-  );
-  return paint;
-}
-
 export function path(svg: string): SkPath {
   return Skia.Path.MakeFromSVGString(svg)!;
 }
@@ -83,6 +69,25 @@ export function drawPathAt(canvas: SkCanvas, shape: SkPath, at: Point, paint: Sk
   canvas.translate(at.x, at.y);
   canvas.drawPath(shape, paint);
   canvas.restore();
+}
+
+/** The same, turned clockwise. */
+export function drawTurned(
+  canvas: SkCanvas,
+  shape: SkPath,
+  at: Point,
+  angleRad: number,
+  paint: SkPaint,
+): void {
+  const [cos, sin] = [Math.cos(angleRad), Math.sin(angleRad)];
+  canvas.save();
+  canvas.concat([cos, -sin, at.x, sin, cos, at.y, 0, 0, 1]);
+  canvas.drawPath(shape, paint);
+  canvas.restore();
+}
+
+export function drawPanel(canvas: SkCanvas, rect: Box, paint: SkPaint): void {
+  canvas.drawRRect({ rect, rx: CORNER_RADIUS_PT, ry: CORNER_RADIUS_PT }, paint);
 }
 
 export function drawCentredText(

@@ -2,26 +2,48 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { LABEL_FADE_SEC } from '@/constants/labels';
+import { STAR_MARK_PT } from '@/constants/labels';
 import { COLORS } from '@/constants/theme';
 import { clamp } from '@/models/scalar';
 import type { Label } from '@/modules/instruments/labels';
 
-import { type Art, drawCentredText, fill, smallFont } from './kit';
+import { type Art, drawCentredText, drawPanel, fill, smallFont, stroke } from './kit';
 
-/** A new label is faint rather than unseen, since in warp its star is gone in 0.3 s. */
-const FIRST_ALPHA = 0.2;
+/** Dark enough for a contrast of 4.5 over pure white. */
+const BACKING_ALPHA = 0.72;
+const OUTLINE_ALPHA = 0.45;
+const LINE_ALPHA = 0.8;
 
 export type LabelPainter = (canvas: SkCanvas, labels: readonly Label[]) => void;
 
+/** A ring on each named star, and a line from there to its name. */
 export function labelPainter({ regular }: Art): LabelPainter {
   const font = smallFont(regular);
-  const paint = fill(COLORS.text);
+  const [ink, backing] = [fill(COLORS.text), fill(COLORS.background)];
+  const [line, outline] = [stroke(COLORS.text, 1), stroke(COLORS.background, 3)];
+
+  const drawTie = (canvas: SkCanvas, { star, box, alpha }: Label): void => {
+    const endX = clamp(star.x, box.x + 1, box.x + box.width - 1);
+    const endY = clamp(star.y, box.y + 1, box.y + box.height - 1);
+    const toRing = STAR_MARK_PT / Math.max(STAR_MARK_PT, Math.hypot(endX - star.x, endY - star.y));
+    const startX = star.x + (endX - star.x) * toRing;
+    const startY = star.y + (endY - star.y) * toRing;
+    outline.setAlphaf(OUTLINE_ALPHA * alpha);
+    line.setAlphaf(LINE_ALPHA * alpha);
+    for (const paint of [outline, line]) {
+      canvas.drawCircle(star.x, star.y, STAR_MARK_PT, paint);
+      canvas.drawLine(startX, startY, endX, endY, paint);
+    }
+  };
 
   return (canvas, labels) => {
-    for (const { name, box, ageSec } of labels) {
-      paint.setAlphaf(clamp(ageSec / LABEL_FADE_SEC, FIRST_ALPHA, 1));
-      drawCentredText(canvas, name, box, paint, font);
+    // Every line first, so that none crosses a name.
+    for (const label of labels) drawTie(canvas, label);
+    for (const { name, box, alpha } of labels) {
+      backing.setAlphaf(BACKING_ALPHA * alpha);
+      ink.setAlphaf(alpha);
+      drawPanel(canvas, box, backing);
+      drawCentredText(canvas, name, box, ink, font);
     }
   };
 }

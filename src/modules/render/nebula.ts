@@ -4,7 +4,7 @@ import { FilterMode, MipmapMode, type SkCanvas, Skia, TileMode } from '@shopify/
 
 import { NEBULA_MAP_TEXELS } from '@/constants/nebula';
 import type { Rgb } from '@/models/color';
-import type { SkyView } from '@/modules/sky/skyView';
+import type { Eye } from '@/models/eye';
 
 import type { Art } from './kit';
 
@@ -28,7 +28,7 @@ half4 main(float2 at) {
   return half4(color + dither / 255, 1);
 }`;
 
-export type NebulaPainter = (canvas: SkCanvas, view: SkyView, tint: Rgb) => void;
+export type NebulaPainter = (canvas: SkCanvas, eye: Eye, tint: Rgb) => void;
 
 export function nebulaPainter({ nebula }: Art): NebulaPainter {
   const effect = Skia.RuntimeEffect.Make(SHADER)!;

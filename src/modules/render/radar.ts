@@ -2,18 +2,17 @@
 
 import type { SkCanvas, SkPaint, SkPath } from '@shopify/react-native-skia';
 
-import { RADAR_BACKING_MARGIN_PT } from '@/constants/instruments';
-import { RADAR_RADIUS_PT } from '@/constants/radar';
 import { COLORS, RADAR_COLORS } from '@/constants/theme';
-import { RAD_PER_DEG } from '@/models/scalar';
-import type { Point } from '@/models/viewport';
-import type { RadarBand, RadarReading } from '@/modules/flight/radar';
+import { centreMarkOf, type RadarBand } from '@/modules/flight/radar';
+import type { Flight } from '@/modules/flight/step';
+import type { Layout } from '@/modules/instruments/layout';
 
-import { crosshairPath, drawPathAt, fill, path, stroke } from './kit';
+import { drawJaws } from './aim';
+import { drawPathAt, drawTurned, fill, path, stroke } from './kit';
 
-const OPEN_RING_PT = 15;
-const CLOSED_RING_PT = 9.5;
-const RIM = RADAR_RADIUS_PT;
+const CENTRE = { x: 0, y: 0 };
+const CENTRE_MARK_WIDTH_PT = 1;
+const CLOSED_RING_PT = 10;
 /** Each band has a shape, for players who cannot tell its colour. */
 const DOT_SHAPES: Record<RadarBand, string> = {
   far: 'M-4.5 -4.5H4.5V4.5H-4.5Z',
@@ -40,58 +39,60 @@ function styleOf(band: RadarBand): BandStyle {
   };
 }
 
-export type BackingPainter = (canvas: SkCanvas, centre: Point) => void;
-
-/** Apart from the radar's marks, so that the prize can be drawn between them and never be hidden. */
-export function radarBackingPainter(): BackingPainter {
-  const backing = fill(COLORS.backing);
-  return (canvas, { x, y }) => canvas.drawCircle(x, y, RIM + RADAR_BACKING_MARGIN_PT, backing);
-}
-
 export type RadarPainter = (
   canvas: SkCanvas,
-  centre: Point,
-  radar: RadarReading,
-  pulsePhase: number,
+  layout: Layout,
+  flight: Flight,
   motion: number,
 ) => void;
 
 export function radarPainter(): RadarPainter {
   const bands = { far: styleOf('far'), closer: styleOf('closer'), near: styleOf('near') };
-  const outline = stroke(COLORS.background, 6);
+  // Opaque, since a gem or a star that showed through would pass for the dot.
+  const backing = fill(COLORS.background);
+  const outline = stroke(COLORS.background, 5);
   const grid = stroke(COLORS.muted, 1, 0.45);
-  const openRing = stroke(COLORS.text, 1.25, 0.75);
-  const closedRing = stroke(COLORS.text, 3);
-  const crosshair = crosshairPath(OPEN_RING_PT, RIM);
-  const chevron = path(`M${RIM - 22} -9L${RIM - 13} 0L${RIM - 22} 9`);
+  const centreMark = stroke(COLORS.text, CENTRE_MARK_WIDTH_PT);
+  const closing = stroke(COLORS.text, 2, 0.85);
+  const closed = stroke(COLORS.text, 3);
+  const chevron = path('M-22 -9L-13 0L-22 9');
 
-  const drawPulse = (canvas: SkCanvas, paint: SkPaint, reach: number, alpha: number): void => {
-    if (reach <= 0) return;
+  const drawPulse = (canvas: SkCanvas, paint: SkPaint, radius: number, alpha: number): void => {
+    if (radius <= 0) return;
     paint.setAlphaf(alpha);
-    canvas.drawCircle(0, 0, reach * RIM, paint);
+    canvas.drawCircle(0, 0, radius, paint);
   };
 
-  return (canvas, centre, { dot, band, isBehind, isOnCourse }, pulsePhase, motion) => {
-    const { shape, solid, hollow, pulse } = bands[band];
-    const at = { x: dot.x * RIM, y: dot.y * RIM };
+  return (canvas, layout, { radar, pulsePhase }, motion) => {
+    const { radarCentre, radarRadius: rim } = layout;
+    const { dot, isBehind, isOnCourse } = radar;
+    const { shape, solid, hollow, pulse } = bands[radar.band];
+    const at = { x: dot.x * rim, y: dot.y * rim };
     canvas.save();
-    canvas.translate(centre.x, centre.y);
+    canvas.translate(radarCentre.x, radarCentre.y);
 
-    canvas.drawCircle(0, 0, RIM, grid);
-    canvas.drawPath(crosshair, grid);
-    // The rings fade in as well as out, so that a small one is never taken for the dot.
-    const pulseAlpha = (0.3 + 0.4 * motion) * Math.sin(Math.PI * pulsePhase);
-    drawPulse(canvas, pulse, pulsePhase, pulseAlpha);
-    drawPulse(canvas, pulse, pulsePhase - ECHO_LAG, pulseAlpha / 2);
+    canvas.drawCircle(0, 0, layout.radar.width / 2, backing);
+    canvas.drawCircle(0, 0, rim, grid);
+    canvas.drawLine(-rim, 0, rim, 0, grid);
+    canvas.drawLine(0, -rim, 0, rim, grid);
+    if (isOnCourse) canvas.drawCircle(0, 0, rim, closed);
+    else drawJaws(canvas, CENTRE, rim, radar, closing);
+    // The rings fade in as well as out, so that a small one is never taken for a mark.
+    const pulseAlpha = (0.3 + 0.4 * motion) * Math.sin(Math.PI * pulsePhase) ** 2;
+    drawPulse(canvas, pulse, pulsePhase * rim, pulseAlpha);
+    drawPulse(canvas, pulse, (pulsePhase - ECHO_LAG) * rim, pulseAlpha / 2);
 
     drawPathAt(canvas, shape, at, outline);
-    if (isOnCourse) canvas.drawCircle(at.x, at.y, CLOSED_RING_PT, closedRing);
-    else canvas.drawCircle(0, 0, OPEN_RING_PT, openRing);
     drawPathAt(canvas, shape, at, isBehind ? hollow : solid);
-    if (isBehind) {
-      canvas.rotate(Math.atan2(dot.y, dot.x) / RAD_PER_DEG, 0, 0);
-      canvas.drawPath(chevron, hollow);
-    }
+    if (isBehind) drawTurned(canvas, chevron, at, Math.atan2(dot.y, dot.x), hollow);
+    if (isOnCourse) canvas.drawCircle(at.x, at.y, CLOSED_RING_PT, closed);
+    else
+      canvas.drawCircle(
+        0,
+        0,
+        Math.max(0.25, centreMarkOf(radar) * rim - CENTRE_MARK_WIDTH_PT / 2),
+        centreMark,
+      );
     canvas.restore();
   };
 }

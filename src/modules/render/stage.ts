@@ -5,15 +5,19 @@ import { Skia, type SkPictureRecorder } from '@shopify/react-native-skia';
 import type { Catalog } from '@/models/catalog';
 import type { World } from '@/modules/game/scene';
 
+import { type BoresightPainter, boresightPainter } from './aim';
 import { type BurstPainter, burstPainter } from './burst';
-import { type GuidancePainter, guidancePainter } from './guidance';
+import { type GaugePainter, gaugePainter } from './gauge';
 import type { Art } from './kit';
 import { type LabelPainter, labelPainter } from './labels';
 import { type NebulaPainter, nebulaPainter } from './nebula';
+import { type PillsPainter, pillsPainter } from './pills';
+import { type PointerPainter, pointerPainter } from './pointer';
 import { type PrizePainter, prizePainter } from './prize';
-import { type BackingPainter, radarBackingPainter, type RadarPainter, radarPainter } from './radar';
+import { type RadarPainter, radarPainter } from './radar';
 import { buildStars, type Stars } from './stars';
-import { type ThumbsPainter, thumbsPainter } from './thumbs';
+import { type StickPainter, stickPainter } from './stick';
+import { type WayHomePainter, wayHomePainter } from './wayHome';
 
 /** All that frames reuse. It is built once, on the UI runtime, and must never be read from React. */
 export interface Stage {
@@ -22,12 +26,15 @@ export interface Stage {
   readonly drawNebula: NebulaPainter;
   readonly drawStars: Stars['draw'];
   readonly drawLabels: LabelPainter;
+  readonly drawWayHome: WayHomePainter;
+  readonly drawPills: PillsPainter;
   readonly drawPrize: PrizePainter;
   readonly drawBurst: BurstPainter;
-  readonly drawRadarBacking: BackingPainter;
   readonly drawRadar: RadarPainter;
-  readonly drawGuidance: GuidancePainter;
-  readonly drawThumbs: ThumbsPainter;
+  readonly drawGauge: GaugePainter;
+  readonly drawPointer: PointerPainter;
+  readonly drawBoresight: BoresightPainter;
+  readonly drawStick: StickPainter;
 }
 
 export function buildStage(catalog: Catalog, art: Art): Stage {
@@ -38,11 +45,14 @@ export function buildStage(catalog: Catalog, art: Art): Stage {
     drawNebula: nebulaPainter(art),
     drawStars: stars.draw,
     drawLabels: labelPainter(art),
+    drawWayHome: wayHomePainter(art),
+    drawPills: pillsPainter(art),
     drawPrize: prizePainter(),
     drawBurst: burstPainter(),
-    drawRadarBacking: radarBackingPainter(),
     drawRadar: radarPainter(),
-    drawGuidance: guidancePainter(art),
-    drawThumbs: thumbsPainter(art),
+    drawGauge: gaugePainter(art),
+    drawPointer: pointerPainter(),
+    drawBoresight: boresightPainter(),
+    drawStick: stickPainter(),
   };
 }

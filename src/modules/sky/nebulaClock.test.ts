@@ -22,3 +22,9 @@ test('the colour never jumps', () => {
     .flatMap((color, at) => color.map((value, channel) => Math.abs(value - colors[at][channel])));
   expect(Math.max(...changes)).toBeLessThan(1);
 });
+
+test('no blend passes through grey', () => {
+  const colors = Array.from({ length: 350 }, (_, tenth) => nebulaColorAt(tenth / 10));
+  const saturations = colors.map((color) => 1 - Math.min(...color) / Math.max(...color));
+  expect(Math.min(...saturations)).toBeGreaterThan(0.55);
+});

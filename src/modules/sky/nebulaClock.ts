@@ -13,5 +13,8 @@ export function nebulaColorAt(flightSec: number): Rgb {
     NEBULA_COLOR_SEC,
     flightSec - turn * NEBULA_COLOR_SEC,
   );
-  return mixColors(CYCLE[turn % CYCLE.length]!, CYCLE[(turn + 1) % CYCLE.length]!, blend);
+  const [from, to] = [CYCLE[turn % CYCLE.length]!, CYCLE[(turn + 1) % CYCLE.length]!];
+  // A straight line from teal to crimson runs through grey, so every blend bends toward blue.
+  const via: Rgb = [Math.min(from[0], to[0]), Math.min(from[1], to[1]), Math.max(from[2], to[2])];
+  return mixColors(mixColors(from, via, blend), mixColors(via, to, blend), blend);
 }

@@ -1,0 +1,83 @@
+import { START_CAMERA } from '@/models/camera';
+import { facing } from '@/models/quat';
+import { normalize } from '@/models/vec3';
+import { pointsApart } from '@/models/viewport';
+import { realCatalog } from '@bench/catalog';
+import { thumbsAt } from '@bench/thumbs';
+import { setupWith } from '@test/drawing';
+import { flightToward, fromStart } from '@test/flying';
+import { gameWith, namedStar, play } from '@test/playing';
+
+const shown = (frames, part) => frames.map(({ scene }) => scene.instruments[part]);
+const toward = (local) => gameWith(flightToward(fromStart(local)));
+
+describe('a collection', () => {
+  const collect = (setup, local = { x: 1, z: 10 }) => {
+    const frames = play(toward(local), 1.6, thumbsAt(0.6), setup);
+    const at = frames.findIndex(({ events }) => events.includes('collected'));
+    return { frames, at, burst: shown(frames, 'burst')[at] };
+  };
+
+  test('breaks the gem where it was last drawn, for 0.8 s, as the next one arrives', () => {
+    const { frames, at, burst } = collect();
+    const gems = shown(frames, 'gem');
+    expect(burst).toMatchObject({ origin: gems[at - 1].at, sizePt: gems[at - 1].halfHeightPt });
+    expect(shown(frames, 'burst').filter(Boolean).length / 60).toBeCloseTo(0.8, 1);
+    expect([gems[at - 1].arrival, gems[at].arrival, gems[at + 15].arrival]).toEqual(
+      [1, 0, 0.5].map((share) => expect.closeTo(share, 1)),
+    );
+  });
+
+  test('differs from the last, and is calmer with Reduce Motion', () => {
+    const flown = ({ burst }) => pointsApart(burst.shards[0].from, burst.shards[0].to);
+    expect(collect(undefined, { x: 1, z: 11 }).burst.shards[0].angleRad).not.toBe(
+      collect().burst.shards[0].angleRad,
+    );
+    expect(flown(collect(setupWith({}, 0.3))) / flown(collect())).toBeCloseTo(0.3);
+  });
+});
+
+describe('a named star', () => {
+  const towardVega = gameWith(
+    flightToward(fromStart({ z: -200 }), {
+      ...START_CAMERA,
+      orientation: facing(normalize(namedStar('Vega'))),
+    }),
+  );
+
+  test('is announced when passed, but the seven around the Sun are only recorded', () => {
+    const frames = play(towardVega, 1.2, thumbsAt(0.4));
+    const announced = new Set(shown(frames, 'caption').map((caption) => caption?.star.name));
+    expect([...announced]).toEqual([undefined, 'Altair', 'Vega']);
+    expect(frames[0].scene.flight.stats.namedStarsPassed).toHaveLength(7);
+  });
+
+  test('has neither caption nor label with labels off, and is still recorded', () => {
+    const frames = play(towardVega, 0.5, thumbsAt(0.4), setupWith({ labelsOn: false }));
+    expect(shown(frames, 'caption').filter(Boolean)).toEqual([]);
+    expect(shown(frames, 'labels').flatMap((labels) => labels.shown)).toEqual([]);
+    expect(frames.at(-1).scene.flight.stats.namedStarsPassed).toContain('Vega');
+  });
+
+  test('acceptance 8: is labelled within 15 pc', () => {
+    const heading = normalize(namedStar('Aldebaran'));
+    const start = flightToward(fromStart({ z: -200 }), {
+      ...START_CAMERA,
+      orientation: facing(heading),
+    });
+    const frames = play(gameWith(start), 0.6, thumbsAt(0.5));
+    const first = frames.find(({ scene }) =>
+      scene.instruments.labels.shown.some(({ name }) => name === 'Aldebaran'),
+    );
+    const { x, y, z } = realCatalog.namedStars.find(({ name }) => name === 'Aldebaran');
+    expect(Math.hypot(x, y, z) - first.scene.flight.stats.distancePc).toBeCloseTo(14.9, 0);
+  });
+});
+
+test('a straight run at full throttle brings the pointer, and then the way home', () => {
+  const frames = play(toward({ x: 20, z: 50 }), 6.5, thumbsAt(1), undefined, 20);
+  const firstSec = (part) => shown(frames, part).findIndex(Boolean) / 20;
+  expect([firstSec('pointer'), firstSec('wayHome')]).toEqual(
+    [0.2, 5.6].map((sec) => expect.closeTo(sec, 0.5)),
+  );
+});

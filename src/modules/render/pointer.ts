@@ -1,0 +1,25 @@
+'worklet';
+
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import { COLORS } from '@/constants/theme';
+import type { Pointer } from '@/modules/instruments/pointer';
+
+import { drawTurned, fill, path, stroke } from './kit';
+
+const OUTLINE_ALPHA = 0.7;
+
+export type PointerPainter = (canvas: SkCanvas, pointer: Pointer) => void;
+
+export function pointerPainter(): PointerPainter {
+  const arrow = path('M11 0L-7 -10L-2.5 0L-7 10Z');
+  const gold = fill(COLORS.gold);
+  const outline = stroke(COLORS.background, 4);
+
+  return (canvas, { at, angleRad, alpha }) => {
+    outline.setAlphaf(OUTLINE_ALPHA * alpha);
+    gold.setAlphaf(alpha);
+    drawTurned(canvas, arrow, at, angleRad, outline);
+    drawTurned(canvas, arrow, at, angleRad, gold);
+  };
+}
