@@ -1,15 +1,29 @@
 import { readFileSync } from 'node:fs';
 
+import FFT from 'fft.js';
 import { PNG } from 'pngjs';
 import { WaveFile } from 'wavefile';
 
+import { AMBIENT_RATE } from '@/constants/audio';
 import stars from '@assets/stars.json';
 
 import { starAtlas } from './images/starAtlas';
+import { SAMPLE_RATE } from './sounds/synth';
 
 const samplesOf = (name) => [
   ...new WaveFile(readFileSync(`assets/sounds/${name}.wav`)).getSamples(),
 ];
+
+/** The share of a sound's energy that lies above `hertz`, when it is played at `rate`. */
+function shareAbove(hertz, name, rate) {
+  const samples = samplesOf(name);
+  const fft = new FFT(2 ** Math.ceil(Math.log2(samples.length)));
+  const spectrum = fft.createComplexArray();
+  fft.realTransform(spectrum, samples.concat(Array(fft.size - samples.length).fill(0)));
+  const energyFrom = (bin) =>
+    spectrum.slice(2 * bin, fft.size).reduce((sum, part) => sum + part ** 2, 0);
+  return energyFrom(Math.ceil((hertz * fft.size) / (SAMPLE_RATE * rate))) / energyFrom(0);
+}
 
 test('the star atlas was built from the current layout', () => {
   const committed = PNG.sync.read(readFileSync('assets/images/star-atlas.png'));
@@ -29,4 +43,18 @@ test.each(['warp', 'chime'])('the %s starts and ends without a click', (name) =>
   const samples = samplesOf(name);
   expect(Math.abs(samples[0]) + Math.abs(samples.at(-1))).toBeLessThan(5);
   expect(Math.max(...samples.map(Math.abs))).toBeGreaterThan(0x4000);
+});
+
+test.each([
+  ['ambient', 0.35, AMBIENT_RATE.idle],
+  ['warp', 0.6, 1],
+])("a phone's speaker can play the %s: over %d of it lies above 400 Hz", (name, share, rate) => {
+  expect(shareAbove(400, name, rate)).toBeGreaterThan(share);
+});
+
+test.each([
+  ['ambient', AMBIENT_RATE.full],
+  ['warp', 1],
+])('the %s is not harsh: under 1%% of it lies above 2 kHz', (name, rate) => {
+  expect(shareAbove(2000, name, rate)).toBeLessThan(0.01);
 });

@@ -14,23 +14,36 @@ function render(lengthSec: number, peak: number, wave: (sec: number) => number):
   return samples.map((sample) => (sample * peak) / loudest);
 }
 
+/**
+ * Hertz and gain. A phone's speaker gives little below 400 Hz, and the loop plays at 0.8 at rest, so
+ * the voices from 554 Hz carry the chord there. The low ones give it body on headphones.
+ */
+const CHORD = [
+  [110, 0.6],
+  [164.8, 0.45],
+  [220, 0.45],
+  [329.6, 0.35],
+  [440, 0.35],
+  [554.4, 0.5],
+  [659.3, 0.5],
+  [880, 0.32],
+  [987.8, 0.18],
+  [1318.5, 0.1],
+] as const;
+
 /** A warm chord on A over a breath of air. Every wave fits the loop whole, so it has no seam. */
 export function ambient(): number[] {
   const loopSec = 8;
   const whole = (hertz: number): number => Math.round(hertz * loopSec) / loopSec;
   const random = seededRandom(1);
-  // Phone speakers give little below 200 Hz, so the chord reaches well above its root.
-  const chord = [110, 164.8, 220, 277.2, 329.6, 440, 493.9, 659.3].flatMap((hertz, voice) => [
-    { hertz: whole(hertz), gain: 0.78 ** voice, phase: random() },
-    {
-      hertz: whole(hertz) + (1 + (voice % 3)) / loopSec,
-      gain: 0.4 * 0.78 ** voice,
-      phase: random(),
-    },
+  const chord = CHORD.flatMap(([hertz, gain], voice) => [
+    { hertz: whole(hertz), gain, phase: random() },
+    // A twin, slightly sharp, makes each voice swell and fade at its own slow pace.
+    { hertz: whole(hertz) + (1 + (voice % 3)) / loopSec, gain: 0.4 * gain, phase: random() },
   ]);
   const air = Array.from({ length: 300 }, () => {
-    const hertz = whole(150 * 2 ** (3.3 * random()));
-    return { hertz, gain: 0.35 / Math.sqrt(hertz), phase: random() };
+    const hertz = whole(300 * 2 ** (2.5 * random()));
+    return { hertz, gain: 0.9 / Math.sqrt(hertz), phase: random() };
   });
   const waves = [...chord, ...air];
   return render(loopSec, 0.6, (sec) =>
@@ -43,13 +56,13 @@ export function warp(): number[] {
   const lengthSec = 1.4;
   const random = seededRandom(2);
   const rush = Array.from({ length: 120 }, () => ({
-    hertz: 140 * 2 ** (2.5 * random()),
+    hertz: 220 * 2 ** (2 * random()),
     phase: random(),
   }));
   const growth = Math.log(4) / lengthSec;
   return render(lengthSec, 0.7, (sec) => {
     const swept = Math.expm1(growth * sec) / growth;
-    const tone = sine(165, swept) + 0.6 * sine(247.5, swept);
+    const tone = 0.5 * sine(165, swept) + sine(330, swept) + 0.6 * sine(495, swept);
     const air = rush.reduce((sum, { hertz, phase }) => sum + 0.09 * sine(hertz, swept, phase), 0);
     return (tone + air) * smoothstep(0, 0.25, sec) * smoothstep(lengthSec, 0.3, sec) ** 2;
   });
