@@ -12,11 +12,16 @@ import type { Pause } from './usePause';
 
 const sound = createSound(openPlayers);
 
+/** For launch. Making a player on Android blocks the thread that would be drawing a flight. */
+export function usePreparedSound(): void {
+  useEffect(() => sound.prepare(), []);
+}
+
 /** Keeps the ambient sound in step with the ship, and returns what answers a flight's events. */
 export function useFeedback(
   { throttle, speed }: Readout,
   { soundOn, hapticsOn, volume }: Settings,
-  { isPaused }: Pause,
+  { isPaused, pause }: Pause,
 ): (events: readonly GameEvent[]) => void {
   const isAudible = soundOn && !isPaused;
 
@@ -25,6 +30,9 @@ export function useFeedback(
   }, [isAudible, volume, throttle, speed]);
 
   useEffect(() => (isAudible ? sound.silence : undefined), [isAudible]);
+
+  // Pausing silences the loop, and Resume starts it afresh.
+  useEffect(() => sound.onInterrupted(pause), [pause]);
 
   return useCallback(
     (events) => {

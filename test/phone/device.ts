@@ -7,5 +7,8 @@ export const device = {
   log: [],
   players: {},
   awakeLocks: 0,
+  hiddenBars: { status: 0, navigation: 0 },
+  redraws: 0,
+  uses24hourClock: true,
   isBroken: false,
 };

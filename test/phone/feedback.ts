@@ -7,6 +7,7 @@ jest.mock('expo-audio', () => {
     setAudioModeAsync: async (mode) => void (device.audioMode = mode),
     createAudioPlayer(name) {
       if (device.players[name]) throw new Error(`A second player for ${name}.`);
+      const listeners = [];
       const player = {
         modeWhenMade: device.audioMode,
         shouldCorrectPitch: true,
@@ -18,11 +19,25 @@ jest.mock('expo-audio', () => {
           player.loopsWithPitch = isLooping && player.movesPitch;
         },
         seekTo: async () => void (player.hasEnded = false),
-        pause: () => void (player.isPlaying = false),
+        addListener: (event, listener) =>
+          event === 'playbackStatusUpdate' && listeners.push(listener),
+        /** A player reports each start and stop alike, whoever caused it. */
+        report: (status) =>
+          listeners.forEach((listener) =>
+            listener({ playing: player.isPlaying, isLoaded: true, ...status }),
+          ),
+        get paused() {
+          return !player.isPlaying;
+        },
+        pause(status) {
+          player.isPlaying = false;
+          player.report(status);
+        },
         play() {
           failIfBroken();
           if (!player.hasEnded) device.log.push(name);
           Object.assign(player, { isPlaying: true, hasEnded: name !== 'ambient' });
+          player.report();
         },
       };
       return (device.players[name] = player);

@@ -1,6 +1,7 @@
 import { device } from '@test/phone/device';
 import { listeners, player } from '@test/phone/player';
-import { heard, takeOff, withSmallSky } from '@test/phone/takeOff';
+import { settle } from '@test/phone/settle';
+import { heard, isPaused, takeOff, withSmallSky } from '@test/phone/takeOff';
 
 const activity = () => ({
   frameCallbacks: device.frameCallbacks.size,
@@ -55,6 +56,36 @@ describe('sound and haptics', () => {
     device.isBroken = true;
     await player.collect(2);
     expect([heard('chime'), heard('medium impact')]).toEqual([0, 0]);
+  });
+});
+
+describe('when the hum stops', () => {
+  test('because headphones came out, the flight pauses, and Resume brings it back', async () => {
+    await takeOff();
+    for (let time = 0; time < 2; time++) {
+      await settle(() => device.players.ambient.pause());
+      expect([isPaused(), activity()]).toEqual([true, AT_REST]);
+      await player.tap('Resume');
+      expect([isPaused(), activity().audible]).toEqual([false, 1]);
+    }
+  });
+
+  test.each([
+    ['for a moment at its seam', (ambient) => ambient.report({ playing: false })],
+    ['because its player failed', (ambient) => ambient.pause({ isLoaded: false })],
+  ])('%s, the flight goes on', async (_, stop) => {
+    await takeOff();
+    await settle(() => stop(device.players.ambient));
+    expect(isPaused()).toBe(false);
+  });
+
+  test('or never starts, the flight goes on', async () => {
+    await takeOff();
+    await player.tap('Pause');
+    jest.spyOn(device.players.ambient, 'play').mockImplementation(() => undefined);
+    await player.tap('Resume');
+    await settle(() => device.players.ambient.report());
+    expect(isPaused()).toBe(false);
   });
 });
 

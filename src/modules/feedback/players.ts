@@ -7,11 +7,25 @@ import warpFile from '@assets/sounds/warp.wav';
 
 type Player = Pick<AudioPlayer, 'volume' | 'play' | 'pause' | 'seekTo' | 'setPlaybackRate'>;
 export type Players = Readonly<Record<'ambient' | 'warp' | 'chime', Player>>;
+export type OpenPlayers = (onAmbientStopped: () => void) => Promise<Players>;
 
 /** iOS would otherwise shut its audio session whenever one sound ends, and stall the next. */
 const OPTIONS = { keepAudioSessionActive: true };
 
-export async function openPlayers(): Promise<Players> {
+/** expo-audio has no event for an interruption, so a stop is read from the player's status. */
+function watchForStops(player: AudioPlayer, onStopped: () => void): void {
+  let hasPlayed = false;
+  player.addListener('playbackStatusUpdate', ({ playing, isLoaded }) => {
+    hasPlayed ||= playing;
+    // A stall, the loop's seam and a status that arrives late all say "not playing" too, so the
+    // player itself is asked. One that has failed is not loaded, and must not stop the game.
+    if (!hasPlayed || playing || !player.paused) return;
+    hasPlayed = false;
+    if (isLoaded) onStopped();
+  });
+}
+
+export const openPlayers: OpenPlayers = async (onAmbientStopped) => {
   await setAudioModeAsync({
     interruptionMode: 'mixWithOthers',
     shouldPlayInBackground: false,
@@ -23,9 +37,10 @@ export async function openPlayers(): Promise<Players> {
   ambient.shouldCorrectPitch = false;
   ambient.setPlaybackRate(1);
   ambient.loop = true;
+  watchForStops(ambient, onAmbientStopped);
   return {
     ambient,
     warp: createAudioPlayer(warpFile, OPTIONS),
     chime: createAudioPlayer(chimeFile, OPTIONS),
   };
-}
+};

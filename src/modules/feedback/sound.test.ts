@@ -3,7 +3,8 @@ import { createSound } from './sound';
 const settle = () => new Promise(setImmediate);
 const CRUISE = { masterVolume: 0.5, throttle: 0.5, speed: 12.5 };
 
-function recorded() {
+/** `device` holds the promises that opening and rewinding wait for. */
+function recorded(device = {}) {
   const log = [];
   const player = (name) => ({
     set volume(value) {
@@ -12,13 +13,12 @@ function recorded() {
     setPlaybackRate: (rate) => log.push(`${name} rate ${+rate.toFixed(3)}`),
     play: () => log.push(`${name} play`),
     pause: () => log.push(`${name} pause`),
-    seekTo: async (sec) => log.push(`${name} seek ${sec}`),
+    seekTo: async (sec) => log.push(`${name} seek ${sec}`) && device.rewinding,
   });
-  const sound = createSound(async () => ({
-    ambient: player('ambient'),
-    warp: player('warp'),
-    chime: player('chime'),
-  }));
+  const sound = createSound(async () => {
+    await device.opening;
+    return { ambient: player('ambient'), warp: player('warp'), chime: player('chime') };
+  });
   const heard = async (action) => {
     action();
     await settle();
@@ -39,6 +39,42 @@ test.each([
     'ambient play',
   ]);
   expect(await heard(() => sound.follow({ ...mix }))).toEqual([]);
+});
+
+async function ratesAt(speeds) {
+  const { sound, heard } = recorded();
+  const log = [];
+  for (const speed of speeds) log.push(...(await heard(() => sound.follow({ ...CRUISE, speed }))));
+  return log.filter((line) => line.includes('rate')).map((line) => Number(line.split(' ')[2]));
+}
+
+test('a slow push of the throttle and back moves the rate from end to end, in small steps', async () => {
+  const push = Array.from({ length: 201 }, (_, reading) => reading / 4);
+  const rates = await ratesAt([...push, ...push.toReversed()]);
+  expect(rates).toHaveLength(41);
+  expect([rates[0], rates[20], rates[40]]).toEqual([0.8, 1.3, 0.8]);
+  const cents = rates.slice(1).map((rate, at) => 1200 * Math.abs(Math.log2(rate / rates[at])));
+  expect(Math.max(...cents)).toBeLessThan(55);
+});
+
+test('a thumb that trembles between two steps leaves the rate alone', async () => {
+  expect(await ratesAt([13.5, 14, 13.5, 14.2, 13.4])).toEqual([0.925]);
+});
+
+describe.each(['opening', 'rewinding'])('on a device that is slow at %s', (stage) => {
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
+  afterEach(() => jest.useRealTimers());
+
+  test('only an effect that is still fresh plays', async () => {
+    let answer;
+    const { sound, heard } = recorded({ [stage]: new Promise((resolve) => (answer = resolve)) });
+    sound.follow(CRUISE);
+    for (const waitMs of [3000, 3000, 3000, 400, 100]) {
+      await heard(() => sound.play('chime'));
+      jest.advanceTimersByTime(waitMs);
+    }
+    expect((await heard(answer)).filter((line) => line === 'chime play')).toHaveLength(1);
+  });
 });
 
 test('an effect is rewound before each play', async () => {
@@ -75,6 +111,8 @@ test('a pause while the players are still opening leaves them silent', async () 
 test('players that failed to open are tried again at the next start', async () => {
   const open = jest.fn().mockRejectedValue(new Error('A call has the audio session.'));
   const sound = createSound(open);
+  sound.prepare();
+  await settle();
   for (let flight = 0; flight < 2; flight++) {
     sound.follow(CRUISE);
     await settle();
@@ -82,5 +120,5 @@ test('players that failed to open are tried again at the next start', async () =
     sound.silence();
     await settle();
   }
-  expect(open).toHaveBeenCalledTimes(2);
+  expect(open).toHaveBeenCalledTimes(3);
 });
