@@ -1,8 +1,22 @@
+import { useState } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ScreenFacts } from '@/modules/instruments/layout';
 
-/** The size and insets that a flight is laid out in. */
-export function useSteadyScreen(): Pick<ScreenFacts, 'size' | 'insets'> {
-  return { size: useSafeAreaFrame(), insets: useSafeAreaInsets() };
+type Screen = Pick<ScreenFacts, 'size' | 'insets'>;
+
+const SIDES = ['top', 'right', 'bottom', 'left'] as const;
+
+/** Hiding a bar only shrinks an inset. Turning the phone changes the size, or moves the notch. */
+const stillFits = (held: Screen, { size, insets }: Screen): boolean =>
+  size.width === held.size.width &&
+  size.height === held.size.height &&
+  SIDES.every((side) => insets[side] <= held.insets[side]);
+
+/** The size and insets that a flight is laid out in. They keep the room of a bar that hides. */
+export function useSteadyScreen(): Screen {
+  const current = { size: useSafeAreaFrame(), insets: useSafeAreaInsets() };
+  const [held, hold] = useState<Screen>(current);
+  if (!stillFits(held, current)) hold(current);
+  return held;
 }

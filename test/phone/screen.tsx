@@ -1,3 +1,8 @@
+import { useImperativeHandle } from 'react';
+import { View } from 'react-native';
+
+import { device } from './device';
+
 jest.mock('react-native-safe-area-context', () => {
   const actual = jest.requireActual('react-native-safe-area-context');
   const initialMetrics = {
@@ -6,8 +11,9 @@ jest.mock('react-native-safe-area-context', () => {
   };
   return {
     ...actual,
+    // Its native view reports a change of size or insets by the event `insetsChange`.
     SafeAreaProvider: (props) => (
-      <actual.SafeAreaProvider {...props} initialMetrics={initialMetrics} />
+      <actual.SafeAreaProvider {...props} testID="window" initialMetrics={initialMetrics} />
     ),
   };
 });
@@ -23,3 +29,30 @@ jest.mock('expo-keep-awake', () => {
       }, []),
   };
 });
+
+/** A bar stays hidden for as long as a mounted component asks for that. */
+function mockBar(name) {
+  const { useEffect } = jest.requireActual('react');
+  const { device } = jest.requireActual('./device');
+  return function Bar({ hidden }) {
+    useEffect(() => {
+      if (!hidden) return;
+      device.hiddenBars[name]++;
+      return () => void device.hiddenBars[name]--;
+    }, [hidden]);
+    return null;
+  };
+}
+jest.mock('expo-status-bar', () => ({ StatusBar: mockBar('status') }));
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: mockBar('navigation') }));
+
+jest.mock('expo-localization', () => {
+  const { device } = jest.requireActual('./device');
+  return { useCalendars: () => [{ uses24hourClock: device.uses24hourClock }] };
+});
+
+// Skia's own stand-in for a canvas is a plain view, which cannot be asked to redraw.
+jest.requireMock('@shopify/react-native-skia').Canvas = function Canvas({ ref, ...props }) {
+  useImperativeHandle(ref, () => ({ redraw: () => device.redraws++ }));
+  return <View testID="canvas" {...props} />;
+};
