@@ -1,4 +1,11 @@
-import { durationText, prizesText } from './format';
+import { dateText, durationText, prizesText } from './format';
+
+test.each([
+  ['2026-03-07T00:05', '7 Mar 2026, 00:05', '7 Mar 2026, 12:05 AM'],
+  ['2026-03-07T21:40', '7 Mar 2026, 21:40', '7 Mar 2026, 9:40 PM'],
+])('%s reads "%s" or "%s"', (local, in24Hours, in12Hours) => {
+  expect([dateText(local, true), dateText(local, false)]).toEqual([in24Hours, in12Hours]);
+});
 
 test.each([
   [0, '0 seconds'],

@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import { formatDuration } from 'date-fns/formatDuration';
 
-export function dateText(iso: string): string {
-  return format(iso, 'd MMM yyyy, HH:mm');
+export function dateText(iso: string, uses24Hours = true): string {
+  return format(iso, uses24Hours ? 'd MMM yyyy, HH:mm' : 'd MMM yyyy, h:mm a');
 }
 
 export function durationText(totalSec: number): string {
