@@ -4,7 +4,7 @@ import { MIN_SESSION_SEC } from '@/constants/storage';
 
 import type { FlightStats } from './flightStats';
 
-export const sessionSchema = z.object({
+const fieldsSchema = z.object({
   id: z.string().min(1),
   startedAt: z.iso.datetime({ offset: true }),
   endedAt: z.iso.datetime({ offset: true }),
@@ -17,7 +17,19 @@ export const sessionSchema = z.object({
   status: z.enum(['active', 'completed']),
 });
 
-export type Session = Readonly<z.infer<typeof sessionSchema>>;
+export type Session = Readonly<z.infer<typeof fieldsSchema>>;
+
+/** Makes the figures agree. The duration is rounded down, so warp time alone could pass it. */
+function reconciled(session: Session): Session {
+  const { startedAt, endedAt, warpSec, durationSec } = session;
+  return {
+    ...session,
+    endedAt: Date.parse(endedAt) < Date.parse(startedAt) ? startedAt : endedAt,
+    warpSec: Math.min(warpSec, durationSec),
+  };
+}
+
+export const sessionSchema = fieldsSchema.transform(reconciled);
 
 export interface LifetimeStats {
   readonly totalSessions: number;
@@ -33,18 +45,25 @@ export function sessionOf(
   identity: Pick<Session, 'id' | 'startedAt' | 'endedAt' | 'status'>,
   stats: FlightStats,
 ): Session {
-  return {
+  const durationSec = Math.floor(stats.elapsedSec);
+  // The device's clock may have been set back during the flight.
+  const earliestEndMs = Date.parse(identity.startedAt) + 1000 * durationSec;
+  return reconciled({
     ...identity,
-    durationSec: Math.floor(stats.elapsedSec),
+    endedAt: new Date(Math.max(Date.parse(identity.endedAt), earliestEndMs)).toISOString(),
+    durationSec,
     prizes: stats.prizes,
     distancePc: hundredths(stats.distancePc),
     topSpeedPc: hundredths(stats.topSpeedPc),
     warpSec: hundredths(stats.warpSec),
     namedStarsPassed: [...stats.namedStarsPassed],
-  };
+  });
 }
 
-export function isTooShort({ durationSec, prizes }: Session): boolean {
+export function isTooShort({
+  durationSec,
+  prizes,
+}: Pick<Session, 'durationSec' | 'prizes'>): boolean {
   return durationSec < MIN_SESSION_SEC && prizes === 0;
 }
 

@@ -38,6 +38,10 @@ test.each([
   ['a missing name', (list) => list.map((star) => ({ ...star, name: null }))],
   ['an empty record', (list) => [...list.slice(0, -1), null]],
   ['a damaged position', (list) => list.map((star) => ({ ...star, x: 'far' }))],
+  ...['x', 'y', 'z', 'mag', 'r', 'b'].map((field) => [
+    `a null ${field}`,
+    ([first, ...rest]) => [{ ...first, [field]: null }, ...rest],
+  ]),
 ])('%s gives an error', async (_, damage) => {
   const read = async () => damage(await FIXTURE_SOURCE.read());
   expect(await loadCatalog({ ...FIXTURE_SOURCE, read })).toEqual({ error: expect.anything() });

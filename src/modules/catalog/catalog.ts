@@ -13,6 +13,8 @@ export interface CatalogSource {
 
 export type CatalogResult = { readonly catalog: Catalog } | { readonly error: unknown };
 
+const isNumber = Number.isFinite;
+
 /** Checks and packs in one pass. A schema for each record would cost many times the read. */
 export function toCatalog(records: unknown, counts: Counts): Catalog {
   if (!Array.isArray(records) || records.length !== counts.stars) {
@@ -23,7 +25,11 @@ export function toCatalog(records: unknown, counts: Counts): Catalog {
   let at = 0;
   for (const star of records as Star[]) {
     const { id, name, x, y, z, mag, r, b } = star;
-    if (!Number.isFinite(x + y + z + mag + r + b)) throw new Error(`Star ${id} is damaged.`);
+    // Each is checked alone, because a sum would take null for zero.
+    const isPlaced = isNumber(x) && isNumber(y) && isNumber(z);
+    if (!isPlaced || !isNumber(mag) || !isNumber(r) || !isNumber(b)) {
+      throw new Error(`Star ${id} is damaged.`);
+    }
     packedStars[at++] = x;
     packedStars[at++] = y;
     packedStars[at++] = z;
