@@ -37,3 +37,9 @@ export function sessionNumber(number: number, changes: Partial<Session> = {}): S
 
 export const manySessions = (count: number): Session[] =>
   Array.from({ length: count }, (_, number) => sessionNumber(number));
+
+/** As many flights as there is room for. */
+export function fullHistory(): Session[] {
+  const bytesEach = Buffer.byteLength(JSON.stringify(sessionNumber(0))) + 1;
+  return manySessions(Math.floor(1_799_999 / bytesEach));
+}

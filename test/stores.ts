@@ -1,27 +1,32 @@
-import { createMemoryStore } from '@/modules/storage/store';
-
-/** A Map-backed store that can be made to throw: `faults.write(n)` is asked before the nth write. */
-export function faultyStore(items = {}) {
-  const memory = createMemoryStore();
-  Object.entries(items).forEach(([key, value]) => memory.setItem(key, value));
-  const faults = { read: () => undefined, write: () => undefined };
-  let writes = 0;
-  const writing = (method) => async (key, value) => {
-    await faults.write(writes++);
-    await memory[method](key, value);
-  };
-  return {
-    faults,
-    peek: memory.getItem,
-    getItem: async (key) => {
-      faults.read();
-      return memory.getItem(key);
-    },
-    setItem: writing('setItem'),
-    removeItem: writing('removeItem'),
-  };
-}
-
 export function fail() {
   throw new Error('The disk is full.');
+}
+
+export const hang = () => new Promise(() => undefined);
+
+/**
+ * A Map-backed store that can be made to throw or wait. `faults.read(key)` is awaited before an
+ * answer is given, and `faults.write(key, text)` before a write or a removal lands.
+ */
+export function faultyStore(initial = {}) {
+  const items = new Map(Object.entries(initial));
+  const faults = {};
+  return {
+    items,
+    faults,
+    mend: () => Object.assign(faults, { read: undefined, write: undefined }),
+    async getItem(key) {
+      const text = items.get(key) ?? null;
+      await faults.read?.(key);
+      return text;
+    },
+    async setItem(key, text) {
+      await faults.write?.(key, text);
+      items.set(key, text);
+    },
+    async removeItem(key) {
+      await faults.write?.(key, null);
+      items.delete(key);
+    },
+  };
 }

@@ -4,14 +4,17 @@ import { v4 as uuid } from 'uuid';
 
 import { AUTOSAVE_SEC } from '@/constants/storage';
 import type { FlightStats } from '@/models/flightStats';
-import { type Session, sessionOf } from '@/models/session';
+import { isTooShort, type Session, sessionOf } from '@/models/session';
 
 import { useLogbook } from './useLogbook';
 
 /** A browser has no `randomUUID` over plain HTTP, which is how a phone reaches a local server. */
 const newId = (): string => uuid({ random: getRandomBytes(16) });
 
-/** Saves the flight at its start, every ten seconds and when paused. Returns what ends it. */
+/**
+ * Saves the flight at its start, once it is worth keeping, every ten seconds and when paused.
+ * Returns what ends it.
+ */
 export function useSessionRecorder(stats: FlightStats, isPaused: boolean): () => Session {
   const logbook = useLogbook();
   const [identity] = useState(() => ({ id: newId(), startedAt: new Date().toISOString() }));
@@ -24,8 +27,9 @@ export function useSessionRecorder(stats: FlightStats, isPaused: boolean): () =>
 
   // A pause saves at once, in case the app is about to die, and again with its last readout.
   const checkpoint = isPaused ? stats : Math.floor(stats.elapsedSec / AUTOSAVE_SEC);
+  const isWorthKeeping = !isTooShort({ durationSec: stats.elapsedSec, prizes: stats.prizes });
   const autosave = useEffectEvent(() => void save('active'));
-  useEffect(() => autosave(), [checkpoint]);
+  useEffect(() => autosave(), [checkpoint, isWorthKeeping]);
 
   return () => save('completed');
 }

@@ -11,7 +11,7 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable')
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@/modules/storage/store').createMemoryStore(),
+  jest.requireActual('../stores').faultyStore(),
 );
 jest.mock('@/modules/render/art', () => ({
   loadArt: async () => jest.requireActual('../drawing').art,

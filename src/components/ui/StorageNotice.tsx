@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { MESSAGES } from '@/constants/texts';
+import { STORAGE_NOTICES } from '@/constants/texts';
 import { useStored } from '@/hooks/useLogbook';
 
 import { Notice } from './Notice';
 
-/** Says so when flights are not being saved, and is nothing otherwise. */
+/** Says what is wrong with storage, and is nothing while all is well. */
 export function StorageNotice(): ReactElement | null {
-  const hasFailed = useStored('hasStorageFailed');
-  const isFull = useStored('isHistoryFull');
-  if (hasFailed) return <Notice>{MESSAGES.storageFailed}</Notice>;
-  return isFull ? <Notice>{MESSAGES.historyFull}</Notice> : null;
+  const notice = useStored('notice');
+  return notice && <Notice>{STORAGE_NOTICES[notice]}</Notice>;
 }

@@ -1,80 +1,154 @@
-import { assert, asyncProperty, constantFrom, scheduler } from 'fast-check';
-
+import { DEFAULT_SETTINGS } from '@/models/settings';
+import { active, flightsIn, launch, storing, wait } from '@test/logbooks';
 import { manySessions } from '@test/sessions';
-import { fail, faultyStore } from '@test/stores';
+import { fail, hang } from '@test/stores';
 
-import { Logbook } from './logbook';
+jest.useFakeTimers();
 
-const [old, a, b, c] = manySessions(4);
-const autosave = (session) => (logbook) => logbook.saveSession({ ...session, status: 'active' });
-const end = (session) => (logbook) => logbook.saveSession(session);
+const [old, a, b] = manySessions(3);
+const after = (ms) => () => new Promise((resolve) => setTimeout(resolve, ms));
+const onlyFor = (wanted, fault) => (key) => key === wanted && fault();
 
-/** Each step is one write, and leaves these flights to be found by the next launch. */
-const LIFE = [
-  [autosave(a), [a, old]],
-  [end(a), [a, old]],
-  [autosave(b), [b, a, old]],
-  [autosave(b), [b, a, old]],
-  [end(b), [b, a, old]],
-  [(logbook) => logbook.deleteSession(a.id), [b, old]],
-  [(logbook) => logbook.changeSettings({ volume: 0 }), [b, old]],
-  [(logbook) => logbook.clearSessions(), []],
-  [end(c), [c]],
-  [(logbook) => logbook.reset(), []],
-];
-
-async function opened(store) {
-  const logbook = new Logbook(store);
-  await logbook.open();
-  return logbook;
+async function opened(faults = {}) {
+  const store = storing([old], '{"volume":0.35}');
+  Object.assign(store.faults, faults);
+  const { logbook } = await launch(store);
+  return { store, logbook, notice: () => logbook.getState().notice };
 }
 
-const newStore = () => faultyStore({ sessions: JSON.stringify([old]), settings: '{}' });
-const afterRelaunch = async (store) => {
-  const disk = { sessions: await store.peek('sessions') };
-  return (await opened(faultyStore(disk))).getState().sessions;
-};
-const beforeStep = (step) => LIFE[step - 1]?.[1] ?? [old];
-
-describe.each(LIFE.map((_, step) => step))('at write %d', (step) => {
-  test('the app dies, and the next launch finds all that was written before', async () => {
-    const store = newStore();
-    store.faults.write = (write) => write >= step && new Promise(() => undefined);
-    const logbook = await opened(store);
-    LIFE.forEach(([act]) => void act(logbook));
-    await new Promise(setImmediate);
-    expect(await afterRelaunch(store)).toEqual(beforeStep(step));
+describe.each([
+  ['throws', fail],
+  ['hangs', hang],
+])('a store that %s', (_, fault) => {
+  test('on a write shows the notice within 3 s, and the next change stores everything', async () => {
+    const { store, logbook, notice } = await opened({ write: fault });
+    void logbook.saveSession(a);
+    await wait(3000);
+    expect(logbook.getState()).toMatchObject({ notice: 'historyUnsaved', sessions: [a, old] });
+    store.mend();
+    await logbook.changeSettings({ soundOn: false });
+    expect([notice(), flightsIn(store)]).toEqual([null, [old, a]]);
   });
 
-  test('the store fails, and the app carries on in memory and says so', async () => {
-    const store = newStore();
-    store.faults.write = (write) => write === step && fail();
-    const logbook = await opened(store);
-    for (const [act] of LIFE.slice(0, step + 1)) await act(logbook);
-    expect(logbook.getState().hasStorageFailed).toBe(true);
-    expect(await afterRelaunch(store)).toEqual(beforeStep(step));
+  test.each(['deleteSession', 'clearSessions', 'reset'])(
+    'on %s says that the deletion was not stored, until it is',
+    async (deletion) => {
+      const { store, logbook, notice } = await opened({ write: fault });
+      void logbook[deletion](old.id);
+      await wait(3000);
+      expect(notice()).toBe('deletionUnsaved');
+      store.mend();
+      await logbook.saveSession(a);
+      expect([notice(), flightsIn(store)]).toEqual([null, [a]]);
+      store.faults.write = fail;
+      await logbook.saveSession(b);
+      expect(notice()).toBe('historyUnsaved');
+    },
+  );
 
-    for (const [act] of LIFE.slice(step + 1, -1)) await act(logbook);
-    expect(logbook.getState().sessions).toEqual(step === LIFE.length - 1 ? [] : [c]);
+  test('on reading the history never overwrites it, and merges it once it can', async () => {
+    const { store, logbook, notice } = await opened({ read: onlyFor('sessions', fault) });
+    void logbook.saveSession(a);
+    void logbook.clearSessions();
+    void logbook.saveSession(active(b));
+    await wait(9000);
+    expect([notice(), flightsIn(store)]).toEqual(['historyUnread', [old]]);
+    store.mend();
+    await logbook.saveSession(active(b));
+    expect([notice(), flightsIn(store)]).toEqual([null, [old, active(b)]]);
+  });
+
+  test('on reading the settings never overwrites them, and still saves flights', async () => {
+    const { store, logbook, notice } = await opened({ read: onlyFor('settings', fault) });
+    void logbook.changeSettings({ soundOn: false });
+    void logbook.saveSession(a);
+    await wait();
+    expect([notice(), flightsIn(store)]).toEqual(['settingsUnread', [old, a]]);
+    store.mend();
+    void logbook.saveSession(b);
+    await wait(3000);
+    expect(JSON.parse(store.items.get('settings'))).toEqual({
+      ...DEFAULT_SETTINGS,
+      volume: 0.35,
+      soundOn: false,
+    });
+  });
+
+  test('on writing the settings holds up no flight', async () => {
+    const { store, logbook, notice } = await opened({ write: onlyFor('settings', fault) });
+    void logbook.changeSettings({ soundOn: false });
+    void logbook.saveSession(a);
+    await wait();
+    expect(flightsIn(store)).toEqual([old, a]);
+    await wait(3000);
+    expect(notice()).toBe('settingsUnsaved');
+    void logbook.reset();
+    await wait(9000);
+    expect(notice()).toBe('resetUnfinished');
   });
 });
 
-test('however slow each write is, an autosave never undoes End Session, Delete or Reset', async () => {
-  const rivals = constantFrom(
-    [end({ ...a, prizes: 9 }), [{ ...a, prizes: 9 }, old]],
-    [(logbook) => logbook.deleteSession(a.id), [old]],
-    [(logbook) => logbook.clearSessions(), []],
-    [(logbook) => logbook.reset(), []],
-  );
-  await assert(
-    asyncProperty(scheduler(), rivals, async (delays, [rival, expected]) => {
-      const store = newStore();
-      const logbook = await opened(store);
-      store.faults.write = () => delays.schedule(Promise.resolve());
-      const acts = [autosave(a), autosave(a), rival, autosave(a)];
-      await delays.waitFor(Promise.all(acts.map((act) => act(logbook))));
-      expect(logbook.getState().sessions).toEqual(expected);
-      expect(await afterRelaunch(store)).toEqual(expected);
-    }),
-  );
+test('Clear all is stored on a full disk, and saving resumes', async () => {
+  const room = JSON.stringify([old]).length;
+  const { store, logbook, notice } = await opened({
+    write: (_, text) => text.length > room && fail(),
+  });
+  await logbook.saveSession(a);
+  await logbook.clearSessions();
+  expect([notice(), flightsIn(store)]).toEqual([null, []]);
+  await logbook.saveSession(b);
+  expect(flightsIn(store)).toEqual([b]);
+});
+
+describe('a slow store', () => {
+  test('undoes nothing with a write that lands late', async () => {
+    const { store, logbook, notice } = await opened({ write: after(60_000) });
+    void logbook.saveSession(a);
+    await wait(3000);
+    store.mend();
+    await logbook.deleteSession(old.id);
+    await wait(60_000);
+    expect([notice(), flightsIn(store)]).toEqual([null, [a]]);
+  });
+
+  test('clears the notice when it catches up, and is then left alone', async () => {
+    const { store, logbook, notice } = await opened({ read: after(5000), write: after(5000) });
+    void logbook.saveSession(a);
+    await wait(30_000);
+    expect([notice(), flightsIn(store), jest.getTimerCount()]).toEqual([null, [old, a], 0]);
+  });
+
+  test('brings nothing back with a read that answers after a reset', async () => {
+    const { store, logbook } = await opened({ read: after(60_000) });
+    store.mend();
+    void logbook.reset();
+    await wait(60_000);
+    expect([logbook.getState().sessions, store.items.size]).toEqual([[], 0]);
+  });
+
+  test('is given only the newest of 40 slider steps, and a flight does not wait for them', async () => {
+    const write = jest.fn(after(100));
+    const { store, logbook } = await opened({ write });
+    for (let step = 1; step <= 40; step++) void logbook.changeSettings({ volume: step / 40 });
+    void logbook.saveSession(a);
+    await wait(100);
+    expect(flightsIn(store)).toEqual([old, a]);
+    await wait(5000);
+    expect(write).toHaveBeenCalledTimes(3);
+    expect(JSON.parse(store.items.get('settings')).volume).toBe(1);
+  });
+
+  test.each([
+    ['saveSession', a, [old, a]],
+    ['deleteSession', a.id, [old]],
+    ['clearSessions', undefined, []],
+    ['reset', undefined, []],
+  ])('lets no autosave undo %s', async (rival, argument, expected) => {
+    const { store, logbook } = await opened({ write: after(100) });
+    void logbook.saveSession(active(a));
+    void logbook[rival](argument);
+    void logbook.saveSession(active(a));
+    await wait(1000);
+    expect(flightsIn(store)).toEqual(expected);
+  });
 });

@@ -1,18 +1,26 @@
 import { z } from 'zod';
 
-import { MAX_HISTORY_BYTES } from '@/constants/storage';
+import { LONG_FLIGHT_BYTES, MAX_HISTORY_BYTES } from '@/constants/storage';
 import { isTooShort, type Session, sessionSchema } from '@/models/session';
 
-/** One element of the stored array. Its text is written back as it is, understood or not. */
+/** One element of the stored array. What is not understood in it is written back as it is. */
 interface Entry {
   readonly json: string;
+  /** With its comma or bracket, and the letters that it gains on being completed. */
+  readonly bytes: number;
   readonly session: Session | null;
 }
 
 export type History = readonly Entry[];
 
+const utf8 = new TextEncoder();
+const COMPLETION_BYTES = 'completed'.length - 'active'.length;
+
 function entryOf(stored: unknown): Entry {
-  return { json: JSON.stringify(stored), session: sessionSchema.safeParse(stored).data ?? null };
+  const session = sessionSchema.safeParse(stored).data ?? null;
+  const json = JSON.stringify(session ? { ...(stored as object), ...session } : stored);
+  const spare = session?.status === 'active' ? COMPLETION_BYTES : 0;
+  return { json, bytes: utf8.encode(json).length + 1 + spare, session };
 }
 
 /** Throws unless the text is a JSON array. */
@@ -24,21 +32,21 @@ export function historyText(history: History): string {
   return `[${history.map(({ json }) => json).join(',')}]`;
 }
 
-export function fitsInStorage(text: string): boolean {
-  return new TextEncoder().encode(text).length <= MAX_HISTORY_BYTES;
-}
+const bytesOf = (history: History): number => history.reduce((sum, { bytes }) => sum + bytes, 1);
+const fits = (history: History): boolean => bytesOf(history) <= MAX_HISTORY_BYTES;
 
 /** Entries that are not valid sessions are never removed. */
-export function without(history: History, isRemoved: (session: Session) => boolean): History {
-  return history.filter(({ session }) => !session || !isRemoved(session));
+export function without(history: History, ids: ReadonlySet<string>): History {
+  return history.filter(({ session }) => !session || !ids.has(session.id));
 }
 
-export function upsert(history: History, session: Session): History {
-  return [...without(history, ({ id }) => id === session.id), entryOf(session)];
+function upsert(history: History, session: Session): History {
+  return [...without(history, new Set([session.id])), entryOf(session)];
 }
 
-/** A session still active at launch was cut off, and ends with the values that it last saved. */
-export function closeInterrupted(history: History): History {
+/** An active session ends with the values that it last saved. */
+export function closeActive(history: History): History {
+  if (!history.some(({ session }) => session?.status === 'active')) return history;
   return history.flatMap((entry) => {
     if (entry.session?.status !== 'active') return entry;
     if (isTooShort(entry.session)) return [];
@@ -46,12 +54,36 @@ export function closeInterrupted(history: History): History {
   });
 }
 
-/** Newest first, and each id once. */
-export function completedSessions(history: History): Session[] {
-  const byId = new Map<string, { session: Session; startedMs: number }>();
+/** Adds or updates a flight. One that has outgrown the room stays as it was last saved. */
+export function record(history: History, session: Session): History {
+  const isEnded = session.status === 'completed';
+  if (isEnded && isTooShort(session)) return without(history, new Set([session.id]));
+  const updated = upsert(history, session);
+  if (fits(updated)) return updated;
+  return isEnded ? closeActive(history) : history;
+}
+
+/** Whether there is no room for the latest flight, or for one more of this player's usual size. */
+export function isFull(history: History, latest: Session | null): boolean {
+  const bytes = bytesOf(history);
+  const usualBytes = Math.min((bytes - 1) / history.length, LONG_FLIGHT_BYTES);
+  if (bytes + usualBytes > MAX_HISTORY_BYTES) return true;
+  return latest !== null && !fits(upsert(history, latest));
+}
+
+/** Newest first, and each id once. A list that is still right is returned as it is. */
+export function completedSessions(
+  history: History,
+  listed: readonly Session[],
+): readonly Session[] {
+  const byId = new Map<string, Session>();
   for (const { session } of history) {
-    if (session?.status !== 'completed') continue;
-    byId.set(session.id, { session, startedMs: Date.parse(session.startedAt) });
+    if (session?.status === 'completed') byId.set(session.id, session);
   }
-  return [...byId.values()].sort((a, b) => b.startedMs - a.startedMs).map(({ session }) => session);
+  const isCurrent = (session: Session): boolean => byId.get(session.id) === session;
+  if (listed.length === byId.size && listed.every(isCurrent)) return listed;
+  return [...byId.values()]
+    .map((session) => ({ session, startedMs: Date.parse(session.startedAt) }))
+    .sort((a, b) => b.startedMs - a.startedMs)
+    .map(({ session }) => session);
 }

@@ -1,47 +1,45 @@
-import { STORAGE_KEYS } from '@/constants/storage';
-import { isTooShort, type Session } from '@/models/session';
-import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/models/settings';
+import type { Session } from '@/models/session';
+import { DEFAULT_SETTINGS, type Settings } from '@/models/settings';
 
-import {
-  closeInterrupted,
-  completedSessions,
-  fitsInStorage,
-  type History,
-  historyText,
-  parseHistory,
-  upsert,
-  without,
-} from './history';
-import { createMemoryStore, type Store } from './store';
+import { Chore } from './chore';
+import { keepAside, removeAllAside } from './damaged';
+import { historyFormat, SETTINGS_FORMAT } from './formats';
+import { closeActive, completedSessions, type History, isFull, record, without } from './history';
+import { type Notice, noticeOf } from './notice';
+import type { Store } from './store';
+import { StoredValue } from './storedValue';
 
 export interface LogbookState {
   /** Completed flights, newest first. */
   readonly sessions: readonly Session[];
   readonly settings: Settings;
-  readonly hasStorageFailed: boolean;
-  readonly isHistoryFull: boolean;
+  readonly notice: Notice | null;
 }
 
 /**
- * The player's history and settings. Each change shows at once and is then written, in order.
- * No method rejects: a store that fails is swapped for one in memory, and the state says so.
+ * The player's history and settings. Each change shows at once, and then stores whatever the device
+ * lacks. No method rejects or hangs: the state's notice tells what has gone wrong.
  */
 export class Logbook {
-  private state: LogbookState = {
-    sessions: [],
-    settings: DEFAULT_SETTINGS,
-    hasStorageFailed: false,
-    isHistoryFull: false,
-  };
-  private history: History = [];
-  private store: Store;
-  private writes = Promise.resolve();
+  private state: LogbookState = { sessions: [], settings: DEFAULT_SETTINGS, notice: null };
+  private readonly history: StoredValue<History>;
+  private readonly settings: StoredValue<Settings>;
+  private readonly asideRemoval: Chore;
+  private latestFlight: Session | null = null;
+  private wasDamaged = false;
   /** Ended or deleted, so that a late autosave can't bring them back. */
   private readonly closedIds = new Set<string>();
   private readonly listeners = new Set<() => void>();
 
-  constructor(private readonly device: Store) {
-    this.store = device;
+  constructor(store: Store) {
+    const publish = (): void => this.publish();
+    const onDamage = async (text: string): Promise<void> => {
+      await keepAside(store, text);
+      this.wasDamaged = true;
+    };
+    this.history = new StoredValue(store, historyFormat(onDamage), publish);
+    this.settings = new StoredValue(store, SETTINGS_FORMAT, publish);
+    this.asideRemoval = new Chore(() => removeAllAside(store), publish);
   }
 
   readonly getState = (): LogbookState => this.state;
@@ -53,111 +51,81 @@ export class Logbook {
 
   /** Reads the store. Call it once, before anything else. */
   async open(): Promise<{ isFirstLaunch: boolean }> {
-    const [stored, settings] = await Promise.all([
-      this.read(STORAGE_KEYS.sessions, parseHistory),
-      this.read(STORAGE_KEYS.settings, (text) =>
-        settingsSchema.catch(DEFAULT_SETTINGS).parse(JSON.parse(text)),
-      ),
-    ]);
-    this.history = stored ?? [];
-    if (this.history.some(({ session }) => session?.status === 'active')) {
-      void this.keep(closeInterrupted(this.history));
-    }
-    this.publish({
-      settings: settings ?? DEFAULT_SETTINGS,
-      sessions: completedSessions(this.history),
-    });
-    const isFirstLaunch = settings === null;
-    if (isFirstLaunch) void this.changeSettings({});
+    await this.commit();
+    const isFirstLaunch = this.settings.isAbsent;
+    if (isFirstLaunch) this.settings.change((defaults) => ({ ...defaults }));
+    this.history.change(closeActive);
+    void this.commit();
     return { isFirstLaunch };
   }
 
   /** Adds or updates a flight. One that ends too short, or that would not fit, is left out. */
   saveSession(session: Session): Promise<void> {
-    if (this.closedIds.has(session.id)) return this.writes;
-    const isEnded = session.status === 'completed';
-    if (isEnded) this.closedIds.add(session.id);
-
-    const withSession = upsert(this.history, session);
-    const text = historyText(withSession);
-    const isHistoryFull = !fitsInStorage(text);
-    const isLeftOut = isHistoryFull || (isEnded && isTooShort(session));
-    const written = isLeftOut
-      ? this.keep(without(this.history, ({ id }) => id === session.id))
-      : this.keep(withSession, text);
-    // An active flight is not listed, so an autosave leaves the list and its screens alone.
-    const sessions = isEnded ? completedSessions(this.history) : this.state.sessions;
-    this.publish({ sessions, isHistoryFull });
-    return written;
+    if (!this.closedIds.has(session.id)) {
+      if (session.status === 'completed') this.closedIds.add(session.id);
+      // A player who takes off again has been told.
+      if (session.id !== this.latestFlight?.id) this.wasDamaged = false;
+      this.latestFlight = session;
+      this.history.change((history) => record(history, session));
+    }
+    return this.commit();
   }
 
   deleteSession(id: string): Promise<void> {
-    return this.remove((session) => session.id === id);
+    return this.remove(new Set([id]));
   }
 
+  /** Flights that could not be loaded were never shown, so they are spared. */
   clearSessions(): Promise<void> {
-    return this.remove(() => true);
+    return this.remove(this.knownIds());
   }
 
   changeSettings(change: Partial<Settings>): Promise<void> {
-    const settings = { ...this.state.settings, ...change };
-    this.publish({ settings });
-    return this.write((store) => store.setItem(STORAGE_KEYS.settings, JSON.stringify(settings)));
+    this.settings.change((settings) => ({ ...settings, ...change }));
+    return this.commit();
   }
 
-  /** Always tries the device's own store, so this is also the way out of damaged data. */
-  reset(): Promise<void> {
-    this.forget(() => true);
-    this.history = [];
-    this.publish({ sessions: [], settings: DEFAULT_SETTINGS, isHistoryFull: false });
-    return this.write(async () => {
-      for (const key of Object.values(STORAGE_KEYS)) await this.device.removeItem(key);
-      this.store = this.device;
-      this.publish({ hasStorageFailed: false });
-    });
+  /** Removes everything, even what could not be read. */
+  async reset(): Promise<void> {
+    this.close(this.knownIds());
+    this.wasDamaged = false;
+    this.history.reset();
+    this.settings.reset();
+    await Promise.all([this.commit(), this.asideRemoval.request()]);
   }
 
-  /** Null when nothing is stored, and undefined when the read failed. */
-  private async read<T>(key: string, parse: (text: string) => T): Promise<T | null | undefined> {
-    try {
-      const text = await this.device.getItem(key);
-      return text === null ? null : parse(text);
-    } catch {
-      this.fallBack();
-      return undefined;
-    }
+  private knownIds(): Set<string> {
+    return new Set(this.history.value.flatMap(({ session }) => session?.id ?? []));
   }
 
-  private write(action: (store: Store) => Promise<void>): Promise<void> {
-    this.writes = this.writes.then(() => action(this.store)).catch(() => this.fallBack());
-    return this.writes;
+  private close(ids: ReadonlySet<string>): void {
+    ids.forEach((id) => this.closedIds.add(id));
   }
 
-  private fallBack(): void {
-    this.store = createMemoryStore();
-    this.publish({ hasStorageFailed: true });
+  private remove(ids: ReadonlySet<string>): Promise<void> {
+    this.close(ids);
+    this.history.erase((history) => without(history, ids));
+    return this.commit();
   }
 
-  private forget(isForgotten: (session: Session) => boolean): History {
-    for (const { session } of this.history) {
-      if (session && isForgotten(session)) this.closedIds.add(session.id);
-    }
-    return without(this.history, isForgotten);
+  private async commit(): Promise<void> {
+    this.publish();
+    await Promise.all([this.history.sync(), this.settings.sync(), this.asideRemoval.retry()]);
   }
 
-  private remove(isRemoved: (session: Session) => boolean): Promise<void> {
-    const written = this.keep(this.forget(isRemoved));
-    this.publish({ sessions: completedSessions(this.history), isHistoryFull: false });
-    return written;
-  }
-
-  private keep(history: History, text = historyText(history)): Promise<void> {
-    this.history = history;
-    return this.write((store) => store.setItem(STORAGE_KEYS.sessions, text));
-  }
-
-  private publish(change: Partial<LogbookState>): void {
-    this.state = { ...this.state, ...change };
+  private publish(): void {
+    const { history, settings } = this;
+    this.state = {
+      sessions: completedSessions(history.value, this.state.sessions),
+      settings: settings.value,
+      notice: noticeOf({
+        history: history.fault,
+        settings: settings.fault,
+        isAsideLeft: this.asideRemoval.hasFailed,
+        wasDamaged: this.wasDamaged,
+        isFull: isFull(history.value, this.latestFlight),
+      }),
+    };
     this.listeners.forEach((listener) => listener());
   }
 }
