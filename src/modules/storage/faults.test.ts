@@ -118,6 +118,14 @@ describe('a slow store', () => {
     expect([notice(), flightsIn(store), jest.getTimerCount()]).toEqual([null, [old, a], 0]);
   });
 
+  test('shows the flights that it has read at last, before it has written', async () => {
+    const { store, logbook } = await opened({ read: fail, write: hang });
+    store.faults.read = undefined;
+    void logbook.saveSession(a);
+    await wait();
+    expect(logbook.getState().sessions).toEqual([a, old]);
+  });
+
   test('brings nothing back with a read that answers after a reset', async () => {
     const { store, logbook } = await opened({ read: after(60_000) });
     store.mend();

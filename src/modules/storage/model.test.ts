@@ -96,6 +96,6 @@ test('once the store works and one more change is made, it holds what the player
       constantFrom('fly', 'set'),
       holdsWhatIsShown,
     ),
-    { numRuns: 200 },
+    { numRuns: 300 },
   );
 });

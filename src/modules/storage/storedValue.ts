@@ -28,7 +28,7 @@ export class StoredValue<T> {
   constructor(
     private readonly store: Store,
     private readonly format: Format<T>,
-    onUpdate: () => void,
+    private readonly onUpdate: () => void,
   ) {
     this.value = format.nothing;
     this.chore = new Chore(() => this.catchUp(), onUpdate);
@@ -83,6 +83,7 @@ export class StoredValue<T> {
     this.onDevice = found;
     this.value = this.unreadChanges.reduce((value, change) => change(value), found ?? nothing);
     this.unreadChanges = null;
+    this.onUpdate();
   }
 
   private async write(value: T): Promise<void> {
