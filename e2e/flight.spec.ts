@@ -58,7 +58,7 @@ test('the game can be played in landscape, with Reduce Motion on', async ({ game
   expect(await game.hud('prizes')).toBe(1);
 });
 
-test('each hint goes when its thumb is first used, and for good after "Don\'t show again"', async ({
+test('each hint goes when its thumb is really used, and for good after "Don\'t show again"', async ({
   game,
   page,
 }) => {
@@ -66,7 +66,7 @@ test('each hint goes when its thumb is first used, and for good after "Don\'t sh
   await game.open();
   await game.fly();
   await expect(hints).toHaveCount(2);
-  await game.steer(5, 0);
+  await game.steer(20, 0);
   await game.run(READOUT_MS);
   await expect(hints).toHaveText([/fly/]);
   await game.letGo();
@@ -77,6 +77,33 @@ test('each hint goes when its thumb is first used, and for good after "Don\'t sh
   await game.relaunch();
   await game.fly();
   await expect(hints).toHaveCount(0);
+});
+
+test('after a miss, "slow down" stays until the player does, and then the chase ends', async ({
+  game,
+}) => {
+  const cues = async () => (await game.radar()).cues;
+  const holdTowardDot = async () => {
+    const { right, up } = await game.radar();
+    const pt = 45 / Math.hypot(right, up);
+    await game.steer(pt * right, -pt * up);
+    await game.run(400);
+  };
+  await game.open();
+  await game.fly();
+  await game.setThrottle(0.55);
+  while (!(await cues()).includes('behind')) await game.run(200);
+  for (let glance = 0; glance < 10; glance++) {
+    await holdTowardDot();
+    expect(await cues()).toContain('slow down');
+  }
+  await game.setThrottle(0.15);
+  await game.run(READOUT_MS);
+  expect(await cues()).not.toContain('slow down');
+  await game.chaseUntil(async () => (await cues()).includes('on course'));
+  await game.setThrottle(1);
+  await game.run(1500);
+  expect(await game.hud('prizes')).toBe(1);
 });
 
 test('How to Play returns to the same paused flight', async ({ game }) => {

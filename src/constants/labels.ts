@@ -2,7 +2,7 @@ export const LABEL_RANGE_PC = 15;
 export const MAX_LABELS = 8;
 export const LABEL_FADE_SEC = 0.2;
 /** A label that has to move goes at this many times the way that is left, each second. */
-export const LABEL_GLIDE_PER_SEC = 10;
+export const LABEL_GLIDE_PER_SEC = 6;
 /** A label needs this much more room to take a place than to keep it, so it never dithers. */
 export const LABEL_SLACK_PT = 4;
 /** It fades out over the last points before its star is hidden. */
@@ -16,7 +16,7 @@ export const LABEL_PADDING_PT = 4;
 /** The ring around a named star. */
 export const STAR_MARK_PT = 7;
 /** How far a label may stand from its star, across and down, nearest first. */
-export const LABEL_GAPS_PT = [14, 36, 62] as const;
+export const LABEL_GAPS_PT = [14, 38, 70] as const;
 
 /** A caption stays for the first time, or the second if another star has been passed. */
 export const CAPTION = { sec: 2, leastSec: 1 } as const;

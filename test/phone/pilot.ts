@@ -48,19 +48,20 @@ export const pilot = {
   hud: (name) => parseInt(screen.getByTestId(`hud-${name}`).props.children, 10),
   radar: () => screen.getByTestId('radar', { includeHiddenElements: true }).props['aria-label'],
 
+  /** The prize's direction in degrees, as the radar's label gives it. */
+  bearing() {
+    const [, yaw, side, pitch, level] = /(\d+) degrees (\w+), (\d+) degrees (\w+)/.exec(
+      pilot.radar(),
+    );
+    return { right: (side === 'right' ? 1 : -1) * yaw, up: (level === 'up' ? 1 : -1) * pitch };
+  },
+
   async collect(prizes) {
     pilot.drag('throttle-zone', 0, -130);
     for (let glance = 0; glance < 400 && pilot.hud('prizes') < prizes; glance++) {
-      const [, yaw, side, pitch, level] = /(\d+) degrees (\w+), (\d+) degrees (\w+)/.exec(
-        pilot.radar(),
-      );
+      const { right, up } = pilot.bearing();
       if (pilot.radar().includes('on course')) pilot.lift('steer-zone');
-      else
-        pilot.drag(
-          'steer-zone',
-          (side === 'right' ? 5 : -5) * yaw,
-          (level === 'up' ? -5 : 5) * pitch,
-        );
+      else pilot.drag('steer-zone', 5 * right, -5 * up);
       await pilot.fly(0.1);
     }
     pilot.lift('steer-zone');
