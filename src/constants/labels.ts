@@ -1,8 +1,8 @@
 export const LABEL_RANGE_PC = 15;
 export const MAX_LABELS = 8;
 export const LABEL_FADE_SEC = 0.2;
-/** A label that has to move goes at this many times the way that is left, each second. */
-export const LABEL_GLIDE_PER_SEC = 6;
+/** A label that has to move closes on its new place at this rate, and never faster than this. */
+export const LABEL_GLIDE = { perSec: 9, maxPtPerSec: 600 } as const;
 /** A label needs this much more room to take a place than to keep it, so it never dithers. */
 export const LABEL_SLACK_PT = 4;
 /** It fades out over the last points before its star is hidden. */

@@ -1,7 +1,8 @@
 'worklet';
 
-import { LABEL_GAPS_PT, LABEL_SLACK_PT, STAR_MARK_PT } from '@/constants/labels';
+import { LABEL_GAPS_PT, LABEL_GLIDE, LABEL_SLACK_PT, STAR_MARK_PT } from '@/constants/labels';
 import { type ClearView, isInPlainView } from '@/models/clearView';
+import { lerp } from '@/models/scalar';
 import { type Box, boxAround, grown, type Point, pointsApart, type Size } from '@/models/viewport';
 
 /** Corners first, where the line from the star shows best. */
@@ -69,4 +70,12 @@ export function choosePlace(star: Point, size: Size, room: Room, held: number | 
     if (cost < leastCost) [best, leastCost] = [place, cost];
   }
   return best;
+}
+
+export function glide(from: Point, to: Point, elapsedSec: number): Point {
+  const leftPt = pointsApart(from, to);
+  if (leftPt === 0) return to;
+  const eased = 1 - Math.exp(-LABEL_GLIDE.perSec * elapsedSec);
+  const share = Math.min(eased, (LABEL_GLIDE.maxPtPerSec * elapsedSec) / leftPt);
+  return { x: lerp(from.x, to.x, share), y: lerp(from.y, to.y, share) };
 }

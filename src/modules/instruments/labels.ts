@@ -5,7 +5,6 @@ import {
   LABEL_CHARACTER_PT,
   LABEL_EDGE_FADE_PT,
   LABEL_FADE_SEC,
-  LABEL_GLIDE_PER_SEC,
   LABEL_HEIGHT_PT,
   LABEL_PADDING_PT,
   LABEL_RANGE_PC,
@@ -15,14 +14,14 @@ import {
 import { GEM } from '@/constants/prize';
 import { toCameraFrame } from '@/models/camera';
 import type { Eye } from '@/models/eye';
-import { clamp, lerp } from '@/models/scalar';
+import { clamp } from '@/models/scalar';
 import { type NamedStar, starsWithin } from '@/models/star';
 import { dot } from '@/models/vec3';
 import { type Box, type Point, project, type Size, squareAround } from '@/models/viewport';
 
 import { clearanceOf } from './clearance';
 import type { Gem } from './gem';
-import { choosePlace, offsetOf } from './labelPlace';
+import { choosePlace, glide, offsetOf } from './labelPlace';
 import type { Layout } from './layout';
 
 /** A new label is faint rather than unseen, since in warp its star is gone in 0.3 s. */
@@ -112,7 +111,6 @@ export function placeLabels(
     sights,
     obstacles: sightings.length > 0 ? obstaclesFor(sightings, around) : [],
   };
-  const glide = 1 - Math.exp(-LABEL_GLIDE_PER_SEC * elapsedSec);
 
   const shown = sightings.map(({ name, at, clearancePt }): Label => {
     const last = known.find((label) => label.name === name);
@@ -122,8 +120,8 @@ export function placeLabels(
     const goal = offsetOf(place, size);
     room.obstacles.push(boxAt(at, goal, size, area));
 
-    const from = last && previous.shown.includes(last) ? last.offset : goal;
-    const offset = { x: lerp(from.x, goal.x, glide), y: lerp(from.y, goal.y, glide) };
+    const offset =
+      last && previous.shown.includes(last) ? glide(last.offset, goal, elapsedSec) : goal;
     const shownSec = last ? last.shownSec + elapsedSec : 0;
     const fadedIn = clamp(shownSec / LABEL_FADE_SEC, FIRST_ALPHA, 1);
     const alpha = fadedIn * Math.min(1, clearancePt / LABEL_EDGE_FADE_PT);
