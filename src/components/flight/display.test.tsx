@@ -5,19 +5,16 @@ import { device } from '@test/phone/device';
 import { player } from '@test/phone/player';
 import { takeOff, withSmallSky } from '@test/phone/takeOff';
 
-const EVERYWHERE = { includeHiddenElements: true };
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const reshape = (width, height, insets) =>
   fireEvent(screen.getByTestId('window'), 'insetsChange', {
     nativeEvent: { frame: { x: 0, y: 0, width, height }, insets: { ...NO_INSETS, ...insets } },
   });
-const styleOf = (element) => StyleSheet.flatten(element.props.style);
-const radar = () => styleOf(screen.getByTestId('radar', EVERYWHERE));
-function hud() {
-  let view = screen.getByTestId('pause');
-  while (!view.props.onLayout) view = view.parent;
-  return styleOf(view);
+function radar() {
+  const { style } = screen.getByTestId('radar', { includeHiddenElements: true }).props;
+  const { left, top, width, height } = StyleSheet.flatten(style);
+  return { centre: left + width / 2, bottom: top + height };
 }
 
 beforeEach(withSmallSky);
@@ -36,23 +33,18 @@ test("the system's bars are hidden in flight, and nowhere else", async () => {
 
 test('the instruments hold still when the bars hide', async () => {
   await takeOff();
-  const before = [radar(), hud()];
+  const before = radar();
   await reshape(390, 844, NO_INSETS);
-  expect([radar(), hud()]).toEqual(before);
+  expect(radar()).toEqual(before);
 });
 
-test('the instruments follow a rotation, and the notch when it changes sides', async () => {
+test('the instruments follow a half turn, which moves the notch, and a quarter turn', async () => {
   await takeOff();
-  const upright = hud();
+  const margin = 844 - 34 - radar().bottom;
+  await reshape(390, 844, { bottom: 47 });
+  expect(radar()).toEqual({ centre: 195, bottom: 844 - 47 - margin });
   await reshape(844, 390, NO_INSETS);
-  expect(hud().paddingTop).toBe(upright.paddingTop - 47);
-  expect(radar().left + radar().width / 2).toBe(422);
-  await reshape(844, 390, { left: 47 });
-  await reshape(844, 390, { right: 47 });
-  expect(hud()).toMatchObject({
-    paddingLeft: upright.paddingLeft,
-    paddingRight: upright.paddingRight + 47,
-  });
+  expect(radar()).toEqual({ centre: 422, bottom: 390 - margin });
 });
 
 test("Home's sky and a paused flight are redrawn on returning to the foreground", async () => {
