@@ -1,7 +1,16 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 
+import { ASSET_PATIENCE_MS } from '@/constants/launch';
+import { MESSAGES } from '@/constants/texts';
+import { within } from '@/modules/time/within';
+
 // Skia binds to CanvasKit when it is first imported, so the app loads second.
-void LoadSkiaWeb({ locateFile: (file) => `/${file}` })
+const launch = LoadSkiaWeb({ locateFile: (file) => `/${file}` })
   .then(() => import('@/components/App'))
   .then(({ App }) => registerRootComponent(App));
+
+// The app replaces the message if it starts after all.
+within(ASSET_PATIENCE_MS, launch).catch(() => {
+  document.getElementById('launch-message')?.append(MESSAGES.launchFailed);
+});

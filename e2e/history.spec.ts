@@ -39,6 +39,7 @@ test('acceptance 11: a swipe deletes after a question, and Clear all empties the
   await game.confirm('Cancel');
   await expect(rows(page)).toContainText(['5 prizes', '2 prizes']);
   await swipeAway(game, rows(page).first());
+  await expect(page.getByRole('dialog')).toContainText(/1 Jan 2026, .*\s5 prizes/);
   await game.confirm('Delete');
   await expect(rows(page)).toContainText(['2 prizes']);
   await game.tap('Back');
@@ -80,7 +81,7 @@ test('acceptance 12: a flight cut off by a crash is completed with its last save
 test('Session Detail shows every field, and deletes without a swipe', async ({ game, page }) => {
   await game.open({ sessions: TWO });
   await game.tap('History');
-  await rows(page).first().tap();
+  await game.tapOn(rows(page).first());
   for (const text of [
     '1 minute 35 seconds',
     '1234.6 pc',
@@ -95,6 +96,22 @@ test('Session Detail shows every field, and deletes without a swipe', async ({ g
   await game.tap('Delete');
   await game.confirm('Delete');
   await expect(rows(page)).toContainText(['2 prizes']);
+});
+
+test('two rows swiped at once ask one question', async ({ game, page }) => {
+  await game.open({ sessions: TWO });
+  await game.tap('History');
+  const before = [await rows(page).first().boundingBox(), await rows(page).last().boundingBox()];
+  for (const [finger, { y }] of before.entries()) await game.fingers.press(finger, 350, y + 30);
+  for (let x = 330; x > 100; x -= 20) {
+    for (const [finger, { y }] of before.entries()) await game.fingers.move(finger, x, y + 30);
+  }
+  for (const finger of before.keys()) await game.fingers.lift(finger);
+  await expect(page.getByText('Delete this flight?')).toHaveCount(1);
+  await game.confirm('Cancel');
+  for (const row of await rows(page).all()) {
+    await expect.poll(async () => (await row.boundingBox()).x).toBeCloseTo(before[0].x, 0);
+  }
 });
 
 test('a mouse can swipe a row, without opening it', async ({ game, page }) => {
@@ -132,32 +149,4 @@ test('a long history mounts only the rows near the screen, and scrolls by touch'
   await game.fingers.swipe({ x: 200, y: 700 }, { x: 200, y: 150 });
   await expect(rows(page).filter({ hasText: newest.split('\n')[0] })).not.toBeInViewport();
   expect(await rows(page).count()).toBeLessThan(70);
-});
-
-test('damaged history is reported and kept, until Reset all data', async ({ game, page }) => {
-  const notice = page.getByRole('alert').filter({ visible: true });
-  await game.open({ sessions: '[{"id":' });
-  await expect(notice).toContainText("history won't be saved");
-  await game.fly();
-  await game.collect(1);
-  await game.end();
-  await game.tap('Home');
-  await expect(page.getByTestId('total-prizes')).toHaveText('1');
-  expect(await page.evaluate(() => localStorage.sessions)).toBe('[{"id":');
-
-  await game.tap('Settings');
-  await game.tap('Reset all data');
-  await game.confirm('Reset all data');
-  await expect(notice).toHaveCount(0);
-  expect(await game.stored('sessions')).toBeNull();
-});
-
-test('a full history says so, and keeps every old flight', async ({ game, page }) => {
-  const old = manySessions(Math.floor(1_799_999 / (Buffer.byteLength(JSON.stringify(TWO[0])) + 1)));
-  await game.open({ sessions: old });
-  await game.fly();
-  await game.collect(1);
-  await game.end();
-  await expect(page.getByRole('alert').filter({ visible: true })).toContainText('History is full');
-  expect(await page.evaluate(() => localStorage.sessions)).toBe(JSON.stringify(old));
 });

@@ -65,7 +65,7 @@ async function visitEveryScreen(game, page, inspect) {
   await game.tap('Back');
   await game.tap('History');
   await inspect('history');
-  await page.getByTestId('history-row').first().tap();
+  await game.tapOn(page.getByTestId('history-row').first());
   await inspect('detail');
   await game.tap('Back');
   await expect(game.heading('History')).toBeVisible();
@@ -111,4 +111,16 @@ test('axe finds nothing serious on any screen', async ({ game, page }) => {
       )
       .toEqual([]);
   });
+});
+
+test('a page says that more lies below, until its end is in view', async ({ game, page }) => {
+  const sign = page.getByText('More below').filter({ visible: true }).locator('..');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await game.open();
+  await expect(sign).toHaveCount(0);
+  await game.tap('How to Play');
+  await expect(sign).toHaveCSS('opacity', '1');
+  await page.mouse.move(422, 200);
+  await page.mouse.wheel(0, 5000);
+  await expect(sign).toHaveCSS('opacity', '0');
 });

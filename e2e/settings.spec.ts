@@ -22,14 +22,14 @@ async function slide(game, page, name, from, to) {
   await game.fingers.swipe(at(from), at(to));
 }
 
-const toggle = (page, name) => page.getByRole('switch', { name }).tap();
+const toggle = (game, name) => game.tapOn(game.control('switch', name));
 
 for (const [off, on, name] of [
   ['chime', 'vibration', 'Sound'],
   ['vibration', 'chime', 'Haptics'],
 ]) {
-  test(`with ${name} off, a collection has its ${on} and no ${off}`, async ({ game, page }) => {
-    await flyAfter(game, () => toggle(page, name));
+  test(`with ${name} off, a collection has its ${on} and no ${off}`, async ({ game }) => {
+    await flyAfter(game, () => toggle(game, name));
     await game.collect(1);
     expect([(await game.felt(off)).length, (await game.felt(on)).length]).toEqual([0, 1]);
   });
@@ -44,11 +44,11 @@ test('acceptance 8: Sirius is labelled, unless Star labels is off', async ({ gam
     return ink;
   };
   expect(await inkAfter(() => undefined)).toBeGreaterThan(50);
-  expect(await inkAfter(() => toggle(page, 'Star labels'))).toBeLessThan(15);
+  expect(await inkAfter(() => toggle(game, 'Star labels'))).toBeLessThan(15);
 });
 
-test('with Invert pitch on, dragging up drops the nose', async ({ game, page }) => {
-  await flyAfter(game, () => toggle(page, 'Invert pitch'));
+test('with Invert pitch on, dragging up drops the nose', async ({ game }) => {
+  await flyAfter(game, () => toggle(game, 'Invert pitch'));
   const before = await game.radar();
   await game.steer(0, -50);
   await game.run(600);
@@ -66,6 +66,23 @@ test('the sliders set the volume and the rate of turn', async ({ game, page }) =
   await game.steer(50, 0);
   await game.run(1000);
   expect(before.right - (await game.radar()).right).toBeGreaterThan(55);
+});
+
+test('a scroll that starts on a slider scrolls the page, and a tap or a key moves the slider', async ({
+  game,
+  page,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await game.open();
+  await game.tap('Settings');
+  const volume = game.control('slider', 'Master volume');
+  const { x, y, height } = await volume.boundingBox();
+  await game.fingers.swipe({ x: x + 20, y: y + height / 2 }, { x: x + 8, y: y - 120 });
+  await expect.poll(async () => (await volume.boundingBox()).y).toBeLessThan(y - 80);
+  await expect(volume).toHaveAttribute('aria-valuetext', '80%');
+  await game.tapOn(volume);
+  await volume.press('ArrowRight');
+  await expect(volume).toHaveAttribute('aria-valuetext', '55%');
 });
 
 test('Reset all data asks, and then clears history and settings', async ({ game, page }) => {

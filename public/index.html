@@ -23,8 +23,13 @@
       #root {
         display: flex;
       }
-      /* These take sideways drags, and leave upright ones to scroll the page. */
-      [role='slider'],
+      #launch-message {
+        margin: auto;
+        padding: 16px;
+        color: #ff9d4d;
+        font: 15px monospace;
+      }
+      /* A row takes sideways drags, and leaves upright ones to scroll the list. */
       [data-testid='swipeable'] * {
         touch-action: pan-y !important;
       }
@@ -32,6 +37,6 @@
   </head>
   <body>
     <noscript>This game needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><p id="launch-message" role="alert"></p></div>
   </body>
 </html>

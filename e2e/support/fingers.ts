@@ -24,6 +24,10 @@ export async function fingersOn(page) {
       down.clear();
       await send('touchCancel', []);
     },
+    async tap({ x, y }) {
+      await this.press('tap', x, y);
+      await this.lift('tap');
+    },
     async swipe(from, to, steps = 12) {
       await this.press('swipe', from.x, from.y);
       for (let step = 1; step <= steps; step++) {
@@ -39,4 +43,9 @@ export async function fingersOn(page) {
       await this.lift('swipe');
     },
   };
+}
+
+export async function middleOf(control) {
+  const { x, y, width, height } = await control.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
 }

@@ -13,11 +13,18 @@ function recordFeedback() {
   navigator.vibrate = () => window.felt.push({ name: 'vibration' }) > 0;
 }
 
-/** Every test also fails on an uncaught error, or on a request that leaves the page's origin. */
+/**
+ * Every test also fails on an uncaught error, on a gesture that is used after its view has gone, or
+ * on a request that leaves the page's origin.
+ */
 export const test = base.extend({
   game: async ({ page, baseURL }, run) => {
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.stack));
+    page.on(
+      'console',
+      (line) => /No handler for tag/.test(line.text()) && faults.push(line.text()),
+    );
     page.on('request', (request) => {
       if (new URL(request.url()).origin !== baseURL)
         faults.push(`Outside request: ${request.url()}`);

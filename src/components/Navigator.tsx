@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 
 import { APP_NAME } from '@/constants/texts';
 import { COLORS } from '@/constants/theme';
+import { tapGuard } from '@/hooks/useTaps';
 
 import type { Routes } from './routes';
 import { FlightScreen } from './screens/FlightScreen';
@@ -36,6 +37,7 @@ export function Navigator({ isFirstLaunch }: { readonly isFirstLaunch: boolean }
     <NavigationContainer
       theme={THEME}
       initialState={isFirstLaunch ? FIRST_LAUNCH : undefined}
+      onStateChange={tapGuard.noteViewChange}
       documentTitle={{ formatter: () => APP_NAME }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

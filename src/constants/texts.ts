@@ -4,6 +4,7 @@ export const MESSAGES = {
   catalogFailed: 'Star data could not be loaded — reinstall the app',
   launchFailed: 'The game could not be loaded — reload the page',
   historyEmpty: 'No flights yet — tap Fly to start.',
+  historyUnknown: 'Your flights will show here once they load.',
   tooShort: 'This flight was too short to save.',
 } as const;
 

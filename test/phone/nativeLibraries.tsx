@@ -9,10 +9,11 @@ import './screen';
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
 
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
-jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-font', () => ({ __esModule: true, loadAsync: async () => undefined }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('../stores').faultyStore(),
 );
 jest.mock('@/modules/render/art', () => ({
+  __esModule: true,
   loadArt: async () => jest.requireActual('../drawing').art,
 }));

@@ -5,7 +5,7 @@ import { Button } from '../ui/Button';
 import { Overlay } from '../ui/Overlay';
 import { shared } from '../ui/sharedStyles';
 import { StorageNotice } from '../ui/StorageNotice';
-import { FlightTouch } from '../ui/Touch';
+import { GestureTouch } from '../ui/Touch';
 
 interface Props {
   readonly onResume: () => void;
@@ -17,9 +17,9 @@ export function PauseOverlay({ onResume, onHowToPlay, onEnd }: Props): ReactElem
   return (
     <Overlay title="Paused">
       <View style={shared.stack}>
-        <Button touch={FlightTouch} title="Resume" tone="primary" onPress={onResume} />
-        <Button touch={FlightTouch} title="How to Play" onPress={onHowToPlay} />
-        <Button touch={FlightTouch} title="End Session" onPress={onEnd} />
+        <Button touch={GestureTouch} title="Resume" tone="primary" onPress={onResume} />
+        <Button touch={GestureTouch} title="How to Play" onPress={onHowToPlay} />
+        <Button touch={GestureTouch} title="End Session" onPress={onEnd} />
       </View>
       <StorageNotice />
     </Overlay>

@@ -1,14 +1,13 @@
-import { memo, type ReactElement, useRef, useState } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { QUESTIONS } from '@/constants/texts';
 import { COLORS, SPACE } from '@/constants/theme';
-import { useLogbook } from '@/hooks/useLogbook';
+import { useTaps } from '@/hooks/useTaps';
 import { dateText, durationText, prizesText } from '@/models/format';
 import type { Session } from '@/models/session';
 
-import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { shared } from '../ui/sharedStyles';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
@@ -39,60 +38,63 @@ const renderUnderlay = (): ReactElement => (
   </View>
 );
 
+/** A deletion that the player has yet to confirm. */
+export interface Deletion {
+  readonly session: Session;
+  /** For a row that stays. Closing one that is being removed updates a gesture that is gone. */
+  readonly closeRow: () => void;
+}
+
 interface Props {
   readonly session: Session;
   readonly onOpen: (session: Session) => void;
+  readonly onAsk: (deletion: Deletion) => void;
 }
 
-export const HistoryRow = memo(function HistoryRow({ session, onOpen }: Props): ReactElement {
-  const logbook = useLogbook();
+export const HistoryRow = memo(function HistoryRow({
+  session,
+  onOpen,
+  onAsk,
+}: Props): ReactElement {
+  const swipes = useTaps();
   const swipeable = useRef<SwipeableMethods>(null);
   // A mouse that swipes the row also clicks it.
   const isSwiped = useRef(false);
-  const [isAsking, setAsking] = useState(false);
-  const ask = (): void => setAsking(true);
-  const close = (): void => {
-    setAsking(false);
-    swipeable.current?.close();
+  const closeRow = (): void => swipeable.current?.close();
+  const ask = (): void => onAsk({ session, closeRow });
+  const beginSwipe = (): void => {
+    isSwiped.current = true;
+    swipes.begin();
   };
 
   return (
-    <>
-      <Swipeable
-        ref={swipeable}
-        testID="swipeable"
-        renderRightActions={renderUnderlay}
-        overshootRight={false}
-        dragOffsetFromLeft={NEVER_PT}
-        onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-        onSwipeableClose={() => (isSwiped.current = false)}
-        onSwipeableWillOpen={ask}
-        containerStyle={styles.bleed}
-        childrenContainerStyle={styles.opaque}
+    <Swipeable
+      ref={swipeable}
+      testID="swipeable"
+      renderRightActions={renderUnderlay}
+      overshootRight={false}
+      dragOffsetFromLeft={NEVER_PT}
+      onSwipeableOpenStartDrag={beginSwipe}
+      onSwipeableClose={() => (isSwiped.current = false)}
+      onSwipeableWillOpen={() => (swipes.end() ? ask() : closeRow())}
+      containerStyle={styles.bleed}
+      childrenContainerStyle={styles.opaque}
+    >
+      <Touch
+        testID="history-row"
+        onPress={() => isSwiped.current || onOpen(session)}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={ask}
+        style={shared.ruled}
       >
-        <Touch
-          testID="history-row"
-          onPress={() => isSwiped.current || onOpen(session)}
-          accessibilityActions={ACTIONS}
-          onAccessibilityAction={ask}
-          style={shared.ruled}
-        >
-          <View style={shared.pair}>
-            <Text style={shared.shrink}>{dateText(session.startedAt)}</Text>
-            <Text variant="strong" style={styles.prizes}>
-              {prizesText(session.prizes)}
-            </Text>
-          </View>
-          <Text variant="muted">{durationText(session.durationSec)}</Text>
-        </Touch>
-      </Swipeable>
-      {isAsking && (
-        <ConfirmDialog
-          question={deleteFlight}
-          onConfirm={() => void logbook.deleteSession(session.id)}
-          onClose={close}
-        />
-      )}
-    </>
+        <View style={shared.pair}>
+          <Text style={shared.shrink}>{dateText(session.startedAt)}</Text>
+          <Text variant="strong" style={styles.prizes}>
+            {prizesText(session.prizes)}
+          </Text>
+        </View>
+        <Text variant="muted">{durationText(session.durationSec)}</Text>
+      </Touch>
+    </Swipeable>
   );
 });

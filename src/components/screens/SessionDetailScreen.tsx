@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { QUESTIONS } from '@/constants/texts';
 import { useLogbook } from '@/hooks/useLogbook';
 import { dateText } from '@/models/format';
 
@@ -13,6 +12,8 @@ import { Page } from '../ui/Page';
 import { Screen } from '../ui/Screen';
 import { SessionFacts } from '../ui/SessionFacts';
 import { Text } from '../ui/Text';
+
+import { deleteQuestion } from './deleteQuestion';
 
 export function SessionDetailScreen({
   navigation,
@@ -36,7 +37,7 @@ export function SessionDetailScreen({
         <Text variant="small">ID {session.id}</Text>
       </Page>
       <Footer>
-        <ConfirmButton question={QUESTIONS.deleteFlight} onConfirm={deleteAndLeave} />
+        <ConfirmButton question={deleteQuestion(session)} onConfirm={deleteAndLeave} />
       </Footer>
     </Screen>
   );

@@ -9,9 +9,9 @@ import type { Settings } from '@/models/settings';
 import type { ScreenProps } from '../routes';
 import { ConfirmButton } from '../ui/ConfirmButton';
 import { Page } from '../ui/Page';
+import { PinnedStorageNotice } from '../ui/PinnedStorageNotice';
 import { Screen } from '../ui/Screen';
 import { SliderRow } from '../ui/SliderRow';
-import { StorageNotice } from '../ui/StorageNotice';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
 
@@ -34,7 +34,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   return (
     <Screen title="Settings" onBack={() => navigation.goBack()}>
       <Page>
-        <StorageNotice />
         <View>
           {TOGGLES.map(([key, name]) => (
             <Toggle
@@ -64,6 +63,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         </View>
         <Text variant="small">{STAR_DATA_CREDIT}</Text>
       </Page>
+      <PinnedStorageNotice />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ const TONES = {
   primary: { ground: COLORS.gold, border: COLORS.gold, ink: COLORS.onGold },
   plain: { ground: COLORS.surface, border: COLORS.hairline, ink: COLORS.text },
   danger: { ground: COLORS.surface, border: COLORS.hairline, ink: COLORS.danger },
+  disabled: { ground: COLORS.background, border: COLORS.hairline, ink: COLORS.muted },
 } as const;
 
 const styles = StyleSheet.create({
@@ -21,13 +22,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s + SPACE.xs,
   },
+  disabled: { borderStyle: 'dashed' },
   title: { textAlign: 'center' },
 });
 
 interface Props {
   readonly title: string;
   readonly onPress: () => void;
-  readonly tone?: keyof typeof TONES;
+  readonly tone?: Exclude<keyof typeof TONES, 'disabled'>;
   readonly disabled?: boolean;
   readonly touch?: ComponentType<TouchProps>;
 }
@@ -39,13 +41,17 @@ export function Button({
   disabled,
   touch: Target = Touch,
 }: Props): ReactElement {
-  const { ground, border, ink } = TONES[tone];
+  const { ground, border, ink } = TONES[disabled ? 'disabled' : tone];
   return (
     <Target
       aria-label={title}
       onPress={onPress}
       disabled={disabled}
-      style={[styles.button, { backgroundColor: ground, borderColor: border }]}
+      style={[
+        styles.button,
+        disabled && styles.disabled,
+        { backgroundColor: ground, borderColor: border },
+      ]}
     >
       <Text variant="strong" style={[styles.title, { color: ink }]}>
         {title}

@@ -11,11 +11,15 @@ interface Props {
 /** A button that deletes something, and asks first. */
 export function ConfirmButton({ question, onConfirm }: Props): ReactElement {
   const [isAsking, setAsking] = useState(false);
+  const confirm = (): void => {
+    setAsking(false);
+    onConfirm();
+  };
   return (
     <>
       <Button title={question.action} tone="danger" onPress={() => setAsking(true)} />
       {isAsking && (
-        <ConfirmDialog question={question} onConfirm={onConfirm} onClose={() => setAsking(false)} />
+        <ConfirmDialog question={question} onConfirm={confirm} onCancel={() => setAsking(false)} />
       )}
     </>
   );

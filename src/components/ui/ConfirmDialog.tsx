@@ -8,6 +8,8 @@ import { Text } from './Text';
 
 export interface Question {
   readonly title: string;
+  /** What the question is about, where the title cannot say. */
+  readonly subject?: string;
   readonly message: string;
   readonly action: string;
 }
@@ -15,28 +17,24 @@ export interface Question {
 interface Props {
   readonly question: Question;
   readonly onConfirm: () => void;
-  /** Called whichever way the question is answered. */
-  readonly onClose: () => void;
+  readonly onCancel: () => void;
 }
 
-export function ConfirmDialog({ question, onConfirm, onClose }: Props): ReactElement {
-  const confirm = (): void => {
-    onClose();
-    onConfirm();
-  };
+export function ConfirmDialog({ question, onConfirm, onCancel }: Props): ReactElement {
   return (
     <Modal
       transparent
       aria-label={question.title}
-      onRequestClose={onClose}
+      onRequestClose={onCancel}
       // Otherwise iOS would turn the screen upright for it.
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
     >
       <Overlay title={question.title}>
+        {question.subject && <Text>{question.subject}</Text>}
         <Text variant="muted">{question.message}</Text>
         <View style={shared.stack}>
-          <Button title={question.action} tone="danger" onPress={confirm} />
-          <Button title="Cancel" onPress={onClose} />
+          <Button title={question.action} tone="danger" onPress={onConfirm} />
+          <Button title="Cancel" onPress={onCancel} />
         </View>
       </Overlay>
     </Modal>

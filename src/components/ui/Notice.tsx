@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
 
 export function Notice({ children }: { readonly children: string }): ReactElement {
   return (
-    <Text role="alert" style={styles.notice}>
+    <Text role="alert" aria-live="polite" style={styles.notice}>
       {children}
     </Text>
   );

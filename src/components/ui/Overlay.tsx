@@ -1,23 +1,30 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, CORNER_RADIUS_PT, SPACE } from '@/constants/theme';
+import { useCovering } from '@/hooks/useTaps';
 
-import { Page } from './Page';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 
 const styles = StyleSheet.create({
-  scrim: { backgroundColor: COLORS.scrim },
-  page: { justifyContent: 'center', maxWidth: 380 },
+  scrim: {
+    justifyContent: 'center',
+    alignItems: 'center',
+    backgroundColor: COLORS.scrim,
+    pointerEvents: 'box-none',
+  },
   panel: {
-    gap: SPACE.m,
-    padding: SPACE.m,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 348,
     backgroundColor: COLORS.background,
     borderWidth: 1,
     borderColor: COLORS.hairline,
     borderRadius: CORNER_RADIUS_PT,
   },
+  content: { gap: SPACE.m, paddingHorizontal: SPACE.m },
 });
 
 interface Props {
@@ -25,18 +32,26 @@ interface Props {
   readonly children: ReactNode;
 }
 
-/** A titled panel over a dimmed screen. */
+/** A titled panel over a dimmed screen. A touch outside the panel reaches what lies beneath. */
 export function Overlay({ title, children }: Props): ReactElement {
+  useCovering();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const clearance = {
+    paddingTop: top + SPACE.m,
+    paddingRight: right + SPACE.m,
+    paddingBottom: bottom + SPACE.m,
+    paddingLeft: left + SPACE.m,
+  };
   return (
-    <SafeAreaView accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.scrim]}>
-      <Page style={styles.page}>
-        <View style={styles.panel}>
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.scrim, clearance]}>
+      <View style={styles.panel}>
+        <Scroller style={styles.content}>
           <Text variant="heading" role="heading">
             {title}
           </Text>
           {children}
-        </View>
-      </Page>
-    </SafeAreaView>
+        </Scroller>
+      </View>
+    </View>
   );
 }

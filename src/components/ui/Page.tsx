@@ -1,28 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 
+import { Scroller } from './Scroller';
 import { shared } from './sharedStyles';
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingVertical: SPACE.m, gap: SPACE.l },
-});
+const styles = StyleSheet.create({ content: { gap: SPACE.l } });
 
-interface Props {
-  readonly children: ReactNode;
-  readonly style?: StyleProp<ViewStyle>;
-}
-
-/** A centred column that scrolls when it must, by keyboard too. */
-export function Page({ children, style }: Props): ReactElement {
-  return (
-    <ScrollView
-      tabIndex={0}
-      alwaysBounceVertical={false}
-      contentContainerStyle={[shared.column, styles.content, style]}
-    >
-      {children}
-    </ScrollView>
-  );
+/** A screen's centred column. */
+export function Page({ children, style }: ComponentProps<typeof Scroller>): ReactElement {
+  return <Scroller style={[shared.column, styles.content, style]}>{children}</Scroller>;
 }

@@ -4,21 +4,16 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { COLORS, SPACE } from '@/constants/theme';
 
+import { chevron, Drawing } from './Drawing';
 import { shared } from './sharedStyles';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
+const BACK_ICON = [chevron(2, 0, COLORS.text, -90)];
+
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56 },
   back: { alignItems: 'center', marginLeft: -SPACE.m },
-  chevron: {
-    width: 12,
-    height: 12,
-    borderLeftWidth: 2,
-    borderBottomWidth: 2,
-    borderColor: COLORS.text,
-    transform: [{ translateX: 3 }, { rotate: '45deg' }],
-  },
 });
 
 interface Props {
@@ -33,7 +28,7 @@ export function Screen({ title, onBack, children }: Props): ReactElement {
       <View style={[shared.column, styles.header]}>
         {onBack && (
           <Touch aria-label="Back" onPress={onBack} style={styles.back}>
-            <View style={styles.chevron} />
+            <Drawing shapes={BACK_ICON} width={16} height={16} />
           </Touch>
         )}
         <Text variant="heading" role="heading" style={shared.shrink}>

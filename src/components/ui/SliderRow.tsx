@@ -1,27 +1,17 @@
-import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, MIN_TOUCH_PT } from '@/constants/theme';
 import { clamp } from '@/models/scalar';
 
 import { shared } from './sharedStyles';
+import { Slider } from './Slider';
+import type { SliderProps } from './sliderProps';
 import { Text } from './Text';
 
-const styles = StyleSheet.create({
-  row: { paddingBottom: 0 },
-  slider: { height: MIN_TOUCH_PT },
-});
+const styles = StyleSheet.create({ row: { paddingBottom: 0 } });
 
-interface Props {
-  readonly name: string;
-  readonly value: number;
-  readonly valueText: string;
-  readonly range: { readonly min: number; readonly max: number; readonly step: number };
-  readonly onChange: (value: number) => void;
-}
-
-export function SliderRow({ name, value, valueText, range, onChange }: Props): ReactElement {
+export function SliderRow(props: SliderProps): ReactElement {
+  const { name, valueText, range, onChange } = props;
   // A native slider counts in single precision, and can end a hair outside its range.
   const change = (raw: number): void =>
     onChange(clamp(Number(raw.toFixed(2)), range.min, range.max));
@@ -31,23 +21,7 @@ export function SliderRow({ name, value, valueText, range, onChange }: Props): R
         <Text style={shared.shrink}>{name}</Text>
         <Text variant="strong">{valueText}</Text>
       </View>
-      <Slider
-        aria-label={name}
-        aria-valuemin={range.min}
-        aria-valuemax={range.max}
-        aria-valuenow={value}
-        aria-valuetext={valueText}
-        value={value}
-        minimumValue={range.min}
-        maximumValue={range.max}
-        step={range.step}
-        tapToSeek
-        onValueChange={change}
-        minimumTrackTintColor={COLORS.text}
-        maximumTrackTintColor={COLORS.hairline}
-        thumbTintColor={COLORS.text}
-        style={styles.slider}
-      />
+      <Slider {...props} onChange={change} />
     </View>
   );
 }

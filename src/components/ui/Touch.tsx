@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type StyleProp,
   StyleSheet,
@@ -7,9 +8,14 @@ import {
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
-import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  type TapGestureConfig,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 
 import { MIN_TOUCH_PT, PRESSED_OPACITY } from '@/constants/theme';
+import { useTaps } from '@/hooks/useTaps';
 
 import { stopGhostClicks } from './ghostClicks';
 
@@ -28,13 +34,18 @@ export interface TouchProps extends Omit<ViewProps, 'style'> {
   readonly children: ReactNode;
 }
 
-/** Large enough for a thumb, and dimmed while pressed. */
-export function Touch({ style, ...props }: TouchProps): ReactElement {
+/** Large enough for a thumb, dimmed while pressed, and deaf to slips. */
+export function Touch({ onPress, style, ...props }: TouchProps): ReactElement {
+  const taps = useTaps();
+  const begin = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void =>
+    taps.begin(pageX === undefined ? undefined : { x: pageX, y: pageY });
   return (
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
+      onPressIn={begin}
+      onPress={() => taps.end() && onPress()}
+      style={({ pressed }) => [styles.target, style, pressed && styles.dimmed]}
     />
   );
 }
@@ -43,17 +54,26 @@ export function Touch({ style, ...props }: TouchProps): ReactElement {
  * A touch target that also works while other fingers are on the flight controls. On Android neither
  * React Native's Pressable nor gesture-handler's does, so this one is a tap gesture.
  */
-export function FlightTouch({ onPress, style, ...props }: TouchProps): ReactElement {
+export function GestureTouch({
+  onPress,
+  style,
+  isUrgent,
+  ...props
+}: TouchProps & { readonly isUrgent?: boolean }): ReactElement {
+  const taps = useTaps(isUrgent);
   const [isPressed, setPressed] = useState(false);
   const config = useMemo(
-    () => ({
+    (): TapGestureConfig => ({
       runOnJS: true,
       maxDuration: SLOWEST_TAP_MS,
-      onBegin: () => setPressed(true),
-      onActivate: () => onPress(),
+      onBegin: ({ absoluteX, absoluteY }) => {
+        taps.begin({ x: absoluteX, y: absoluteY });
+        setPressed(true);
+      },
+      onActivate: () => taps.end() && onPress(),
       onFinalize: () => setPressed(false),
     }),
-    [onPress],
+    [taps, onPress],
   );
   const tap = useTapGesture(config);
   return (
@@ -69,4 +89,9 @@ export function FlightTouch({ onPress, style, ...props }: TouchProps): ReactElem
       />
     </GestureDetector>
   );
+}
+
+/** A control of the running flight, which answers every tap at once. */
+export function FlightTouch(props: TouchProps): ReactElement {
+  return <GestureTouch {...props} isUrgent />;
 }

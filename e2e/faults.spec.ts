@@ -1,0 +1,105 @@
+import { expect } from '@playwright/test';
+
+import { fullHistory, manySessions } from '../test/sessions';
+
+import { test } from './support/test';
+
+const notice = (page) => page.getByRole('alert').filter({ visible: true });
+
+const breakWrites = (page) =>
+  page.evaluate(() => {
+    Storage.prototype.setItem = Storage.prototype.removeItem = () => {
+      throw new Error('The disk is full.');
+    };
+  });
+
+async function expectNotice(page, text) {
+  await expect(notice(page)).toContainText(text);
+  await expect(notice(page)).toBeInViewport({ ratio: 1 });
+  await page.screenshot({ path: test.info().outputPath('notice.png') });
+}
+
+test('damaged history is kept aside and reported once, and flights are saved', async ({
+  game,
+  page,
+}) => {
+  await game.open({ sessions: '[{"id":' });
+  await expectNotice(page, 'kept aside');
+  await game.fly();
+  await game.collect(1);
+  await game.end();
+  await game.relaunch();
+  await expect(page.getByTestId('total-prizes')).toHaveText('1');
+  await expect(notice(page)).toHaveCount(0);
+  expect(await page.evaluate(() => localStorage['sessions-damaged-1'])).toBe('[{"id":');
+});
+
+test('a full history says so before the next flight', async ({ game, page }) => {
+  await game.open({ sessions: fullHistory() });
+  await expectNotice(page, 'History is full');
+});
+
+test.describe('a change that cannot be stored is reported where the player is:', () => {
+  test.beforeEach(async ({ game, page }) => {
+    await page.setViewportSize({ width: 844, height: 390 });
+    await game.open({ sessions: manySessions(30) });
+    await breakWrites(page);
+  });
+
+  test('a deletion, deep in the list', async ({ game, page }) => {
+    await game.tap('History');
+    for (let swipe = 0; swipe < 3; swipe++) {
+      await game.fingers.swipe({ x: 400, y: 300 }, { x: 400, y: 70 });
+    }
+    await game.fingers.swipe({ x: 600, y: 200 }, { x: 300, y: 200 });
+    await game.confirm('Delete');
+    await expectNotice(page, "The deletion couldn't be saved");
+  });
+
+  test('a deletion, from the detail screen', async ({ game, page }) => {
+    await game.tap('History');
+    await game.tapOn(page.getByTestId('history-row').nth(8));
+    await game.tap('Delete');
+    await game.confirm('Delete');
+    await expectNotice(page, "The deletion couldn't be saved");
+  });
+
+  test('a setting, and a reset', async ({ game, page }) => {
+    await game.tap('Settings');
+    await game.tapOn(game.control('slider', 'Steering sensitivity'));
+    await expectNotice(page, "Your settings couldn't be saved");
+    await game.tap('Reset all data');
+    await game.confirm('Reset all data');
+    await expectNotice(page, "The deletion couldn't be saved");
+  });
+});
+
+test.describe('a launch ends in a message when', () => {
+  const NO_GAME = 'The game could not be loaded — reload the page';
+
+  test('CanvasKit fails', async ({ page }) => {
+    await page.route('**/canvaskit.wasm', (route) => route.abort());
+    await page.goto('/');
+    await expectNotice(page, NO_GAME);
+  });
+
+  for (const [file, message] of [
+    ['canvaskit.wasm', NO_GAME],
+    ['*400Regular*.ttf', 'Star data could not be loaded'],
+  ]) {
+    test(`${file} does not answer, and goes on when it does`, async ({ game, page }) => {
+      let arrive;
+      const arrival = new Promise((resolve) => (arrive = resolve));
+      await page.route(`**/${file}`, (route) => arrival.then(() => route.continue()));
+      await page.addInitScript(() => (localStorage.settings = '{}'));
+      const asked = page.waitForRequest(`**/${file}`);
+      await page.goto('/', { waitUntil: 'commit' });
+      await asked;
+      await game.run(10_000);
+      await expectNotice(page, message);
+      arrive();
+      await expect(game.button('Fly')).toBeEnabled();
+      await expect(page.getByRole('alert')).toHaveCount(0);
+    });
+  }
+});

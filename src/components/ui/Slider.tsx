@@ -1,0 +1,53 @@
+import NativeSlider from '@react-native-community/slider';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, MIN_TOUCH_PT } from '@/constants/theme';
+import { tapGuard } from '@/hooks/useTaps';
+
+import type { SliderProps } from './sliderProps';
+
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+const styles = StyleSheet.create({ slider: { height: MIN_TOUCH_PT } });
+
+/**
+ * The platform's slider, which leaves upright drags to the page. The view around it speaks to
+ * screen readers, because the library does not pass on VoiceOver's adjustments.
+ */
+export function Slider({ name, value, valueText, range, onChange }: SliderProps): ReactElement {
+  const isSlip = useRef(false);
+  // The native slider moves its own knob. Only a new one puts it back after a slip.
+  const [slips, setSlips] = useState(0);
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      accessibilityLabel={name}
+      accessibilityValue={{ text: valueText }}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        onChange(value + (actionName === 'increment' ? range.step : -range.step))
+      }
+      onTouchStart={({ nativeEvent: { pageX, pageY } }) => {
+        isSlip.current = tapGuard.isRepeat({ x: pageX, y: pageY });
+      }}
+    >
+      <NativeSlider
+        key={slips}
+        importantForAccessibility="no"
+        value={value}
+        minimumValue={range.min}
+        maximumValue={range.max}
+        step={range.step}
+        tapToSeek
+        onValueChange={(next) => isSlip.current || onChange(next)}
+        onSlidingComplete={() => isSlip.current && setSlips(slips + 1)}
+        minimumTrackTintColor={COLORS.text}
+        maximumTrackTintColor={COLORS.hairline}
+        thumbTintColor={COLORS.text}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
