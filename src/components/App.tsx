@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { COLORS } from '@/constants/theme';
+import { usePreparedSound } from '@/hooks/useFeedback';
 import { LogbookContext, useOpenedLogbook } from '@/hooks/useLogbook';
 import { useMenuFonts } from '@/hooks/useMenuFonts';
 import { SkyContext, useLoadedSky } from '@/hooks/useSky';
@@ -17,6 +18,7 @@ export function App(): ReactElement {
   const areFontsSettled = useMenuFonts();
   const launch = useOpenedLogbook();
   const sky = useLoadedSky();
+  usePreparedSound();
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { formatDuration } from 'date-fns/formatDuration';
 
-export function dateText(iso: string, uses24Hours = true): string {
+export function dateText(iso: string, uses24Hours: boolean): string {
   return format(iso, uses24Hours ? 'd MMM yyyy, HH:mm' : 'd MMM yyyy, h:mm a');
 }
 

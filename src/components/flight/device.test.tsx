@@ -14,6 +14,12 @@ const AT_REST = { frameCallbacks: 0, awakeLocks: 0, audible: 0 };
 beforeEach(withSmallSky);
 
 describe('sound and haptics', () => {
+  // First in the file, because the players outlive each test.
+  test('the players are made at launch, before any flight', async () => {
+    await player.launch();
+    expect(Object.keys(device.players)).toEqual(['ambient', 'warp', 'chime']);
+  });
+
   test("the player's own music is left playing, and nothing plays in the background", async () => {
     await takeOff();
     const mode = {

@@ -63,3 +63,15 @@ test('the canvas is opaque, and still a TextureView on Android', async () => {
     android: { surfaceType: 'TextureView' },
   });
 });
+
+test.each([
+  [24, /, \d\d:\d\d$/],
+  [12, /, \d\d?:\d\d [AP]M$/],
+])('History and its detail follow a %d-hour clock', async (hours, time) => {
+  device.uses24hourClock = hours === 24;
+  await takeOff();
+  await player.fly(6, 500);
+  for (const button of ['Pause', 'End Session', 'Home', 'History']) await player.tap(button);
+  await fireEvent.press(screen.getByText(time));
+  expect(screen.getAllByText(time)).toHaveLength(2);
+});

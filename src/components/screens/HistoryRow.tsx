@@ -4,8 +4,9 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 
 import { QUESTIONS } from '@/constants/texts';
 import { COLORS, SPACE } from '@/constants/theme';
+import { useDateText } from '@/hooks/useDateText';
 import { useTaps } from '@/hooks/useTaps';
-import { dateText, durationText, prizesText } from '@/models/format';
+import { durationText, prizesText } from '@/models/format';
 import type { Session } from '@/models/session';
 
 import { shared } from '../ui/sharedStyles';
@@ -57,6 +58,7 @@ export const HistoryRow = memo(function HistoryRow({
   onAsk,
 }: Props): ReactElement {
   const swipes = useTaps();
+  const dateText = useDateText();
   const swipeable = useRef<SwipeableMethods>(null);
   // A mouse that swipes the row also clicks it.
   const isSwiped = useRef(false);

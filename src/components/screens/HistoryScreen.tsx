@@ -2,6 +2,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { MESSAGES, QUESTIONS } from '@/constants/texts';
+import { useDateText } from '@/hooks/useDateText';
 import { useLogbook, useStored } from '@/hooks/useLogbook';
 import type { Session } from '@/models/session';
 
@@ -23,6 +24,7 @@ const SCREENS_MOUNTED = 3;
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
   const logbook = useLogbook();
   const sessions = useStored('sessions');
+  const dateText = useDateText();
   const isUnread = useStored('notice') === 'historyUnread';
   const [asked, setAsked] = useState<Deletion | null>(null);
   const open = useCallback(
@@ -53,7 +55,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
       )}
       {asked && (
         <ConfirmDialog
-          question={deleteQuestion(asked.session)}
+          question={deleteQuestion(asked.session, dateText)}
           onConfirm={() => {
             setAsked(null);
             void logbook.deleteSession(asked.session.id);

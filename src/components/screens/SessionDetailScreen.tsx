@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useDateText } from '@/hooks/useDateText';
 import { useLogbook } from '@/hooks/useLogbook';
-import { dateText } from '@/models/format';
 
 import type { ScreenProps } from '../routes';
 import { ConfirmButton } from '../ui/ConfirmButton';
@@ -20,6 +20,7 @@ export function SessionDetailScreen({
   route,
 }: ScreenProps<'SessionDetail'>): ReactElement {
   const logbook = useLogbook();
+  const dateText = useDateText();
   const { session } = route.params;
   const deleteAndLeave = (): void => {
     void logbook.deleteSession(session.id);
@@ -37,7 +38,7 @@ export function SessionDetailScreen({
         <Text variant="small">ID {session.id}</Text>
       </Page>
       <Footer>
-        <ConfirmButton question={deleteQuestion(session)} onConfirm={deleteAndLeave} />
+        <ConfirmButton question={deleteQuestion(session, dateText)} onConfirm={deleteAndLeave} />
       </Footer>
     </Screen>
   );

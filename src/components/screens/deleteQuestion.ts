@@ -1,9 +1,9 @@
 import { QUESTIONS } from '@/constants/texts';
-import { dateText, prizesText } from '@/models/format';
+import { prizesText } from '@/models/format';
 import type { Session } from '@/models/session';
 
 import type { Question } from '../ui/ConfirmDialog';
 
-export function deleteQuestion({ startedAt, prizes }: Session): Question {
+export function deleteQuestion({ startedAt, prizes }: Session, dateText: (iso: string) => string): Question {
   return { ...QUESTIONS.deleteFlight, subject: `${dateText(startedAt)}\n${prizesText(prizes)}` };
 }
