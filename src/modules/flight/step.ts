@@ -9,11 +9,11 @@ import { type FlightStats, NO_STATS } from '@/models/flightStats';
 import type { Prize } from '@/models/prize';
 import type { NamedStar } from '@/models/star';
 import { distance, distanceSqToSegment } from '@/models/vec3';
+import { nextLeg, planAhead, type Route, startRoute } from '@/modules/route/route';
 
 import type { Controls } from './controls';
 import { moveCamera } from './motion';
 import { advancePulse, type RadarReading, readRadar } from './radar';
-import { nextLeg, type Route, startRoute } from './route';
 import { tally } from './tally';
 
 export interface Flight {
@@ -65,10 +65,13 @@ export function stepFlight(
     distanceSqToSegment(flight.prize.position, from, camera.position) <= COLLECT_PC * COLLECT_PC;
   const stats = tally(flight.stats, { from, camera, elapsedSec, motionSec, collected }, namedStars);
 
+  const context = { camera, namedStars, passed: stats.namedStarsPassed, clearView };
   let { prize, route } = flight;
   if (collected || distance(camera.position, prize.position) > RESPAWN_PC) {
-    route = nextLeg(route, { camera, namedStars, passed: stats.namedStarsPassed, clearView });
+    route = nextLeg(route, context);
     prize = prizeOf(route, stats.elapsedSec);
+  } else {
+    route = planAhead(route, context);
   }
 
   const lastReading = prize === flight.prize ? flight.radar : null;

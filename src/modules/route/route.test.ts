@@ -14,8 +14,11 @@ import { nextLeg, startRoute } from './route';
 
 const localTo = (from, point) => toCameraFrame(point, from.position, axesOf(from.orientation));
 const offCentreDeg = (local) => Math.acos(local.z / length(local)) / RAD_PER_DEG;
+const { clearView } = layoutFor();
+
+/** The next prize for a ship that gave the route no time to plan. */
 const next = (from, value, namedStars = [], passed = []) =>
-  nextLeg({ seed: value }, { camera: from, namedStars, passed }).prize;
+  nextLeg(startRoute(START_CAMERA, value), { camera: from, namedStars, passed, clearView }).prize;
 
 function expectLegal(local) {
   expect(length(local)).toBeGreaterThanOrEqual(40 - 1e-9);
@@ -65,7 +68,7 @@ test('far out, the route bends toward the Sun', () => {
 });
 
 test('the route leads past a named star, unless that was passed already', () => {
-  const star = { name: 'Beacon', ...fromStart({ x: 8, z: 30 }) };
+  const star = { id: 7, name: 'Beacon', mag: 1, ...fromStart({ x: -6, y: 6, z: 30 }) };
   const timesLedPast = (passed) =>
     Array.from({ length: 100 }, (_, value) => next(START_CAMERA, value, [star], passed)).filter(
       (prize) => distanceSqToSegment(star, ORIGIN, prize) < 25,
