@@ -14,11 +14,4 @@ describe('the steering law', () => {
       pitch: expect.closeTo(pitch, 9),
     });
   });
-
-  test('the rate that a thumb can reach falls with sensitivity, and never rises', () => {
-    const rates = [0.5, 1, 2].map(
-      (sensitivity) => controlsAt(0, null, { sensitivity }).reachableRate,
-    );
-    expect(rates).toEqual([0.75, 1.5, 1.5]);
-  });
 });

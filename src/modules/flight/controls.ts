@@ -14,8 +14,6 @@ export type SteeringSettings = Pick<Settings, 'sensitivity' | 'invertPitch'>;
 export interface Controls {
   readonly throttle: number;
   readonly turn: TurnRates;
-  /** The fastest turn that a thumb can comfortably reach, in radians a second. */
-  readonly reachableRate: number;
 }
 
 function turnRate(offsetPt: number, sensitivity: number): number {
@@ -31,9 +29,5 @@ function turnRates(offset: Point, { sensitivity, invertPitch }: SteeringSettings
 }
 
 export function controlsFrom({ stick, throttle }: Thumbs, settings: SteeringSettings): Controls {
-  return {
-    throttle,
-    turn: stick ? turnRates(stick.offset, settings) : NOT_TURNING,
-    reachableRate: MAX_TURN_RAD_PER_SEC * Math.min(1, settings.sensitivity),
-  };
+  return { throttle, turn: stick ? turnRates(stick.offset, settings) : NOT_TURNING };
 }

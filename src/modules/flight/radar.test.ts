@@ -169,6 +169,8 @@ describe('the cues', () => {
     [67, 50, 1.5, true, false],
     [30, 15, 0.54, false, true],
     [30, 15, 1.5, false, false],
+    [41, 15, 0, false, true],
+    [42, 15, 0, false, false],
   ])(
     'at 30° and %d pc, %d pc/s and %d rad/s, "slow down" goes from %s to %s',
     (pc, speed, rate, was, is) => {
@@ -176,6 +178,22 @@ describe('the cues', () => {
       expect(read(local, { isTooFast: was }, speed, rate).isTooFast).toBe(is);
     },
   );
+
+  test('a hard turn is remembered, and fades by 0.2 rad/s each second', () => {
+    const turned = flownFor(flightToward(fromStart({ z: 60 })), controlsAt(0, { x: 60, y: 80 }), 0.1);
+    const later = flownFor(turned, controlsAt(0, { x: 10, y: 0 }), 2);
+    expect([turned, later].map(({ recentTurnRate }) => recentTurnRate)).toEqual(
+      [1.2, 0.8].map((rate) => expect.closeTo(rate)),
+    );
+  });
+
+  test.each([
+    [45, true],
+    [125, false],
+  ])('at 15 pc/s with the prize 26 pc abeam, a %d pt drag is told to slow down: %s', (x, isTold) => {
+    const steps = hold(flightToward(fromStart({ x: 26 })), controlsAt(0.548, { x, y: 0 }), 0.5);
+    expect(steps.map(({ flight }) => flight.radar.isTooFast)).toEqual(steps.map(() => isTold));
+  });
 
   test('"slow down" goes at the speed that it asks for', () => {
     const local = { x: 9, z: -3 };

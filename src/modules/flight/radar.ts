@@ -11,7 +11,7 @@ import {
   RADAR_NEAR_PC,
   SLOW_DOWN,
 } from '@/constants/radar';
-import { type Camera, toCameraFrame } from '@/models/camera';
+import { type Camera, toCameraFrame, type TurnRates } from '@/models/camera';
 import { axesOf } from '@/models/quat';
 import { clamp, RAD_PER_DEG } from '@/models/scalar';
 import { length, type Vec3 } from '@/models/vec3';
@@ -49,6 +49,11 @@ function pinnedToRim(dot: Point, previous: RadarReading | null): Point {
   const side = Math.hypot(dot.x, dot.y) < ASTERN_RAD && previous ? previous.dot : dot;
   const radius = Math.hypot(side.x, side.y);
   return radius === 0 ? { x: 1, y: 0 } : { x: side.x / radius, y: side.y / radius };
+}
+
+/** How hard the pilot has lately been turning, in radians a second: a peak that fades. */
+export function rememberTurn(lastRate: number, { yaw, pitch }: TurnRates, elapsedSec: number): number {
+  return Math.max(Math.hypot(yaw, pitch), lastRate - SLOW_DOWN.fadeRadPerSecSq * elapsedSec);
 }
 
 /** `previous` is the last reading of the same prize, if there was one. */

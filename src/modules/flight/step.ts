@@ -1,6 +1,6 @@
 'worklet';
 
-import { MAX_STEP_SEC, MAX_TURN_RAD_PER_SEC, WARP_SOUND_REARM_SEC } from '@/constants/flight';
+import { MAX_STEP_SEC, WARP_SOUND_REARM_SEC } from '@/constants/flight';
 import { COLLECT_PC, RESPAWN_PC } from '@/constants/prize';
 import { type Camera, isWarp, START_CAMERA } from '@/models/camera';
 import type { ClearView } from '@/models/clearView';
@@ -13,13 +13,14 @@ import { nextLeg, planAhead, type Route, startRoute } from '@/modules/route/rout
 
 import type { Controls } from './controls';
 import { moveCamera } from './motion';
-import { advancePulse, type RadarReading, readRadar } from './radar';
+import { advancePulse, type RadarReading, readRadar, rememberTurn } from './radar';
 import { tally } from './tally';
 
 export interface Flight {
   readonly camera: Camera;
   readonly prize: Prize;
   readonly radar: RadarReading;
+  readonly recentTurnRate: number;
   readonly pulsePhase: number;
   readonly stats: FlightStats;
   readonly route: Route;
@@ -42,7 +43,8 @@ export function startFlight(seed: number): Flight {
   return {
     camera: START_CAMERA,
     prize,
-    radar: readRadar(START_CAMERA, prize.position, MAX_TURN_RAD_PER_SEC, null),
+    radar: readRadar(START_CAMERA, prize.position, 0, null),
+    recentTurnRate: 0,
     pulsePhase: 0,
     stats: NO_STATS,
     route,
@@ -75,7 +77,8 @@ export function stepFlight(
   }
 
   const lastReading = prize === flight.prize ? flight.radar : null;
-  const radar = readRadar(camera, prize.position, controls.reachableRate, lastReading);
+  const recentTurnRate = rememberTurn(flight.recentTurnRate, controls.turn, motionSec);
+  const radar = readRadar(camera, prize.position, recentTurnRate, lastReading);
   const inWarp = isWarp(camera.speed);
   const events: GameEvent[] = [];
   if (inWarp && flight.sinceWarpSec >= WARP_SOUND_REARM_SEC) events.push('warpEntered');
@@ -85,6 +88,7 @@ export function stepFlight(
       camera,
       prize,
       radar,
+      recentTurnRate,
       pulsePhase: advancePulse(flight.pulsePhase, radar.distancePc, elapsedSec),
       stats,
       route,
