@@ -3,11 +3,10 @@
 import { PLAN } from '@/constants/route';
 import type { ClearView } from '@/models/clearView';
 import type { Random } from '@/models/random';
-import { ORIGIN } from '@/models/vec3';
 
-import { legsPast } from './candidates';
-import { sameTurnCost, stanceAfter, thinSkyCost, turnHomeCost } from './costs';
-import { arrivalOf, type Leg, legTo, type Pose, runOf } from './leg';
+import { legsHome, legsPast } from './candidates';
+import { bearingsFrom, sameTurnCost, thinSkyCost, turnHomeCost } from './costs';
+import { arrivalOf, type Leg, type Pose, runOf } from './leg';
 import { type Interests, sightsFrom, worthAlong } from './sights';
 
 /** What legs are chosen for. */
@@ -36,33 +35,36 @@ export function stopAfter({ from, leg, opening, score }: Branch): Stop {
   return { pose: arrivalOf(leg, from), leg, opening, score };
 }
 
-/** Puts `branch` in its place in `ranking`, which is best first and keeps `limit` branches. */
-export function rankIn(ranking: Branch[], branch: Branch, limit: number): void {
-  let place = ranking.length;
+/** Puts `branch` in its place in `ranking`, which is best first and never grows past the beam. */
+function rankIn(ranking: Branch[], branch: Branch): void {
+  let place = Math.min(ranking.length, PLAN.width - 1);
   for (; place > 0 && ranking[place - 1]!.rank < branch.rank; place--) {
-    if (place < limit) ranking[place] = ranking[place - 1]!;
+    ranking[place] = ranking[place - 1]!;
   }
-  if (place < limit) ranking[place] = branch;
+  ranking[place] = branch;
 }
 
-/** The best few ways on from a stop, best first. There is always one. */
+/** The best of `rivals` and of the ways on from a stop, best first. There is always one. */
 export function branchesFrom(
   stop: Stop,
   fan: readonly Leg[],
   outlook: Outlook,
   random: Random,
+  rivals: readonly Branch[],
 ): Branch[] {
+  const best = rivals.slice();
   const from = stop.pose;
   const sights = sightsFrom(from, outlook);
-  const sun = legTo(ORIGIN, from);
-  const best: Branch[] = [];
-  for (const leg of fan.concat(legsPast(sights, outlook.clearView, random))) {
+  const bearings = bearingsFrom(from);
+  const { clearView } = outlook;
+  const legs = fan.concat(legsPast(sights, clearView, random), legsHome(bearings.sun, clearView));
+  for (const leg of legs) {
     const run = runOf(leg);
-    const stance = stanceAfter(leg, run, sun);
-    const cost = sameTurnCost(leg, stop.leg) + thinSkyCost(stance);
+    const cost = sameTurnCost(leg, stop.leg) + thinSkyCost(leg, run, bearings);
     const score = stop.score + worthAlong(run, sights) - cost;
-    const rank = score - turnHomeCost(stance);
-    rankIn(best, { leg, from, opening: stop.opening ?? leg, score, rank }, PLAN.legsPerStop);
+    const rank = score - turnHomeCost(leg, run, bearings);
+    if (best.length === PLAN.width && rank <= best[PLAN.width - 1]!.rank) continue;
+    rankIn(best, { leg, from, opening: stop.opening ?? leg, score, rank });
   }
   return best;
 }

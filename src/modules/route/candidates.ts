@@ -5,6 +5,7 @@ import { LEG, PLAN } from '@/constants/route';
 import type { ClearView } from '@/models/clearView';
 import type { Random } from '@/models/random';
 import { FULL_TURN_RAD, lerp, RAD_PER_DEG } from '@/models/scalar';
+import type { Vec3 } from '@/models/vec3';
 
 import { type Leg, legAt, madeLegal, startsInPlainView } from './leg';
 import type { Sight } from './sights';
@@ -50,4 +51,9 @@ export function legsPast(sights: readonly Sight[], clearView: ClearView, random:
     if (startsInPlainView(leg, clearView, LEG.slackPt)) legs.push(leg);
   }
   return legs;
+}
+
+/** The longest leg toward the Sun, if that is in plain view. It brings a lost ship home soonest. */
+export function legsHome(sun: Vec3, clearView: ClearView): Leg[] {
+  return startsInPlainView(sun, clearView, LEG.slackPt) ? [madeLegal(sun)] : [];
 }

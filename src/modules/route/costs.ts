@@ -1,48 +1,65 @@
 'worklet';
 
-import { SCORE, STRAY } from '@/constants/route';
+import { GALACTIC_POLE_DEG, SCORE, STRAY } from '@/constants/route';
+import { toCameraFrame } from '@/models/camera';
+import { axesOf } from '@/models/quat';
 import { RAD_PER_DEG } from '@/models/scalar';
-import type { Vec3 } from '@/models/vec3';
+import { fromEquatorial, ORIGIN, type Vec3 } from '@/models/vec3';
 
-import type { Leg, Run } from './leg';
+import type { Leg, Pose, Run } from './leg';
 
 const SAME_TURN_COS = Math.cos(SCORE.sameTurnDeg * RAD_PER_DEG);
+const POLE = fromEquatorial(GALACTIC_POLE_DEG.rightAscension, GALACTIC_POLE_DEG.declination);
 
-/** How the ship stands to the Sun at the end of a leg. */
-export interface Stance {
-  /** How far it is past its nearest point to the Sun. Negative while it heads inward. */
-  readonly outwardPc: number;
-  /** How near to the Sun its line of flight passes. */
-  readonly abeamPc: number;
+/** The Sun, and the direction out of the Milky Way's disc, in the frame of a pose. */
+export interface Bearings {
+  readonly sun: Vec3;
+  readonly pole: Vec3;
 }
 
-/** `sun` is in the leg's frame. */
-export function stanceAfter(leg: Leg, run: Run, sun: Vec3): Stance {
-  const x = leg.x - sun.x;
-  const y = leg.y - sun.y;
-  const z = leg.z - sun.z;
-  const outwardPc = x * run.x + y * run.y + z * run.z;
-  return { outwardPc, abeamPc: Math.sqrt(Math.abs(x * x + y * y + z * z - outwardPc * outwardPc)) };
-}
-
-function strayCost(alongPc: number, acrossPc: number, freePc: number, scalePc: number): number {
-  const excess = (Math.sqrt(alongPc * alongPc + acrossPc * acrossPc) - freePc) / scalePc;
-  return excess > 0 ? excess * excess : 0;
-}
-
-/** The catalog thins with distance, so a ship that looks outward from far out sees few stars. */
-export function thinSkyCost({ outwardPc, abeamPc }: Stance): number {
-  const { aheadPc, freePc, scalePc } = STRAY.view;
-  return strayCost(outwardPc + aheadPc, abeamPc, freePc, scalePc);
-}
-
-/** Stands for the legs beyond the search: the tightest turn home is a circle toward the Sun. */
-export function turnHomeCost({ outwardPc, abeamPc }: Stance): number {
-  const { radiusPc, freePc, scalePc } = STRAY.turnHome;
-  return outwardPc > 0 ? strayCost(outwardPc, abeamPc - radiusPc, freePc - radiusPc, scalePc) : 0;
+export function bearingsFrom({ position, orientation }: Pose): Bearings {
+  const axes = axesOf(orientation);
+  return { sun: toCameraFrame(ORIGIN, position, axes), pole: toCameraFrame(POLE, ORIGIN, axes) };
 }
 
 export function sameTurnCost({ x, y }: Leg, last: Leg): number {
   const sizes = Math.sqrt((x * x + y * y) * (last.x * last.x + last.y * last.y));
   return x * last.x + y * last.y > SAME_TURN_COS * sizes ? SCORE.sameTurn : 0;
+}
+
+/** The catalog thins with distance from the Sun, and its far stars lie along the Milky Way. */
+export function thinSkyCost(leg: Leg, run: Run, { sun, pole }: Bearings): number {
+  const { fromSun, fromDisc } = STRAY;
+  const x = leg.x - sun.x;
+  const y = leg.y - sun.y;
+  const z = leg.z - sun.z;
+  const rise = run.x * pole.x + run.y * pole.y + run.z * pole.z;
+  const heightPc = x * pole.x + y * pole.y + z * pole.z + fromDisc.aheadPc * rise;
+  const fromSunPc = Math.sqrt(x * x + y * y + z * z);
+  // A lost ship makes for the Sun, and not for the plane.
+  const discShare = Math.min(1, (fromDisc.withinPc / fromSunPc) ** 2);
+  return (
+    fromSun.perPc * Math.max(0, fromSunPc - fromSun.freePc) +
+    discShare * fromDisc.perPc * Math.max(0, Math.abs(heightPc) - fromDisc.freePc)
+  );
+}
+
+/**
+ * Stands for the legs beyond the search. Named stars crowd round the Sun, so the best of those legs
+ * follow the tightest circle that passes through it.
+ */
+export function turnHomeCost(leg: Leg, run: Run, { sun }: Bearings): number {
+  const { radiusPc, perPcOutside, perPcInside, perRad, nearPc } = STRAY.turnHome;
+  const x = leg.x - sun.x;
+  const y = leg.y - sun.y;
+  const z = leg.z - sun.z;
+  const fromSunSq = x * x + y * y + z * z;
+  const outwardPc = x * run.x + y * run.y + z * run.z;
+  const abeamPc = Math.sqrt(Math.abs(fromSunSq - outwardPc * outwardPc));
+
+  // With the Sun inside that circle the ship would only orbit, and with it outside, fly far out.
+  const outsidePc = Math.sqrt(outwardPc * outwardPc + (abeamPc - radiusPc) ** 2) - radiusPc;
+  const perPc = outsidePc < 0 ? -perPcInside : outwardPc > 0 ? perPcOutside : 0;
+  const turnRad = Math.atan2(abeamPc, -outwardPc);
+  return perPc * outsidePc + perRad * turnRad * Math.min(1, Math.sqrt(fromSunSq) / nearPc);
 }

@@ -4,7 +4,7 @@ import { PLAN } from '@/constants/route';
 import type { ClearView } from '@/models/clearView';
 import { drawSeed, seededRandom } from '@/models/random';
 
-import { type Branch, branchesFrom, type Outlook, rankIn, type Stop, stopAfter } from './branch';
+import { type Branch, branchesFrom, type Outlook, type Stop, stopAfter } from './branch';
 import { fanOfLegs } from './candidates';
 import type { Leg } from './leg';
 
@@ -35,14 +35,18 @@ export function isFinished({ depth }: Plan): boolean {
 export function extendPlan(plan: Plan, outlook: Outlook): Plan {
   const { fan, depth, choice } = plan;
   const random = seededRandom(plan.seed);
-  const extended = plan.extended.slice();
-  for (const branch of branchesFrom(plan.open[0]!, fan, outlook, random)) {
-    rankIn(extended, branch, PLAN.width);
-  }
+  const extended = branchesFrom(plan.open[0]!, fan, outlook, random, plan.extended);
 
   const seed = drawSeed(random);
   const open = plan.open.slice(1);
   return open.length > 0
     ? { seed, fan, depth, open, extended, choice }
-    : { seed, fan, depth: depth + 1, open: extended.map(stopAfter), extended: [], choice: extended[0]!.opening };
+    : {
+        seed,
+        fan,
+        depth: depth + 1,
+        open: extended.map(stopAfter),
+        extended: [],
+        choice: extended[0]!.opening,
+      };
 }

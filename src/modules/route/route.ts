@@ -110,7 +110,7 @@ function plannedLeg({ ahead }: Route, { camera, clearView }: RouteContext): Leg 
 function improvisedLeg(route: Route, context: RouteContext, random: Random): Leg {
   const stop = { pose: context.camera, leg: route.leg, opening: null, score: 0 };
   const fan = fanOfLegs(context.clearView, random);
-  return branchesFrom(stop, fan, outlookOf(route, context), random)[0]!.leg;
+  return branchesFrom(stop, fan, outlookOf(route, context), random, [])[0]!.leg;
 }
 
 /** Places the next prize, at once and legally, however the ship got here. */

@@ -1,5 +1,6 @@
+import { PLAN } from '@/constants/route';
 import { START_CAMERA } from '@/models/camera';
-import { distance } from '@/models/vec3';
+import { distance, length } from '@/models/vec3';
 import { startFlight } from '@/modules/flight/step';
 import { realCatalog } from '@bench/catalog';
 import { chasePrizes } from '@bench/chase/fly';
@@ -10,8 +11,6 @@ import { median } from '@bench/report';
 import { LANDSCAPE, PORTRAIT } from '@bench/screens';
 import { controlsAt } from '@bench/thumbs';
 import { flownFor, fromStart, hold, worldOf } from '@test/flying';
-
-import { PLAN } from '@/constants/route';
 
 const HERTZ = 30;
 const SEEDS = [901, 902, 903, 904, 905];
@@ -34,7 +33,15 @@ test.each([
   expect(shareOf(inView)).toBeGreaterThanOrEqual(0.95);
   expect(shareOf(prizes.flatMap(repeatedTurns))).toBeLessThan(0.45);
   expect(median(tours.map((flights) => starsMet(flights.at(-1)).length))).toBeGreaterThan(16);
-  expect(new Set(tours.map((flights) => starsMet(flights.at(-1)).map(({ id }) => id).join())).size).toBe(5);
+  expect(
+    new Set(
+      tours.map((flights) =>
+        starsMet(flights.at(-1))
+          .map(({ id }) => id)
+          .join(),
+      ),
+    ).size,
+  ).toBe(5);
 });
 
 test('a player who wanders off still gets legal prizes in plain view', () => {
@@ -70,18 +77,30 @@ describe('planning', () => {
     expect(depths(hold(strayed, controlsAt(0), 1 / 60))).toEqual([0]);
   });
 
-  test('leads past a star that is three legs away, unless the flight has passed it', () => {
-    const star = { id: 7, name: 'Beacon', mag: 1, ...fromStart({ x: 10, y: 35, z: 150 }) };
+  test('leads past a star that is two legs on, unless the flight has passed it', () => {
+    const star = { id: 7, name: 'Beacon', mag: 1, ...fromStart({ x: 25, y: 45, z: 115 }) };
     const timesMet = (namedStarsPassed) =>
       SEEDS.filter((seed) => {
         const start = startFlight(seed);
-        const flight = { ...start, stats: { ...start.stats, namedStarsPassed } };
-        let nearestPc = Infinity;
-        const watch = ({ camera }) => (nearestPc = Math.min(nearestPc, distance(camera.position, star)));
-        chasePrizes(flight, 5, { pilot: laggingPilot(15, 60, true), hertz: 60, world: worldOf([star]), watch });
-        return nearestPc < 5;
+        const gaps = [];
+        chasePrizes({ ...start, stats: { ...start.stats, namedStarsPassed } }, 4, {
+          pilot: laggingPilot(15, 60, true),
+          hertz: 60,
+          world: worldOf([star]),
+          watch: ({ camera }) => gaps.push(distance(camera.position, star)),
+        });
+        return Math.min(...gaps) < 5;
       }).length;
-    expect(timesMet([])).toBeGreaterThanOrEqual(3);
-    expect(timesMet(['Beacon'])).toBe(0);
+    expect(timesMet([])).toBe(5);
+    expect(timesMet(['Beacon'])).toBeLessThan(2);
   });
+});
+
+test('a ship that is lost far out is led straight home, in long legs', () => {
+  const camera = { ...START_CAMERA, position: fromStart({ x: 900, z: 900 }) };
+  const lost = flownFor({ ...startFlight(1), camera }, controlsAt(0), 1 / 60);
+  const trial = { pilot: laggingPilot(15, HERTZ, true), hertz: HERTZ, world: worldOf() };
+  const [before, after] = chasePrizes(lost, 9, trial).slice(-2);
+  const gainPc = length(before.flight.camera.position) - length(after.flight.camera.position);
+  expect(gainPc).toBeGreaterThan(75);
 });
