@@ -20,7 +20,7 @@ export const SLOW_DOWN = {
   goesOff: 0.5,
   leastRadPerSec: 0.4,
   /** How fast a hard turn is forgotten. */
-  fadeRadPerSecSq: 0.2,
+  fadeRadPerSecSq: 0.3,
 } as const;
 
 /** On a screen with room for it. */

@@ -179,21 +179,28 @@ describe('the cues', () => {
     },
   );
 
-  test('a hard turn is remembered, and fades by 0.2 rad/s each second', () => {
-    const turned = flownFor(flightToward(fromStart({ z: 60 })), controlsAt(0, { x: 60, y: 80 }), 0.1);
+  test('a hard turn is remembered, and fades by 0.3 rad/s each second', () => {
+    const turned = flownFor(
+      flightToward(fromStart({ z: 60 })),
+      controlsAt(0, { x: 60, y: 80 }),
+      0.1,
+    );
     const later = flownFor(turned, controlsAt(0, { x: 10, y: 0 }), 2);
     expect([turned, later].map(({ recentTurnRate }) => recentTurnRate)).toEqual(
-      [1.2, 0.8].map((rate) => expect.closeTo(rate)),
+      [1.2, 0.6].map((rate) => expect.closeTo(rate)),
     );
   });
 
   test.each([
     [45, true],
     [125, false],
-  ])('at 15 pc/s with the prize 26 pc abeam, a %d pt drag is told to slow down: %s', (x, isTold) => {
-    const steps = hold(flightToward(fromStart({ x: 26 })), controlsAt(0.548, { x, y: 0 }), 0.5);
-    expect(steps.map(({ flight }) => flight.radar.isTooFast)).toEqual(steps.map(() => isTold));
-  });
+  ])(
+    'at 15 pc/s with the prize 26 pc abeam, a %d pt drag is told to slow down: %s',
+    (x, isTold) => {
+      const steps = hold(flightToward(fromStart({ x: 26 })), controlsAt(0.548, { x, y: 0 }), 0.5);
+      expect(steps.map(({ flight }) => flight.radar.isTooFast)).toEqual(steps.map(() => isTold));
+    },
+  );
 
   test('"slow down" goes at the speed that it asks for', () => {
     const local = { x: 9, z: -3 };

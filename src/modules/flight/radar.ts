@@ -52,7 +52,11 @@ function pinnedToRim(dot: Point, previous: RadarReading | null): Point {
 }
 
 /** How hard the pilot has lately been turning, in radians a second: a peak that fades. */
-export function rememberTurn(lastRate: number, { yaw, pitch }: TurnRates, elapsedSec: number): number {
+export function rememberTurn(
+  lastRate: number,
+  { yaw, pitch }: TurnRates,
+  elapsedSec: number,
+): number {
   return Math.max(Math.hypot(yaw, pitch), lastRate - SLOW_DOWN.fadeRadPerSecSq * elapsedSec);
 }
 

@@ -8,7 +8,7 @@ export interface Touch extends Point {
   readonly id: number;
 }
 
-export interface Finger {
+interface Finger {
   readonly id: number;
   readonly start: Point;
   /** Where its drag is measured from. */
