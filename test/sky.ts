@@ -1,45 +1,52 @@
+import { MAX_SPRITES } from '@/constants/sky';
 import { NOT_TURNING } from '@/models/camera';
 import { viewportOf } from '@/models/viewport';
-import { skyViewOf } from '@/modules/sky/skyView';
+import { lookAtSky } from '@/modules/sky/sky';
 import { createBatch } from '@/modules/sky/spriteBatch';
 import { buildSprites } from '@/modules/sky/sprites';
 import { buildStarIndex } from '@/modules/sky/starIndex';
-import { starPass } from '@/modules/sky/starPass';
 import { PHONE } from '@bench/screens';
 
-export const viewOf = (camera, { size = PHONE, ...conditions } = {}) =>
-  skyViewOf(camera, viewportOf(size), {
-    turn: NOT_TURNING,
-    exposureMag: 0,
-    motion: 1,
-    ...conditions,
-  });
-
 const sprites = buildSprites((box) => box);
-const kindOf = ({ width, height }) =>
-  width !== height ? 'streak' : { 16: 'dot', 48: 'core', 96: 'glare' }[width];
 
-/** Returns what runs the star pass over a catalog, and says where on screen each sprite lands. */
-export function spritesIn({ packedStars }) {
-  const index = buildStarIndex(packedStars, sprites);
-  const batch = createBatch(() => ({
+/** The kind and the tint of each rect in the atlas. */
+const TRAITS = new Map(
+  sprites.flatMap(({ rounds, dots, streaks, rays }, tint) =>
+    [
+      ...Object.entries(rounds).map(([kind, rect]) => [rect, kind]),
+      ...dots.map((rect) => [rect, 'dot']),
+      ...[...new Set(streaks)].flat().map(({ rect }) => [rect, 'streak']),
+      ...rays.map(({ rect }) => [rect, 'ray']),
+    ].map(([rect, kind]) => [rect, { kind, tint }]),
+  ),
+);
+
+/** Its transforms remember their values, and it counts how often they are set. */
+export function fieldOf({ packedStars }, capacity = MAX_SPRITES) {
+  const field = { index: buildStarIndex(packedStars, sprites), placed: 0 };
+  field.batch = createBatch(capacity, () => ({
     set(cos, sin, x, y) {
+      field.placed++;
       Object.assign(this, { cos, sin, x, y });
     },
   }));
-  return (view) => {
-    starPass(index, view, batch);
-    return batch.rects.map((rect, slot) => {
-      const { cos, sin, x, y } = batch.transforms[slot];
-      const place = (u, v) => ({ x: x + cos * u - sin * v, y: y + sin * u + cos * v });
-      const kind = kindOf(rect);
-      return {
-        kind,
-        rect,
-        at: place(kind === 'streak' ? 0 : rect.width / 2, rect.height / 2),
-        size: Math.hypot(cos, sin) * rect.width,
-        angle: Math.atan2(sin, cos),
-      };
-    });
-  };
+  return field;
+}
+
+/** One look at the sky, and where on the screen each of its sprites lands. */
+export function look(field, camera, conditions = {}) {
+  const { size = PHONE, turn = NOT_TURNING, motion = 1, exposureMag = 0 } = conditions;
+  const { view } = lookAtSky(field, { exposureMag }, camera, viewportOf(size), { turn, motion }, 0);
+  const drawn = field.batch.rects.map((rect, slot) => {
+    const { cos, sin, x, y } = field.batch.transforms[slot];
+    const [u, v] = [rect.width === rect.height ? rect.width / 2 : 0, rect.height / 2];
+    return {
+      ...TRAITS.get(rect),
+      rect,
+      at: { x: x + cos * u - sin * v, y: y + sin * u + cos * v },
+      size: Math.hypot(cos, sin) * rect.width,
+      angle: Math.atan2(sin, cos),
+    };
+  });
+  return { view, drawn };
 }

@@ -5,13 +5,12 @@ export const TINTS = 12;
 /** A faint star: one size, in steps of brightness. */
 export const DOT = { levels: 32, texels: 16, sizePt: 5.2 } as const;
 
-/** A bright star: two sprites that are scaled. */
-export const CORE_TEXELS = 48;
-export const GLARE_TEXELS = 96;
+/** The sides of the sprites that are scaled: a bright star's first two, and a near star's rest. */
+export const ROUND_TEXELS = { core: 48, glow: 96, halo: 112, corona: 126, disc: 80 } as const;
 
-/** A transform cannot stretch a sprite, so streaks come in a range of lengths. */
+/** A transform cannot stretch a sprite, so streaks and rays come in a range of lengths. */
 export const STREAK = {
-  levels: 8,
+  levels: 10,
   shortestPt: 3,
   lengthRatio: 1.25,
   texelsPerPt: 2,

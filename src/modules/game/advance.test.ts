@@ -81,3 +81,26 @@ test('a straight run at full throttle brings the pointer, and then the way home'
     [0.2, 5.6].map((sec) => expect.closeTo(sec, 0.5)),
   );
 });
+
+describe('the sky', () => {
+  const viewAfter = (thumbs, setup) =>
+    play(toward({ z: 60 }), 0.1, thumbs, setup).at(-1).scene.sky.view;
+
+  test('bends its streaks with the turn, and shortens them with Reduce Motion', () => {
+    const { curvature } = viewAfter(thumbsAt(1, { x: 100, y: -50 }));
+    expect(curvature).toEqual({
+      yaw: expect.closeTo(1.2 / 50, 6),
+      pitch: expect.closeTo(0.6 / 50, 6),
+    });
+    expect(viewAfter(thumbsAt(1), setupWith({}, 0.3)).streakPt).toBeCloseTo(36);
+  });
+
+  test('shows its stars brighter after a while where they are few', () => {
+    const camera = { ...START_CAMERA, position: fromStart({ x: 300 }) };
+    const start = gameWith(flightToward(fromStart({ x: 300, z: 60 }), camera));
+    const gains = play(start, 3, thumbsAt(0), undefined, 20).map(
+      ({ scene }) => scene.sky.view.response.gain,
+    );
+    expect([gains[0], gains.at(-1) < 0.5]).toEqual([1, true]);
+  });
+});

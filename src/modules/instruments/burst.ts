@@ -7,7 +7,7 @@ import type { Point, Viewport } from '@/models/viewport';
 
 import type { Gem } from './gem';
 
-export interface Shard {
+interface Shard {
   readonly from: Point;
   readonly to: Point;
   readonly sizePt: number;

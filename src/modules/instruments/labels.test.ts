@@ -1,5 +1,6 @@
 import { START_CAMERA } from '@/models/camera';
 import { seededRandom } from '@/models/random';
+import { clamp } from '@/models/scalar';
 import { contains, overlaps, pointsApart, squareAround } from '@/models/viewport';
 import { moveCamera } from '@/modules/flight/motion';
 import { realCatalog } from '@bench/catalog';
@@ -53,9 +54,13 @@ test('the eight nearest are shown, nearest first, and a star off the screen take
 test.each([PORTRAIT, LANDSCAPE])(
   'labels stay on the screen, and 99 in 100 touch nothing else',
   (layout) => {
-    const instruments = [...layout.panels, layout.gauge, layout.radar];
+    const instruments = [...layout.panels, layout.gauge];
+    const { radarCentre: centre, radar } = layout;
+    const touchesRadar = ({ x, y, width, height }) =>
+      pointsApart(centre, { x: clamp(centre.x, x, x + width), y: clamp(centre.y, y, y + height) }) <
+      radar.width / 2;
     const random = seededRandom(1);
-    const touches = Array.from({ length: 300 }, () => {
+    const touches = Array.from({ length: 1000 }, () => {
       const { shown } = place(realCatalog.namedStars, {
         from: randomPose(random, 8 * random()),
         layout,
@@ -64,7 +69,7 @@ test.each([PORTRAIT, LANDSCAPE])(
       return shown.map(({ box }, at) => {
         expect(contains(layout.clearView.area, box)).toBe(true);
         const others = [...instruments, ...marks, ...shown.slice(0, at).map((label) => label.box)];
-        return others.some((other) => overlaps(box, other));
+        return touchesRadar(box) || others.some((other) => overlaps(box, other));
       });
     }).flat();
     expect(touches.length).toBeGreaterThan(500);

@@ -9,7 +9,7 @@ import { startGame } from '@/modules/game/advance';
 import { layoutFor, PHONE } from '@bench/screens';
 import { thumbsAt } from '@bench/thumbs';
 import { rasterise, setupWith } from '@test/drawing';
-import { flightToward, fromStart } from '@test/flying';
+import { flightToward, fromStart, seenFrom } from '@test/flying';
 import { gameWith, namedStar, play, stage } from '@test/playing';
 
 import { drawScene, drawStartingSky } from './frame';
@@ -62,14 +62,21 @@ describe('images', () => {
     expectImage(frames, 'alpha-centauri');
   });
 
-  test('the labels in the Pleiades', () => {
+  test('a close pass of Betelgeuse, with the prize in its glare', () => {
+    const star = { ...START_CAMERA, position: namedStar('Betelgeuse') };
+    const camera = { ...star, position: seenFrom(star, { x: 0.02, y: -0.04, z: -0.2 }) };
+    const flight = flightToward(seenFrom(camera, { x: -3, y: 8, z: 50 }), camera);
+    expectImage(play(gameWith(flight), 0.5), 'close-pass');
+  });
+
+  test('the Pleiades', () => {
     const heading = normalize(namedStar('Alcyone'));
     const camera = {
       ...START_CAMERA,
       position: addScaled(namedStar('Maia'), heading, -5),
       orientation: facing(heading),
     };
-    expectImage(play(toward({ z: 0 }, camera), 0.5), 'pleiades-labels');
+    expectImage(play(toward({ z: 0 }, camera), 0.5), 'pleiades');
   });
 
   test.each(Object.keys(NEBULA_COLORS).map((name, turn) => [name, turn]))(

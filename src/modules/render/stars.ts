@@ -8,6 +8,7 @@ import {
   type SkRSXform,
 } from '@shopify/react-native-skia';
 
+import { MAX_SPRITES } from '@/constants/sky';
 import type { Catalog } from '@/models/catalog';
 import type { StarField } from '@/modules/sky/sky';
 import { createBatch } from '@/modules/sky/spriteBatch';
@@ -26,9 +27,10 @@ export function buildStars({ atlas }: Art, { packedStars }: Catalog): Stars {
   const sprites = buildSprites<SkRect>(({ x, y, width, height }) =>
     Skia.XYWHRect(x, y, width, height),
   );
-  const batch = createBatch<SkRect, SkRSXform>(() => Skia.RSXform(1, 0, 0, 0));
+  const batch = createBatch<SkRect, SkRSXform>(MAX_SPRITES, () => Skia.RSXform(1, 0, 0, 0));
   const paint = Skia.Paint();
-  paint.setBlendMode(BlendMode.Plus);
+  // Light adds up without clipping, so stars that overlap keep their colour.
+  paint.setBlendMode(BlendMode.Screen);
 
   return {
     field: { index: buildStarIndex(packedStars, sprites), batch },

@@ -1,17 +1,23 @@
 'worklet';
 
 import { MAX_STREAK_PT } from '@/constants/sky';
-import { CORE_TEXELS, DOT, GLARE_TEXELS, STREAK, TINTS } from '@/constants/sprites';
+import { DOT, ROUND_TEXELS, STREAK, TINTS } from '@/constants/sprites';
 import { STAR_COLORS } from '@/constants/starColors';
 import { clamp } from '@/models/scalar';
 import type { Box } from '@/models/viewport';
 
-// Each tint has a band of the atlas: its glare and core, then a row of dots over rows of streaks.
+// Each tint has a band of the atlas: its round sprites, then rows of dots, streaks and rays.
+
+export type RoundName = keyof typeof ROUND_TEXELS;
 
 /** Clear texels after each streak, so that sampling never reaches its neighbour. */
 const GAP_TEXELS = 2;
-const ROWS_LEFT = GLARE_TEXELS + CORE_TEXELS;
-const BAND_TEXELS = Math.max(GLARE_TEXELS, DOT.texels + STREAK.levels * STREAK.heightTexels);
+const ROUND_SIDES: readonly number[] = Object.values(ROUND_TEXELS);
+const ROWS_LEFT = ROUND_SIDES.reduce((sum, side) => sum + side);
+const BAND_TEXELS = Math.max(
+  ...ROUND_SIDES,
+  DOT.texels + (STREAK.levels + 1) * STREAK.heightTexels,
+);
 
 const COOLEST = STAR_COLORS.blueWhite[0] - STAR_COLORS.blueWhite[2];
 const WARMEST = STAR_COLORS.redOrange[0] - STAR_COLORS.redOrange[2];
@@ -24,12 +30,13 @@ export function tintOf(warmth: number): number {
 }
 
 export interface TintLayout {
-  readonly glare: Box;
-  readonly core: Box;
+  readonly rounds: [RoundName, Box][];
   /** Faintest first. */
   readonly dots: Box[];
   /** Faintest first, and then shortest first. */
   readonly streaks: Box[][];
+  /** Shortest first. */
+  readonly rays: Box[];
 }
 
 function streakRow(y: number): Box[] {
@@ -50,14 +57,17 @@ function streakRow(y: number): Box[] {
 export function tintLayout(tint: number): TintLayout {
   const top = tint * BAND_TEXELS;
   const square = (x: number, side: number): Box => ({ x, y: top, width: side, height: side });
+  const row = (at: number): Box[] => streakRow(top + DOT.texels + at * STREAK.heightTexels);
+  let left = 0;
   return {
-    glare: square(0, GLARE_TEXELS),
-    core: square(GLARE_TEXELS, CORE_TEXELS),
+    rounds: Object.entries(ROUND_TEXELS).map(([name, side]) => {
+      left += side;
+      return [name as RoundName, square(left - side, side)];
+    }),
     dots: Array.from({ length: DOT.levels }, (_, level) =>
       square(ROWS_LEFT + level * DOT.texels, DOT.texels),
     ),
-    streaks: Array.from({ length: STREAK.levels }, (_, level) =>
-      streakRow(top + DOT.texels + level * STREAK.heightTexels),
-    ),
+    streaks: Array.from({ length: STREAK.levels }, (_, level) => row(level)),
+    rays: row(STREAK.levels),
   };
 }

@@ -1,7 +1,6 @@
 'worklet';
 
-import { FAINT_LIMIT_MAG, GLARE_MAG, SWELL_MAG } from '@/constants/sky';
-import { DOT } from '@/constants/sprites';
+import { FAINT_LIMIT_MAG, GLOW_MAG, SWELL_MAG } from '@/constants/sky';
 
 /**
  * Faintness is distance² over luminosity, scaled to reach this at the faint limit. It orders stars
@@ -10,33 +9,36 @@ import { DOT } from '@/constants/sprites';
 export const FAINTNESS_LIMIT = 512;
 
 const NEPERS_PER_MAG = 0.4 * Math.LN10;
-const MAX_CORE_PT = 60;
-const MAX_GLARE_PT = 280;
 
 export function faintnessAt(magnitude: number): number {
   return FAINTNESS_LIMIT * Math.exp(NEPERS_PER_MAG * (magnitude - FAINT_LIMIT_MAG));
 }
 
-/** What exposure does to faintness. */
-export function faintnessFactor(exposureMag: number): number {
-  return Math.exp(-NEPERS_PER_MAG * exposureMag);
+export function magnitudeOf(faintness: number): number {
+  return FAINT_LIMIT_MAG + Math.log(faintness / FAINTNESS_LIMIT) / NEPERS_PER_MAG;
 }
 
 export const SWELL_FAINTNESS = faintnessAt(SWELL_MAG);
-export const GLARE_FAINTNESS = faintnessAt(GLARE_MAG);
+export const GLOW_FAINTNESS = faintnessAt(GLOW_MAG);
 
 /** From 0 at the faint limit to 1 where stars start to swell, evenly in magnitude. */
 export function brightnessOf(faintness: number): number {
-  const aboveLimitMag = Math.log(FAINTNESS_LIMIT / faintness) / NEPERS_PER_MAG;
-  return Math.min(1, aboveLimitMag / (FAINT_LIMIT_MAG - SWELL_MAG));
+  return Math.min(1, (FAINT_LIMIT_MAG - magnitudeOf(faintness)) / (FAINT_LIMIT_MAG - SWELL_MAG));
 }
 
-/** Grows from the size of a faint star. */
-export function coreSizePt(faintness: number): number {
-  return Math.min(MAX_CORE_PT, DOT.sizePt * Math.pow(SWELL_FAINTNESS / faintness, 0.32));
+/** A star of true faintness `f` is drawn as one of `f · (gain + squeeze · f⁴)`. */
+export interface Response {
+  /** What exposure does to every star. */
+  readonly gain: number;
+  /** Fades the last half magnitude before `limit`, and leaves brighter stars as they are. */
+  readonly squeeze: number;
+  /** The true faintness at which a star has faded out. */
+  readonly limit: number;
 }
 
-/** Grows from nothing, so it comes out from behind the core. */
-export function glareSizePt(faintness: number): number {
-  return Math.min(MAX_GLARE_PT, 22 * Math.log(GLARE_FAINTNESS / faintness));
+/** No star fainter than `crowdLimitMag` shows, whatever the exposure. */
+export function responseOf(exposureMag: number, crowdLimitMag: number): Response {
+  const gain = FAINTNESS_LIMIT / faintnessAt(FAINT_LIMIT_MAG + exposureMag);
+  const limit = faintnessAt(Math.min(FAINT_LIMIT_MAG + exposureMag, crowdLimitMag));
+  return { gain, squeeze: (FAINTNESS_LIMIT / limit - gain) / limit ** 4, limit };
 }

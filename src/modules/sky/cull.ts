@@ -2,6 +2,7 @@
 
 import { addScaled, type Vec3 } from '@/models/vec3';
 
+import { FAINTNESS_LIMIT } from './brightness';
 import type { SkyView } from './skyView';
 import type { Cell, IndexedStar } from './starIndex';
 
@@ -27,19 +28,21 @@ export function cullLeaves<Rect>(
   const { x: rightX, y: rightY, z: rightZ } = extentAcross(across, axes.forward, right);
   const { x: topX, y: topY, z: topZ } = extentAcross(down, axes.forward, top);
   const { x: bottomX, y: bottomY, z: bottomZ } = extentAcross(down, axes.forward, bottom);
-  const reachGain = 1 / Math.sqrt(view.faintnessFactor);
+  const reachGain = Math.sqrt(view.response.limit / FAINTNESS_LIMIT);
 
+  // Declared once, for the reason that the star pass gives.
+  let halfX, halfY, halfZ, dx, dy, dz, depth, x, y, range;
   let count = 0;
   let cell: Cell<Rect> | null = index;
   while (cell !== null) {
-    const { halfX, halfY, halfZ, stars }: Cell<Rect> = cell;
-    const dx: number = cell.x - eyeX;
-    const dy: number = cell.y - eyeY;
-    const dz: number = cell.z - eyeZ;
-    const depth = dx * aheadX + dy * aheadY + dz * aheadZ;
-    const x = dx * acrossX + dy * acrossY + dz * acrossZ;
-    const y = dx * downX + dy * downY + dz * downZ;
-    const range: number = cell.radius + cell.reach * reachGain;
+    ({ halfX, halfY, halfZ } = cell);
+    dx = cell.x - eyeX;
+    dy = cell.y - eyeY;
+    dz = cell.z - eyeZ;
+    depth = dx * aheadX + dy * aheadY + dz * aheadZ;
+    x = dx * acrossX + dy * acrossY + dz * acrossZ;
+    y = dx * downX + dy * downY + dz * downZ;
+    range = cell.radius + cell.reach * reachGain;
     if (
       depth * left - x > halfX * leftX + halfY * leftY + halfZ * leftZ ||
       x - depth * right > halfX * rightX + halfY * rightY + halfZ * rightZ ||
@@ -49,7 +52,7 @@ export function cullLeaves<Rect>(
     ) {
       cell = cell.skip;
     } else {
-      if (stars !== null) leaves[count++] = stars;
+      if (cell.stars !== null) leaves[count++] = cell.stars;
       cell = cell.enter;
     }
   }

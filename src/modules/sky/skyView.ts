@@ -1,30 +1,24 @@
 'worklet';
 
 import { WARP_SPEED_PC_PER_SEC } from '@/constants/flight';
-import {
-  EDGE_MARGIN_PT,
-  MAX_STREAK_PT,
-  STREAK_DIMMING_MAG,
-  STREAK_PT_PER_SPEED,
-} from '@/constants/sky';
+import { EDGE_MARGIN_PT, MAX_STREAK_PT, STREAK_PT_PER_SPEED } from '@/constants/sky';
 import type { Camera, TurnRates } from '@/models/camera';
-import { type Axes, axesOf } from '@/models/quat';
+import type { Eye } from '@/models/eye';
+import { axesOf } from '@/models/quat';
 import { clamp } from '@/models/scalar';
-import { scale, type Vec3 } from '@/models/vec3';
+import { distance, scale, type Vec3 } from '@/models/vec3';
 import type { Viewport } from '@/models/viewport';
 
-import { faintnessFactor } from './brightness';
+import { type Response, responseOf } from './brightness';
 
 /** Everything that decides one frame's stars. */
-export interface SkyView {
-  readonly position: Vec3;
-  readonly axes: Axes;
-  readonly viewport: Viewport;
+export interface SkyView extends Eye {
   /** The screen's axes, scaled so that a dot product over depth is in points from its middle. */
   readonly across: Vec3;
   readonly down: Vec3;
-  /** What exposure does to every star. */
-  readonly faintnessFactor: number;
+  readonly response: Response;
+  readonly speed: number;
+  readonly motion: number;
   /** Zero out of warp. */
   readonly streakPt: number;
   /** Radians turned for each parsec flown, which bends the streaks. */
@@ -36,6 +30,7 @@ export interface SkyView {
 export interface SkyConditions {
   readonly turn: TurnRates;
   readonly exposureMag: number;
+  readonly limitMag: number;
   /** 1, or less with Reduce Motion. */
   readonly motion: number;
 }
@@ -43,7 +38,7 @@ export interface SkyConditions {
 export function skyViewOf(
   { position, orientation, speed }: Camera,
   viewport: Viewport,
-  { turn, exposureMag, motion }: SkyConditions,
+  { turn, exposureMag, limitMag, motion }: SkyConditions,
 ): SkyView {
   const streakPt =
     motion * clamp(STREAK_PT_PER_SPEED * (speed - WARP_SPEED_PC_PER_SEC), 0, MAX_STREAK_PT);
@@ -57,7 +52,9 @@ export function skyViewOf(
     viewport,
     across: scale(axes.right, viewport.focalLength),
     down: scale(axes.up, -viewport.focalLength),
-    faintnessFactor: faintnessFactor(exposureMag - (STREAK_DIMMING_MAG * streakPt) / MAX_STREAK_PT),
+    response: responseOf(exposureMag, limitMag),
+    speed,
+    motion,
     streakPt,
     curvature: { yaw: turn.yaw * secPerPc, pitch: turn.pitch * secPerPc },
     // A streak runs ahead of its star, so only where stars come in can one reach from off screen.
@@ -68,4 +65,21 @@ export function skyViewOf(
       bottom: halfHeight + (turn.pitch < 0 ? streakPt : 0),
     },
   };
+}
+
+/** Renormalising a camera that has not turned can move its axes by a few bits. */
+const ROUNDING = 1e-12;
+
+/** Whether a ship at rest sees just what it saw before. */
+export function isSameStillView(a: SkyView, b: SkyView): boolean {
+  return (
+    a.speed === 0 &&
+    b.speed === 0 &&
+    a.motion === b.motion &&
+    a.response.gain === b.response.gain &&
+    a.viewport.width === b.viewport.width &&
+    a.viewport.height === b.viewport.height &&
+    distance(a.position, b.position) === 0 &&
+    distance(a.axes.forward, b.axes.forward) + distance(a.axes.up, b.axes.up) < ROUNDING
+  );
 }

@@ -4,22 +4,23 @@ import { MAX_STREAK_PT } from '@/constants/sky';
 import { STREAK, TINTS } from '@/constants/sprites';
 import type { Box } from '@/models/viewport';
 
-import { tintLayout } from './atlasLayout';
+import { type RoundName, tintLayout } from './atlasLayout';
 import { brightnessOf, FAINTNESS_LIMIT } from './brightness';
 
-export interface StreakSprite<Rect> {
+interface StreakSprite<Rect> {
   readonly rect: Rect;
   readonly lengthTexels: number;
 }
 
 /** One tint's sprites, as look-up tables. `Rect` is whatever the renderer draws from. */
 export interface Sprites<Rect> {
-  readonly glare: Rect;
-  readonly core: Rect;
+  readonly rounds: Readonly<Record<RoundName, Rect>>;
   /** By whole faintness. */
   readonly dots: readonly Rect[];
   /** By whole faintness, and then by whole points of length. */
   readonly streaks: readonly (readonly StreakSprite<Rect>[])[];
+  /** By whole points of length. */
+  readonly rays: readonly StreakSprite<Rect>[];
 }
 
 function byFaintness<T>(levels: readonly T[], brightnesses: readonly number[]): T[] {
@@ -43,15 +44,18 @@ function byLength<Rect>(row: readonly Box[], toRect: (box: Box) => Rect): Streak
 export function buildSprites<Rect>(toRect: (box: Box) => Rect): Sprites<Rect>[] {
   const brightnesses = Array.from({ length: FAINTNESS_LIMIT }, (_, at) => brightnessOf(at + 0.5));
   return Array.from({ length: TINTS }, (_, tint) => {
-    const { glare, core, dots, streaks } = tintLayout(tint);
+    const { rounds, dots, streaks, rays } = tintLayout(tint);
     return {
-      glare: toRect(glare),
-      core: toRect(core),
+      rounds: Object.fromEntries(rounds.map(([name, box]) => [name, toRect(box)])) as Record<
+        RoundName,
+        Rect
+      >,
       dots: byFaintness(dots.map(toRect), brightnesses),
       streaks: byFaintness(
         streaks.map((row) => byLength(row, toRect)),
         brightnesses,
       ),
+      rays: byLength(rays, toRect),
     };
   });
 }

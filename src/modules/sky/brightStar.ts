@@ -1,0 +1,74 @@
+'worklet';
+
+import { EDGE_MARGIN_PT, GLOW_MAG, SWELL_MAG } from '@/constants/sky';
+import { DOT, ROUND_TEXELS } from '@/constants/sprites';
+import { clamp } from '@/models/scalar';
+import type { Point } from '@/models/viewport';
+
+import { GLOW_FAINTNESS, magnitudeOf, SWELL_FAINTNESS } from './brightness';
+import type { SpriteBatch } from './spriteBatch';
+import type { Sprites } from './sprites';
+
+// In all of these, `x` and `y` are from the middle of the screen, which is at `centre`.
+
+/** The core stays small, so that the stars of a cluster stay apart and keep their colour. */
+const CORE = { ptPerMag: 2, maxPt: 19 };
+const GLOW = { ptPerMag: 18, maxPt: 96 };
+/** How fast a large sprite may grow, in points for each point that its star comes on screen. */
+const EDGE_GROWTH = 8;
+/** The head of a streak stands in for the core of a fainter star than this. */
+const STREAK_CORE_MAG = 1.6;
+
+/**
+ * How much of a bright star's streak lies behind it, from 0 to 1. The brightest trail theirs, so
+ * that the head is where the star's label and glare are. Toward the edge it slides ahead again.
+ */
+export function trailOf(
+  faintness: number,
+  x: number,
+  y: number,
+  lengthPt: number,
+  centre: Point,
+): number {
+  const insidePt = Math.min(centre.x - Math.abs(x), centre.y - Math.abs(y));
+  const prominence = (SWELL_FAINTNESS - faintness) / (SWELL_FAINTNESS - GLOW_FAINTNESS);
+  return clamp(Math.min(prominence, (2 * insidePt) / lengthPt), 0, 1);
+}
+
+/**
+ * Writes a swollen star's core and glow from `slot`, and returns the next free slot. Both shrink
+ * as the star leaves the screen, so that they never pop.
+ */
+export function addBrightStar<Rect>(
+  { rects, pool }: SpriteBatch<Rect>,
+  slot: number,
+  { rounds }: Sprites<Rect>,
+  faintness: number,
+  x: number,
+  y: number,
+  hasStreak: boolean,
+  centre: Point,
+): number {
+  const { min, abs } = Math;
+  const magnitude = magnitudeOf(faintness);
+  const insidePt = min(centre.x - abs(x), centre.y - abs(y)) + EDGE_MARGIN_PT;
+  if (insidePt < 0) return slot;
+  const roomPt = 2 * EDGE_MARGIN_PT + EDGE_GROWTH * insidePt;
+  const atX = centre.x + x;
+  const atY = centre.y + y;
+  let next = slot;
+
+  const corePt =
+    min(roomPt, CORE.maxPt, DOT.sizePt + CORE.ptPerMag * (SWELL_MAG - magnitude)) *
+    (hasStreak ? min(1, STREAK_CORE_MAG - magnitude) : 1);
+  if (corePt > 0) {
+    pool[next]!.set(corePt / ROUND_TEXELS.core, 0, atX - corePt / 2, atY - corePt / 2);
+    rects[next++] = rounds.core;
+  }
+  if (magnitude < GLOW_MAG) {
+    const glowPt = min(roomPt, GLOW.maxPt, GLOW.ptPerMag * (GLOW_MAG - magnitude));
+    pool[next]!.set(glowPt / ROUND_TEXELS.glow, 0, atX - glowPt / 2, atY - glowPt / 2);
+    rects[next++] = rounds.glow;
+  }
+  return next;
+}
