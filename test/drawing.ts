@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 
-import { DEFAULT_SETTINGS } from '@/models/settings';
+import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { layoutFor } from '@bench/screens';
 
 const data = (path) => Skia.Data.fromBytes(readFileSync(path));

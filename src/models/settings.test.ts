@@ -1,4 +1,6 @@
-import { DEFAULT_SETTINGS, settingsSchema } from './settings';
+import { DEFAULT_SETTINGS } from '@/constants/settings';
+
+import { settingsSchema } from './settings';
 
 test('an invalid setting takes its default and the others are kept', () => {
   expect(settingsSchema.parse({ volume: 7, invertPitch: true })).toEqual({

@@ -1,18 +1,20 @@
 import { z } from 'zod';
 
-import { SENSITIVITY_RANGE, VOLUME_RANGE } from '@/constants/settings';
+import { DEFAULT_SETTINGS, SENSITIVITY_RANGE, VOLUME_RANGE } from '@/constants/settings';
 
 /** A missing or invalid value takes its default, and leaves the others alone. */
 export const settingsSchema = z.object({
-  soundOn: z.boolean().catch(true),
-  hapticsOn: z.boolean().catch(true),
-  labelsOn: z.boolean().catch(true),
-  volume: z.number().min(VOLUME_RANGE.min).max(VOLUME_RANGE.max).catch(0.8),
-  sensitivity: z.number().min(SENSITIVITY_RANGE.min).max(SENSITIVITY_RANGE.max).catch(1),
-  invertPitch: z.boolean().catch(false),
-  tutorialSeen: z.boolean().catch(false),
+  soundOn: z.boolean().catch(DEFAULT_SETTINGS.soundOn),
+  hapticsOn: z.boolean().catch(DEFAULT_SETTINGS.hapticsOn),
+  labelsOn: z.boolean().catch(DEFAULT_SETTINGS.labelsOn),
+  volume: z.number().min(VOLUME_RANGE.min).max(VOLUME_RANGE.max).catch(DEFAULT_SETTINGS.volume),
+  sensitivity: z
+    .number()
+    .min(SENSITIVITY_RANGE.min)
+    .max(SENSITIVITY_RANGE.max)
+    .catch(DEFAULT_SETTINGS.sensitivity),
+  invertPitch: z.boolean().catch(DEFAULT_SETTINGS.invertPitch),
+  tutorialSeen: z.boolean().catch(DEFAULT_SETTINGS.tutorialSeen),
 });
 
 export type Settings = Readonly<z.infer<typeof settingsSchema>>;
-
-export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});

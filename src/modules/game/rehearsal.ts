@@ -1,5 +1,5 @@
+import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { axesOf } from '@/models/quat';
-import { DEFAULT_SETTINGS } from '@/models/settings';
 import { squareAround } from '@/models/viewport';
 import { startFlight } from '@/modules/flight/step';
 import { burstOf } from '@/modules/instruments/burst';

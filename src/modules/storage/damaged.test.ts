@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '@/models/settings';
+import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { active, flightsIn, launch, storing } from '@test/logbooks';
 import { manySessions, sessionNumber } from '@test/sessions';
 import { fail } from '@test/stores';

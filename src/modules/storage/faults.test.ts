@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '@/models/settings';
+import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { active, flightsIn, launch, storing, wait } from '@test/logbooks';
 import { manySessions } from '@test/sessions';
 import { fail, hang } from '@test/stores';

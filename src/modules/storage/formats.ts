@@ -1,5 +1,6 @@
+import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { STORAGE_KEYS } from '@/constants/storage';
-import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/models/settings';
+import { type Settings, settingsSchema } from '@/models/settings';
 
 import { type History, historyText, parseHistory } from './history';
 import type { Format } from './storedValue';

@@ -1,5 +1,5 @@
+import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { lifetimeStats } from '@/models/session';
-import { DEFAULT_SETTINGS } from '@/models/settings';
 import released from '@test/fixtures/storage-1.0.json';
 import { active, flightsIn, launch, storing } from '@test/logbooks';
 import { manySessions } from '@test/sessions';

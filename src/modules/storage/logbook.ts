@@ -1,5 +1,6 @@
+import { DEFAULT_SETTINGS } from '@/constants/settings';
 import type { Session } from '@/models/session';
-import { DEFAULT_SETTINGS, type Settings } from '@/models/settings';
+import type { Settings } from '@/models/settings';
 
 import { Chore } from './chore';
 import { keepAside, removeAllAside } from './damaged';

@@ -1,6 +1,6 @@
 import { array, assert, asyncProperty, constantFrom, nat, record } from 'fast-check';
 
-import { DEFAULT_SETTINGS } from '@/models/settings';
+import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { active, flightsIn, launch, storing, wait } from '@test/logbooks';
 import { manySessions, sessionNumber } from '@test/sessions';
 import { fail, hang } from '@test/stores';
