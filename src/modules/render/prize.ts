@@ -70,11 +70,8 @@ export function prizePainter(): PrizePainter {
 
   return (canvas, { at, halfHeightPt, ringPt, arrival }, flightSec, motion) => {
     const glowPt = GLOW.leastPt + GLOW.halfHeights * halfHeightPt;
-    canvas.save();
-    canvas.concat([halfHeightPt, 0, at.x, 0, halfHeightPt, at.y, 0, 0, 1]);
     // A star's glare behind it would otherwise swallow the gold.
-    canvas.drawCircle(0, 0, 1.15, shadow);
-    canvas.restore();
+    canvas.drawCircle(at.x, at.y, 1.15 * halfHeightPt, shadow);
     glow(canvas, at, glowPt, 1);
     if (arrival < 1) {
       const flare = Math.sin(Math.PI * Math.sqrt(arrival));

@@ -19,6 +19,17 @@ const EDGE_GROWTH = 8;
 /** The head of a streak stands in for the core of a fainter star than this. */
 const STREAK_CORE_MAG = 1.6;
 
+function coreSizePt(magnitude: number): number {
+  return Math.min(CORE.maxPt, DOT.sizePt + CORE.ptPerMag * (SWELL_MAG - magnitude));
+}
+
+/** For the many stars that swell but have no glow: sizes in this many steps to a unit of faintness. */
+export const CORE_STEPS = 16;
+export const CORE_SIZES_PT = Array.from(
+  { length: Math.ceil(SWELL_FAINTNESS * CORE_STEPS) },
+  (_, at) => coreSizePt(magnitudeOf((at + 0.5) / CORE_STEPS)),
+);
+
 /**
  * How much of a bright star's streak lies behind it, from 0 to 1. The brightest trail theirs, so
  * that the head is where the star's label and glare are. Toward the edge it slides ahead again.
@@ -36,7 +47,7 @@ export function trailOf(
 }
 
 /**
- * Writes a swollen star's core and glow from `slot`, and returns the next free slot. Both shrink
+ * Writes a glowing star's core and glow from `slot`, and returns the next free slot. Both shrink
  * as the star leaves the screen, so that they never pop.
  */
 export function addBrightStar<Rect>(
@@ -59,16 +70,13 @@ export function addBrightStar<Rect>(
   let next = slot;
 
   const corePt =
-    min(roomPt, CORE.maxPt, DOT.sizePt + CORE.ptPerMag * (SWELL_MAG - magnitude)) *
-    (hasStreak ? min(1, STREAK_CORE_MAG - magnitude) : 1);
+    min(roomPt, coreSizePt(magnitude)) * (hasStreak ? min(1, STREAK_CORE_MAG - magnitude) : 1);
   if (corePt > 0) {
     pool[next]!.set(corePt / ROUND_TEXELS.core, 0, atX - corePt / 2, atY - corePt / 2);
     rects[next++] = rounds.core;
   }
-  if (magnitude < GLOW_MAG) {
-    const glowPt = min(roomPt, GLOW.maxPt, GLOW.ptPerMag * (GLOW_MAG - magnitude));
-    pool[next]!.set(glowPt / ROUND_TEXELS.glow, 0, atX - glowPt / 2, atY - glowPt / 2);
-    rects[next++] = rounds.glow;
-  }
-  return next;
+  const glowPt = min(roomPt, GLOW.maxPt, GLOW.ptPerMag * (GLOW_MAG - magnitude));
+  pool[next]!.set(glowPt / ROUND_TEXELS.glow, 0, atX - glowPt / 2, atY - glowPt / 2);
+  rects[next] = rounds.glow;
+  return next + 1;
 }

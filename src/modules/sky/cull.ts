@@ -4,7 +4,7 @@ import { addScaled, type Vec3 } from '@/models/vec3';
 
 import { FAINTNESS_LIMIT } from './brightness';
 import type { SkyView } from './skyView';
-import type { Cell, IndexedStar } from './starIndex';
+import type { Cell } from './starIndex';
 
 /** Dotted with half a box's sides, this gives how far the box extends across an edge of the view. */
 function extentAcross(axis: Vec3, forward: Vec3, edgePt: number): Vec3 {
@@ -12,12 +12,8 @@ function extentAcross(axis: Vec3, forward: Vec3, edgePt: number): Vec3 {
   return { x: Math.abs(x), y: Math.abs(y), z: Math.abs(z) };
 }
 
-/** Writes the first star of each leaf that may show into `leaves`, and returns how many. */
-export function cullLeaves<Rect>(
-  index: Cell<Rect>,
-  view: SkyView,
-  leaves: IndexedStar<Rect>[],
-): number {
+/** Writes each leaf that may show into `leaves`, and returns how many. */
+export function cullLeaves<Rect>(index: Cell<Rect>, view: SkyView, leaves: Cell<Rect>[]): number {
   const { across, down, axes } = view;
   const { left, right, top, bottom } = view.edges;
   const { x: eyeX, y: eyeY, z: eyeZ } = view.position;
@@ -52,7 +48,7 @@ export function cullLeaves<Rect>(
     ) {
       cell = cell.skip;
     } else {
-      if (cell.stars !== null) leaves[count++] = cell.stars;
+      if (cell.stars !== null) leaves[count++] = cell;
       cell = cell.enter;
     }
   }

@@ -1,7 +1,7 @@
 'worklet';
 
 import type { SkyView } from './skyView';
-import type { IndexedStar } from './starIndex';
+import type { Cell } from './starIndex';
 
 /** Skia's RSXform: a scaled rotation, then a move to the sprite's top left corner. */
 interface Transform {
@@ -16,7 +16,7 @@ export interface SpriteBatch<Rect, T extends Transform = Transform> {
   /** Its length is the most sprites that the batch can hold. */
   readonly pool: readonly T[];
   /** Working space for the star pass. */
-  readonly leaves: IndexedStar<Rect>[];
+  readonly leaves: Cell<Rect>[];
   /** What the lists show, and how many stars that is. */
   view: SkyView | null;
   starCount: number;

@@ -14,7 +14,8 @@ export interface IndexedStar<Rect> extends Vec3 {
   /** Faintness for each square parsec of distance. */
   readonly dimness: number;
   readonly sprites: Sprites<Rect>;
-  readonly next: IndexedStar<Rect> | null;
+  /** The next of its leaf, which is no more luminous. */
+  next: IndexedStar<Rect> | null;
 }
 
 /** A box around some stars, given by its middle and half its sides. The root is the index. */
@@ -87,17 +88,20 @@ export function buildStarIndex<Rect>(
   const count = packedStars.length / STAR_FIELDS;
 
   const linkStars = (first: number, bounds: Bounds): IndexedStar<Rect> | null => {
-    let next: IndexedStar<Rect> | null = null;
+    const head: Pick<IndexedStar<Rect>, 'next'> = { next: null };
     const end = Math.min(first + STARS_PER_LEAF, count) * STAR_FIELDS;
     for (let at = first * STAR_FIELDS; at < end; at += STAR_FIELDS) {
       const x = packedStars[at]!;
       const y = packedStars[at + 1]!;
       const z = packedStars[at + 2]!;
       const dimness = faintnessAt(packedStars[at + 3]!) / (x * x + y * y + z * z);
-      next = { x, y, z, dimness, sprites: spritesByTint[tintOf(packedStars[at + 4]!)]!, next };
+      const sprites = spritesByTint[tintOf(packedStars[at + 4]!)]!;
+      let before = head;
+      while (before.next !== null && before.next.dimness < dimness) before = before.next;
+      before.next = { x, y, z, dimness, next: before.next, sprites };
       include(bounds, x, y, z, dimness);
     }
-    return next;
+    return head.next;
   };
 
   const build = (

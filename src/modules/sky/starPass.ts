@@ -2,10 +2,10 @@
 
 import { STARS_PER_LEAF } from '@/constants/catalog';
 import { EDGE_MARGIN_PT, FULL_STREAK_RADIUS_PT } from '@/constants/sky';
-import { DOT, STREAK } from '@/constants/sprites';
+import { DOT, ROUND_TEXELS, STREAK } from '@/constants/sprites';
 
-import { FAINTNESS_LIMIT, SWELL_FAINTNESS } from './brightness';
-import { addBrightStar, trailOf } from './brightStar';
+import { FAINTNESS_LIMIT, GLOW_FAINTNESS, SWELL_FAINTNESS } from './brightness';
+import { addBrightStar, CORE_SIZES_PT, CORE_STEPS, trailOf } from './brightStar';
 import { cullLeaves } from './cull';
 import type { SkyView } from './skyView';
 import { type SpriteBatch, trim } from './spriteBatch';
@@ -29,7 +29,7 @@ export function starPass<Rect>(
 ): number {
   const { streakPt } = view;
   const { centre, focalLength } = view.viewport;
-  const { gain, squeeze } = view.response;
+  const { gain, squeeze, limit } = view.response;
   const { left, right, top, bottom } = view.edges;
   const { x: eyeX, y: eyeY, z: eyeZ } = view.position;
   const { x: acrossX, y: acrossY, z: acrossZ } = view.across;
@@ -38,11 +38,12 @@ export function starPass<Rect>(
   const { x: centreX, y: centreY } = centre;
   const { leaves, rects, pool } = batch;
 
+  const { sqrt } = Math;
+  const coreScale = 1 / ROUND_TEXELS.core;
   const dotScale = DOT.sizePt / DOT.texels;
   const dotLeft = centreX - DOT.sizePt / 2;
   const dotTop = centreY - DOT.sizePt / 2;
 
-  const { sqrt } = Math;
   const { shortestPt } = STREAK;
   const hasStreaks = streakPt >= shortestPt;
   const middle = STREAK.heightTexels / 2;
@@ -55,7 +56,7 @@ export function starPass<Rect>(
   const pitchStretch = view.curvature.pitch / focalLength;
 
   // Declared once: Expo Go evaluates worklets unoptimised, and gives each block's locals a heap cell.
-  let dx, dy, dz, depth, x, y, faintness, squared;
+  let dx, dy, dz, depth, x, y, faintness, squared, corePt, cell, nearest, mostDimness;
   let stretch, flowX, flowY, flow, length, runX, runY, trail, streak, cos, sin;
   let star: IndexedStar<Rect> | null;
 
@@ -65,7 +66,14 @@ export function starPass<Rect>(
   let starCount = 0;
   let leaf = 0;
   for (; leaf < leafCount && slot <= lastSlot; leaf++) {
-    for (star = leaves[leaf]!; star !== null; star = star.next) {
+    cell = leaves[leaf]!;
+    dx = cell.x - eyeX;
+    dy = cell.y - eyeY;
+    dz = cell.z - eyeZ;
+    nearest = sqrt(dx * dx + dy * dy + dz * dz) - cell.radius;
+    // A dimmer star would not show even at the leaf's nearest point.
+    mostDimness = nearest > 0 ? limit / (nearest * nearest) : Infinity;
+    for (star = cell.stars; star !== null && star.dimness < mostDimness; star = star.next) {
       dx = star.x - eyeX;
       dy = star.y - eyeY;
       dz = star.z - eyeZ;
@@ -93,7 +101,9 @@ export function starPass<Rect>(
           if (x > sideX ? x + runX > sideX : x < -sideX && x + runX < -sideX) continue;
           if (y > sideY ? y + runY > sideY : y < -sideY && y + runY < -sideY) continue;
           if (faintness < SWELL_FAINTNESS) {
-            slot = addBrightStar(batch, slot, star.sprites, faintness, x, y, true, centre);
+            if (faintness < GLOW_FAINTNESS) {
+              slot = addBrightStar(batch, slot, star.sprites, faintness, x, y, true, centre);
+            }
             trail = trailOf(faintness, x, y, length, centre);
             x -= runX * trail;
             y -= runY * trail;
@@ -108,12 +118,15 @@ export function starPass<Rect>(
         }
       }
 
-      if (faintness < SWELL_FAINTNESS) {
-        slot = addBrightStar(batch, slot, star.sprites, faintness, x, y, false, centre);
-      } else {
+      if (faintness >= SWELL_FAINTNESS) {
         pool[slot]!.set(dotScale, 0, dotLeft + x, dotTop + y);
-        rects[slot] = star.sprites.dots[faintness | 0]!;
-        slot += 1;
+        rects[slot++] = star.sprites.dots[faintness | 0]!;
+      } else if (faintness >= GLOW_FAINTNESS) {
+        corePt = CORE_SIZES_PT[(faintness * CORE_STEPS) | 0]!;
+        pool[slot]!.set(corePt * coreScale, 0, centreX + x - corePt / 2, centreY + y - corePt / 2);
+        rects[slot++] = star.sprites.rounds.core;
+      } else {
+        slot = addBrightStar(batch, slot, star.sprites, faintness, x, y, false, centre);
       }
     }
   }
