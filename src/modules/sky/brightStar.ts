@@ -30,6 +30,20 @@ export const CORE_SIZES_PT = Array.from(
   (_, at) => coreSizePt(magnitudeOf((at + 0.5) / CORE_STEPS)),
 );
 
+/** For those that glow, by this many times the square root of faintness, which spares a logarithm. */
+const GLOWING_STEPS = 256;
+const GLOWING = Array.from(
+  { length: Math.ceil(Math.sqrt(GLOW_FAINTNESS) * GLOWING_STEPS) },
+  (_, at) => {
+    const magnitude = magnitudeOf(((at + 0.5) / GLOWING_STEPS) ** 2);
+    return {
+      corePt: coreSizePt(magnitude),
+      streakCorePt: coreSizePt(magnitude) * clamp(STREAK_CORE_MAG - magnitude, 0, 1),
+      glowPt: clamp(GLOW.ptPerMag * (GLOW_MAG - magnitude), 0, GLOW.maxPt),
+    };
+  },
+);
+
 /**
  * How much of a bright star's streak lies behind it, from 0 to 1. The brightest trail theirs, so
  * that the head is where the star's label and glare are. Toward the edge it slides ahead again.
@@ -60,23 +74,34 @@ export function addBrightStar<Rect>(
   hasStreak: boolean,
   centre: Point,
 ): number {
-  const { min, abs } = Math;
-  const magnitude = magnitudeOf(faintness);
-  const insidePt = min(centre.x - abs(x), centre.y - abs(y)) + EDGE_MARGIN_PT;
+  const { x: centreX, y: centreY } = centre;
+  const insideX = centreX - (x < 0 ? -x : x);
+  const insideY = centreY - (y < 0 ? -y : y);
+  const insidePt = (insideX < insideY ? insideX : insideY) + EDGE_MARGIN_PT;
   if (insidePt < 0) return slot;
   const roomPt = 2 * EDGE_MARGIN_PT + EDGE_GROWTH * insidePt;
-  const atX = centre.x + x;
-  const atY = centre.y + y;
-  let next = slot;
+  const sizes = GLOWING[(Math.sqrt(faintness) * GLOWING_STEPS) | 0]!;
+  let corePt = hasStreak ? sizes.streakCorePt : sizes.corePt;
+  let { glowPt } = sizes;
+  if (corePt > roomPt) corePt = roomPt;
+  if (glowPt > roomPt) glowPt = roomPt;
 
-  const corePt =
-    min(roomPt, coreSizePt(magnitude)) * (hasStreak ? min(1, STREAK_CORE_MAG - magnitude) : 1);
+  let next = slot;
   if (corePt > 0) {
-    pool[next]!.set(corePt / ROUND_TEXELS.core, 0, atX - corePt / 2, atY - corePt / 2);
+    pool[next]!.set(
+      corePt / ROUND_TEXELS.core,
+      0,
+      centreX + x - corePt / 2,
+      centreY + y - corePt / 2,
+    );
     rects[next++] = rounds.core;
   }
-  const glowPt = min(roomPt, GLOW.maxPt, GLOW.ptPerMag * (GLOW_MAG - magnitude));
-  pool[next]!.set(glowPt / ROUND_TEXELS.glow, 0, atX - glowPt / 2, atY - glowPt / 2);
+  pool[next]!.set(
+    glowPt / ROUND_TEXELS.glow,
+    0,
+    centreX + x - glowPt / 2,
+    centreY + y - glowPt / 2,
+  );
   rects[next] = rounds.glow;
   return next + 1;
 }
