@@ -16,7 +16,6 @@ const breakWrites = (page) =>
 async function expectNotice(page, text) {
   await expect(notice(page)).toContainText(text);
   await expect(notice(page)).toBeInViewport({ ratio: 1 });
-  await page.screenshot({ path: test.info().outputPath('notice.png') });
 }
 
 test('damaged history is kept aside and reported once, and flights are saved', async ({

@@ -106,6 +106,8 @@ test('two rows swiped at once ask one question', async ({ game, page }) => {
   for (let x = 330; x > 100; x -= 20) {
     for (const [finger, { y }] of before.entries()) await game.fingers.move(finger, x, y + 30);
   }
+  // Lifted in motion, they would start a fling, and Chromium drops a tap that ends one.
+  await page.waitForTimeout(150);
   for (const finger of before.keys()) await game.fingers.lift(finger);
   await expect(page.getByText('Delete this flight?')).toHaveCount(1);
   await game.confirm('Cancel');

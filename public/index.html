@@ -29,8 +29,9 @@
         color: #ff9d4d;
         font: 15px monospace;
       }
-      /* A row takes sideways drags, and leaves upright ones to scroll the list. */
-      [data-testid='swipeable'] * {
+      /* Gesture-handler claims every drag. These leave upright ones to scroll what they are in. */
+      [data-testid='swipeable'] *,
+      [data-testid='scroller'] [role='button'] {
         touch-action: pan-y !important;
       }
     </style>

@@ -19,6 +19,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.s,
     paddingVertical: SPACE.xs,
+    backgroundColor: COLORS.background,
     borderTopWidth: 1,
     borderColor: COLORS.hairline,
   },
@@ -45,6 +46,7 @@ export function Scroller({ children, style }: Props): ReactElement {
       onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}
     >
       <ScrollView
+        testID="scroller"
         tabIndex={0}
         alwaysBounceVertical={false}
         scrollEventThrottle={16}

@@ -77,7 +77,7 @@ export function GestureTouch({
   );
   const tap = useTapGesture(config);
   return (
-    <GestureDetector gesture={tap} touchAction="pan-y">
+    <GestureDetector gesture={tap}>
       <View
         ref={stopGhostClicks}
         role="button"
