@@ -19,6 +19,8 @@ export const SLOW_DOWN = {
   comesOn: 0.9,
   goesOff: 0.5,
   leastRadPerSec: 0.4,
+  /** Assumed as a prize appears, so that nobody is told to slow before they could start to turn. */
+  newPrizeRadPerSec: 0.9,
   /** How fast a hard turn is forgotten. */
   fadeRadPerSecSq: 0.3,
 } as const;

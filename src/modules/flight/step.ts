@@ -2,6 +2,7 @@
 
 import { MAX_STEP_SEC, WARP_SOUND_REARM_SEC } from '@/constants/flight';
 import { COLLECT_PC, RESPAWN_PC } from '@/constants/prize';
+import { SLOW_DOWN } from '@/constants/radar';
 import { type Camera, isWarp, START_CAMERA } from '@/models/camera';
 import type { ClearView } from '@/models/clearView';
 import type { GameEvent } from '@/models/event';
@@ -77,7 +78,8 @@ export function stepFlight(
   }
 
   const lastReading = prize === flight.prize ? flight.radar : null;
-  const recentTurnRate = rememberTurn(flight.recentTurnRate, controls.turn, motionSec);
+  const credited = Math.max(flight.recentTurnRate, lastReading ? 0 : SLOW_DOWN.newPrizeRadPerSec);
+  const recentTurnRate = rememberTurn(credited, controls.turn, motionSec);
   const radar = readRadar(camera, prize.position, recentTurnRate, lastReading);
   const inWarp = isWarp(camera.speed);
   const events: GameEvent[] = [];
