@@ -1,48 +1,19 @@
 'worklet';
 
-import { EDGE_MARGIN_PT, GLOW_MAG, SWELL_MAG } from '@/constants/sky';
-import { DOT, ROUND_TEXELS } from '@/constants/sprites';
+import { EDGE_MARGIN_PT } from '@/constants/sky';
+import { ROUND_TEXELS } from '@/constants/sprites';
 import { clamp } from '@/models/scalar';
 import type { Point } from '@/models/viewport';
 
-import { GLOW_FAINTNESS, magnitudeOf, SWELL_FAINTNESS } from './brightness';
+import { GLOW_FAINTNESS, SWELL_FAINTNESS } from './brightness';
 import type { SpriteBatch } from './spriteBatch';
 import type { Sprites } from './sprites';
+import { GLOWING_SIZES, GLOWING_STEPS } from './starSizes';
 
 // In all of these, `x` and `y` are from the middle of the screen, which is at `centre`.
 
-/** The core stays small, so that the stars of a cluster stay apart and keep their colour. */
-const CORE = { ptPerMag: 2, maxPt: 19 };
-const GLOW = { ptPerMag: 18, maxPt: 96 };
 /** How fast a large sprite may grow, in points for each point that its star comes on screen. */
 const EDGE_GROWTH = 8;
-/** The head of a streak stands in for the core of a fainter star than this. */
-const STREAK_CORE_MAG = 1.6;
-
-function coreSizePt(magnitude: number): number {
-  return Math.min(CORE.maxPt, DOT.sizePt + CORE.ptPerMag * (SWELL_MAG - magnitude));
-}
-
-/** For the many stars that swell but have no glow: sizes in this many steps to a unit of faintness. */
-export const CORE_STEPS = 16;
-export const CORE_SIZES_PT = Array.from(
-  { length: Math.ceil(SWELL_FAINTNESS * CORE_STEPS) },
-  (_, at) => coreSizePt(magnitudeOf((at + 0.5) / CORE_STEPS)),
-);
-
-/** For those that glow, by this many times the square root of faintness, which spares a logarithm. */
-const GLOWING_STEPS = 256;
-const GLOWING = Array.from(
-  { length: Math.ceil(Math.sqrt(GLOW_FAINTNESS) * GLOWING_STEPS) },
-  (_, at) => {
-    const magnitude = magnitudeOf(((at + 0.5) / GLOWING_STEPS) ** 2);
-    return {
-      corePt: coreSizePt(magnitude),
-      streakCorePt: coreSizePt(magnitude) * clamp(STREAK_CORE_MAG - magnitude, 0, 1),
-      glowPt: clamp(GLOW.ptPerMag * (GLOW_MAG - magnitude), 0, GLOW.maxPt),
-    };
-  },
-);
 
 /**
  * How much of a bright star's streak lies behind it, from 0 to 1. The brightest trail theirs, so
@@ -80,7 +51,7 @@ export function addBrightStar<Rect>(
   const insidePt = (insideX < insideY ? insideX : insideY) + EDGE_MARGIN_PT;
   if (insidePt < 0) return slot;
   const roomPt = 2 * EDGE_MARGIN_PT + EDGE_GROWTH * insidePt;
-  const sizes = GLOWING[(Math.sqrt(faintness) * GLOWING_STEPS) | 0]!;
+  const sizes = GLOWING_SIZES[(Math.sqrt(faintness) * GLOWING_STEPS) | 0]!;
   let corePt = hasStreak ? sizes.streakCorePt : sizes.corePt;
   let { glowPt } = sizes;
   if (corePt > roomPt) corePt = roomPt;

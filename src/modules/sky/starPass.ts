@@ -5,11 +5,12 @@ import { EDGE_MARGIN_PT, FULL_STREAK_RADIUS_PT } from '@/constants/sky';
 import { DOT, ROUND_TEXELS, STREAK } from '@/constants/sprites';
 
 import { FAINTNESS_LIMIT, GLOW_FAINTNESS, SWELL_FAINTNESS } from './brightness';
-import { addBrightStar, CORE_SIZES_PT, CORE_STEPS, trailOf } from './brightStar';
+import { addBrightStar, trailOf } from './brightStar';
 import { cullLeaves } from './cull';
 import type { SkyView } from './skyView';
 import { type SpriteBatch, trim } from './spriteBatch';
 import type { Cell, IndexedStar } from './starIndex';
+import { CORE_SIZES_PT, CORE_STEPS } from './starSizes';
 
 /** A streak, a core and a glow for every star. */
 const MAX_SPRITES_PER_LEAF = 3 * STARS_PER_LEAF;
