@@ -52,6 +52,16 @@ describe('a named star', () => {
     expect(frames[0].scene.flight.stats.namedStarsPassed).toHaveLength(7);
   });
 
+  test('brings the pointer only while its caption hides the gem', () => {
+    const { viewport, caption: place } = setupWith().layout;
+    const y = (50 * (viewport.centre.y - place.y - place.height / 2)) / viewport.focalLength;
+    const game = toward({ y, z: 50 });
+    const caption = { star: namedStar('Vega'), others: 0, ageSec: 1.9, waiting: [] };
+    const frames = play({ ...game, instruments: { ...game.instruments, caption } }, 0.2);
+    expect(shown(frames, 'pointer').map(Boolean)).toEqual(shown(frames, 'caption').map(Boolean));
+    expect(new Set(shown(frames, 'pointer').map(Boolean))).toEqual(new Set([true, false]));
+  });
+
   test('has neither caption nor label with labels off, and is still recorded', () => {
     const frames = play(towardVega, 0.5, thumbsAt(0.4), setupWith({ labelsOn: false }));
     expect(shown(frames, 'caption').filter(Boolean)).toEqual([]);

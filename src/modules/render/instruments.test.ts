@@ -11,6 +11,7 @@ import { smallFont } from './kit';
 import { labelPainter } from './labels';
 import { pillsPainter } from './pills';
 import { radarPainter } from './radar';
+import { wayHomePainter } from './wayHome';
 
 const range = (count) => Array.from({ length: count }, (_, index) => index);
 const hex = (pixel) => `#${Buffer.from(pixel).toString('hex')}`;
@@ -136,4 +137,16 @@ describe('a label', () => {
     );
     expect(font.getGlyphIDs('★')).toEqual([0]);
   });
+});
+
+test('the way home fades in', () => {
+  const lightAt = (alpha) =>
+    rasterise(PHONE, (canvas) =>
+      wayHomePainter(art)(
+        canvas,
+        { at: { x: 99, y: 400 }, angleRad: 0, distancePc: 300, alpha },
+        PORTRAIT.caption,
+      ),
+    ).totalLight;
+  expect(lightAt(0.25) / lightAt(1)).toBeCloseTo(0.25, 1);
 });

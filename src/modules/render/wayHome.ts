@@ -41,7 +41,14 @@ export function wayHomePainter({ regular }: Art): WayHomePainter {
     backing.setAlphaf(backingAlpha * alpha);
     if (at) {
       drawPathAt(canvas, sign, at, line);
-      drawCentredText(canvas, 'Sun', { x: at.x, y: at.y + 18, width: 0, height: 0 }, ink, font);
+      // On the diagonal, the word clears the boresight of a ship that heads straight home.
+      drawCentredText(
+        canvas,
+        'Sun',
+        { x: at.x + 20, y: at.y + 15, width: 0, height: 0 },
+        ink,
+        font,
+      );
     }
     if (!room) return;
 
