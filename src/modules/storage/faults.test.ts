@@ -120,7 +120,7 @@ describe('a slow store', () => {
 
   test('shows the flights that it has read at last, before it has written', async () => {
     const { store, logbook } = await opened({ read: fail, write: hang });
-    store.faults.read = after(100);
+    store.faults.read = onlyFor('sessions', after(100));
     void logbook.saveSession(a);
     await wait(100);
     expect(logbook.getState().sessions).toEqual([a, old]);
