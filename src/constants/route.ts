@@ -1,4 +1,4 @@
-/** To the right and a little up: on screen in both orientations, and clear of Orion and the instruments. */
+/** To the right and a little up: in plain view either way round, and clear of Orion. */
 export const FIRST_PRIZE = {
   offCentreDeg: { min: 11.5, max: 14 },
   bearingDeg: { min: 8, max: 22 },

@@ -45,6 +45,7 @@ export function addBrightStar<Rect>(
   hasStreak: boolean,
   centre: Point,
 ): number {
+  // Part of the star pass, where a comparison is far cheaper than a call to `Math`.
   const { x: centreX, y: centreY } = centre;
   const insideX = centreX - (x < 0 ? -x : x);
   const insideY = centreY - (y < 0 ? -y : y);
