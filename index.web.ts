@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 
 import { ASSET_PATIENCE_MS } from '@/constants/launch';
 import { MESSAGES } from '@/constants/texts';
-import { within } from '@/modules/time/within';
+import { withTimeLimit } from '@/modules/time/withTimeLimit';
 
 // Skia binds to CanvasKit when it is first imported, so the app loads second.
 const launch = LoadSkiaWeb({ locateFile: (file) => `/${file}` })
@@ -11,6 +11,6 @@ const launch = LoadSkiaWeb({ locateFile: (file) => `/${file}` })
   .then(({ App }) => registerRootComponent(App));
 
 // The app replaces the message if it starts after all.
-within(ASSET_PATIENCE_MS, launch).catch(() => {
+withTimeLimit(ASSET_PATIENCE_MS, launch).catch(() => {
   document.getElementById('launch-message')?.append(MESSAGES.launchFailed);
 });

@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 
 import { FONT_PATIENCE_MS } from '@/constants/launch';
 import { FONTS } from '@/constants/theme';
-import { within } from '@/modules/time/within';
+import { withTimeLimit } from '@/modules/time/withTimeLimit';
 
 const FONT_FILES = {
   [FONTS.regular]: IBMPlexMono_400Regular,
@@ -17,7 +17,7 @@ export function useMenuFonts(): boolean {
   const [isSettled, setSettled] = useState(false);
   useEffect(() => {
     const settle = (): void => setSettled(true);
-    within(FONT_PATIENCE_MS, loadAsync(FONT_FILES)).then(settle, settle);
+    withTimeLimit(FONT_PATIENCE_MS, loadAsync(FONT_FILES)).then(settle, settle);
   }, []);
   return isSettled;
 }

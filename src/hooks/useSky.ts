@@ -7,7 +7,7 @@ import { BUNDLED_CATALOG } from '@/modules/catalog/bundledCatalog';
 import { loadCatalog } from '@/modules/catalog/catalog';
 import { loadArt } from '@/modules/render/art';
 import { buildStage, type Stage } from '@/modules/render/stage';
-import { within } from '@/modules/time/within';
+import { withTimeLimit } from '@/modules/time/withTimeLimit';
 
 interface Sky {
   readonly status: 'loading' | 'ready' | 'failed';
@@ -37,7 +37,7 @@ export function useLoadedSky(): Sky {
       });
     };
     // On Android, Skia's loader never settles after a failed read.
-    within(ASSET_PATIENCE_MS, load()).catch(() => setStatus('failed'));
+    withTimeLimit(ASSET_PATIENCE_MS, load()).catch(() => setStatus('failed'));
   }, [stage]);
 
   return useMemo(() => ({ status, stage }), [status, stage]);

@@ -13,7 +13,7 @@ import { COLORS, GOLD_SHADES } from '@/constants/theme';
 import { mixColors } from '@/models/color';
 import type { Point } from '@/models/viewport';
 
-import { fill } from './kit';
+import { drawTransformed, fill } from './kit';
 
 // What the gem and its shards are both made of.
 
@@ -44,10 +44,8 @@ export function drawFacet(
   c: Point,
   paint: SkPaint,
 ): void {
-  canvas.save();
-  canvas.concat([b.x - a.x, c.x - a.x, a.x, b.y - a.y, c.y - a.y, a.y, 0, 0, 1]);
-  canvas.drawPath(triangle, paint);
-  canvas.restore();
+  const matrix = [b.x - a.x, c.x - a.x, a.x, b.y - a.y, c.y - a.y, a.y, 0, 0, 1];
+  drawTransformed(canvas, triangle, matrix, paint);
 }
 
 type Glow = (canvas: SkCanvas, at: Point, radius: number, alpha: number) => void;

@@ -71,7 +71,20 @@ export function drawPathAt(canvas: SkCanvas, shape: SkPath, at: Point, paint: Sk
   canvas.restore();
 }
 
-/** The same, turned clockwise. */
+/** The same, through a 3×3 matrix, so that a shape that changes needs no new path. */
+export function drawTransformed(
+  canvas: SkCanvas,
+  shape: SkPath,
+  matrix: number[],
+  paint: SkPaint,
+): void {
+  canvas.save();
+  canvas.concat(matrix);
+  canvas.drawPath(shape, paint);
+  canvas.restore();
+}
+
+/** Turned clockwise. */
 export function drawTurned(
   canvas: SkCanvas,
   shape: SkPath,
@@ -80,10 +93,7 @@ export function drawTurned(
   paint: SkPaint,
 ): void {
   const [cos, sin] = [Math.cos(angleRad), Math.sin(angleRad)];
-  canvas.save();
-  canvas.concat([cos, -sin, at.x, sin, cos, at.y, 0, 0, 1]);
-  canvas.drawPath(shape, paint);
-  canvas.restore();
+  drawTransformed(canvas, shape, [cos, -sin, at.x, sin, cos, at.y, 0, 0, 1], paint);
 }
 
 export function drawPanel(canvas: SkCanvas, rect: Box, paint: SkPaint): void {

@@ -7,7 +7,7 @@ import { FULL_TURN_RAD, smoothstep } from '@/models/scalar';
 import type { Gem } from '@/modules/instruments/gem';
 
 import { drawFacet, goldGlow, goldShades, shadeOf, UNIT_TRIANGLE } from './gold';
-import { fill, path, stroke } from './kit';
+import { drawTransformed, fill, path, stroke } from './kit';
 
 // The gem is two six-sided pyramids, base to base. Its measures are in half-heights.
 const SIDES = 6;
@@ -37,12 +37,8 @@ export function prizePainter(): PrizePainter {
   const outline = path(`M0 -1L${HALF_WIDTH * 0.86} 0L0 1L${-HALF_WIDTH * 0.86} 0Z`);
   const sparkleLight = shadeOf(shades, 1);
 
-  const drawSparkle = (canvas: SkCanvas, x: number, y: number, size: number): void => {
-    canvas.save();
-    canvas.concat([size, 0, x, 0, size, y, 0, 0, 1]);
-    canvas.drawPath(sparkle, sparkleLight);
-    canvas.restore();
-  };
+  const drawSparkle = (canvas: SkCanvas, x: number, y: number, size: number): void =>
+    drawTransformed(canvas, sparkle, [size, 0, x, 0, size, y, 0, 0, 1], sparkleLight);
 
   /** Returns how squarely the best-lit facet faces the light, from 0 to 1. */
   const drawFacets = (canvas: SkCanvas, turnRad: number): number => {

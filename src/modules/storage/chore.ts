@@ -1,6 +1,6 @@
 import { STORE_PATIENCE_MS } from '@/constants/storage';
 
-import { within } from '../time/within';
+import { withTimeLimit } from '../time/withTimeLimit';
 
 /**
  * Work that brings the device up to date, and that is safe to repeat. Runs take turns, and all the
@@ -33,7 +33,7 @@ export class Chore {
       this.isDue = false;
       const run = this.work();
       try {
-        await within(STORE_PATIENCE_MS, run);
+        await withTimeLimit(STORE_PATIENCE_MS, run);
         this.hasFailed = false;
       } catch {
         this.hasFailed = true;

@@ -1,5 +1,5 @@
 import { DOUBLE_TAP_MS, DOUBLE_TAP_PT } from '@/constants/taps';
-import type { Point } from '@/models/viewport';
+import { type Point, pointsApart } from '@/models/viewport';
 
 /** The touches of one control. */
 export interface Taps {
@@ -28,10 +28,10 @@ export class TapGuard {
   };
 
   /** Whether a finger landing here now is the second half of a double tap. */
-  isRepeat({ x, y }: Point): boolean {
+  isRepeat(point: Point): boolean {
     const { lastTap } = this;
     if (!lastTap || this.nowMs() - this.changedAtMs >= DOUBLE_TAP_MS) return false;
-    return Math.hypot(x - lastTap.x, y - lastTap.y) <= DOUBLE_TAP_PT;
+    return pointsApart(point, lastTap) <= DOUBLE_TAP_PT;
   }
 
   /** An urgent control always acts, and still counts against the others. */
