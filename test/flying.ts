@@ -15,7 +15,7 @@ export const fromStart = (local) => seenFrom(START_CAMERA, local);
 export function flightToward(position, camera = START_CAMERA) {
   const flight = startFlight(1);
   const moved = { ...flight, camera, prize: { ...flight.prize, position } };
-  return stepFlight(moved, controlsAt(camera.throttle), 0, worldOf()).flight;
+  return { ...stepFlight(moved, controlsAt(camera.throttle), 0, worldOf()).flight, nearby: null };
 }
 
 /** Every step of holding the controls still for a while. */

@@ -12,7 +12,10 @@ export const RADAR_BACKING_MARGIN_PT = 7;
 export const BORESIGHT_RADIUS_PT = 24;
 export const PAUSE_BUTTON_PT = 50;
 export const PILL = { width: 88, height: 24 } as const;
-/** The throttle's track is at the right of a column that also holds its marks' captions. */
+/** What a second line adds to a pill's height. */
+export const PILL_LINE_PT = 14;
+export const CUE_PILL = { width: 76, height: PILL.height + PILL_LINE_PT } as const;
+/** The throttle's track is at the right of a column that also holds the word WARP. */
 export const GAUGE = { width: 56, leastHeight: 64, trackWidth: 6, knobRadius: 8 } as const;
 export const HINT = { width: 88, height: 88 } as const;
 /** The room for a caption: the first of these that fits. */
@@ -28,13 +31,4 @@ export const POINTER = {
   rays: 120,
   /** How fast that edge may step in or out, so that the pointer glides around an instrument. */
   maxStepPt: 22,
-} as const;
-
-export const WAY_HOME = {
-  /** The sky is thin beyond this distance from the Sun, and the route stays inside it. */
-  fromPc: 280,
-  fadeSec: 0.5,
-  /** Its arrow holds still while the Sun is this near to dead astern. */
-  asternRad: 0.02,
-  width: 116,
 } as const;

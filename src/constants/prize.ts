@@ -6,8 +6,10 @@ export const RESPAWN_PC = 300;
 export const GEM = {
   /** The half-height that it nears as the ship reaches it, in focal lengths. */
   largest: 0.17,
-  /** From this far, a prize that will be hit is drawn easing onto the ship's path. */
-  easesInPc: 14,
+  /** A prize that will be hit within this distance and time is drawn easing onto the ship's path. */
+  easesIn: { pc: 14, sec: 4 },
+  /** The time that it takes to go from the ship's path back to its true place. */
+  releaseSec: 0.6,
   arrivalSec: 0.5,
   /** A label any nearer would read as its name. */
   labelGapPt: 18,

@@ -11,19 +11,17 @@ export const ON_COURSE_LEAVE_PC = 1.4;
 /** The jaws start to close this far outside the aim that is on course. */
 export const JAWS_OPEN_DEG = 15;
 
-/**
- * "Slow down" asks whether the ship could reach the prize at the rate that its pilot has lately
- * been turning. It comes on at the first share of that rate, and goes only at the second.
- */
-export const SLOW_DOWN = {
-  comesOn: 0.9,
-  goesOff: 0.5,
-  leastRadPerSec: 0.4,
-  /** Assumed as a prize appears, so that nobody is told to slow before they could start to turn. */
-  newPrizeRadPerSec: 0.9,
-  /** How fast a hard turn is forgotten. */
-  fadeRadPerSecSq: 0.3,
+/** "Slow down and turn" comes on when all of `on` hold, and stays until one of `off` does. */
+export const MISS_CUE = {
+  on: { offNoseDeg: 50, turnNeededRadPerSec: 0.35, withinPc: RADAR_FAR_PC },
+  /** A player who flies on this far has left the chase. */
+  off: { offNoseDeg: 25, beyondPc: 80 },
 } as const;
+
+/** A ship that is on course and slower than this is told to speed up. */
+export const TOO_SLOW_PC_PER_SEC = 4;
 
 /** On a screen with room for it. */
 export const RADAR_RADIUS_PT = 72;
+/** The radar grows from this radius over these screen heights. Any larger, it would hide low prizes. */
+export const SMALL_RADAR = { radiusPt: 38, heightPt: { min: 400, max: 560 } } as const;

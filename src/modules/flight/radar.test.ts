@@ -10,8 +10,8 @@ import { flightToward, flownFor, fromStart, hold, seenFrom } from '@test/flying'
 import { advancePulse, centreMarkOf, readRadar, wholeParsecs } from './radar';
 import { radarLabel } from './radarLabel';
 
-const read = (local, previous = null, speed = 0, rate = 1.5) =>
-  readRadar({ ...START_CAMERA, speed }, fromStart(local), rate, previous);
+const read = (local, previous = null, speed = 0) =>
+  readRadar({ ...START_CAMERA, speed }, fromStart(local), previous);
 const offset = vector(80).filter((local) => length(local) > 2);
 const radius = ({ dot }) => Math.hypot(dot.x, dot.y);
 const aimError = ({ yawRad, pitchRad }) => Math.acos(Math.cos(yawRad) * Math.cos(pitchRad));
@@ -20,7 +20,7 @@ describe('the dot', () => {
   test('is at sin(yaw)·cos(pitch), −sin(pitch) when ahead, and on the rim when behind', () => {
     assert(
       property(camera(300), offset, (from, local) => {
-        const radar = readRadar(from, seenFrom(from, local), 1.5, null);
+        const radar = readRadar(from, seenFrom(from, local), null);
         const x = Math.sin(radar.yawRad) * Math.cos(radar.pitchRad);
         const y = -Math.sin(radar.pitchRad);
         const stretch = local.z < 0 ? 1 / Math.hypot(x, y) : 1;
@@ -161,52 +161,39 @@ describe('the cues', () => {
       .forEach((closeness, at) => expect(closeness - closing[at]).toBeCloseTo(0.0153, 3));
   });
 
-  // At 30 degrees the turning circle's chord is its radius: speed over rate.
   test.each([
-    [37, 50, 1.5, false, true],
-    [38, 50, 1.5, false, false],
-    [66, 50, 1.5, true, true],
-    [67, 50, 1.5, true, false],
-    [30, 15, 0.54, false, true],
-    [30, 15, 1.5, false, false],
-    [41, 15, 0, false, true],
-    [42, 15, 0, false, false],
+    [51, 20, 15, false, true],
+    [49, 20, 15, false, false],
+    [90, 20, 3.6, false, true],
+    [90, 20, 3.4, false, false],
+    [90, 49, 50, false, true],
+    [90, 51, 50, false, false],
+    [26, 20, 0, true, true],
+    [24, 20, 50, true, false],
+    [30, 2, 5, true, false],
+    [170, 79, 15, true, true],
+    [170, 81, 15, true, false],
   ])(
-    'at 30° and %d pc, %d pc/s and %d rad/s, "slow down" goes from %s to %s',
-    (pc, speed, rate, was, is) => {
-      const local = { x: pc * Math.sin(30 * RAD_PER_DEG), z: pc * Math.cos(30 * RAD_PER_DEG) };
-      expect(read(local, { isTooFast: was }, speed, rate).isTooFast).toBe(is);
+    'at %d°, %d pc and %d pc/s, "slow down and turn" goes from %s to %s',
+    (deg, pc, speed, was, is) => {
+      const local = { x: pc * Math.sin(deg * RAD_PER_DEG), z: pc * Math.cos(deg * RAD_PER_DEG) };
+      expect(read(local, { hasMissed: was }, speed).hasMissed).toBe(is);
     },
   );
 
-  test('a hard turn is remembered, and fades by 0.3 rad/s each second', () => {
-    const turned = flownFor(
-      flightToward(fromStart({ z: 60 })),
-      controlsAt(0, { x: 60, y: 80 }),
-      0.1,
-    );
-    const later = flownFor(turned, controlsAt(0, { x: 10, y: 0 }), 2);
-    expect([turned, later].map(({ recentTurnRate }) => recentTurnRate)).toEqual(
-      [1.2, 0.6].map((rate) => expect.closeTo(rate)),
-    );
+  test('a player who flies on past the prize is told once, and then left to sightsee', () => {
+    const past = hold(flightToward(fromStart({ x: 5, z: 40 })), controlsAt(1), 4);
+    const touring = hold(past.at(-1).flight, controlsAt(1, { x: 100, y: 0 }), 6);
+    const shown = [...past, ...touring].map(({ flight }) => flight.radar.hasMissed);
+    expect(shown.filter((isOn, at) => isOn !== shown[at - 1])).toEqual([false, true, false]);
   });
 
   test.each([
-    [45, true],
-    [125, false],
-  ])(
-    'at 15 pc/s with the prize 26 pc abeam, a %d pt drag is told to slow down: %s',
-    (x, isTold) => {
-      const steps = hold(flightToward(fromStart({ x: 26 })), controlsAt(0.548, { x, y: 0 }), 0.5);
-      expect(steps.map(({ flight }) => flight.radar.isTooFast)).toEqual(steps.map(() => isTold));
-    },
-  );
-
-  test('"slow down" goes at the speed that it asks for', () => {
-    const local = { x: 9, z: -3 };
-    const shown = read(local, null, 30, 0.6);
-    const at = (speed) => read(local, shown, speed, 0.6).isTooFast;
-    expect([shown.slowEnough, at(1.49), at(1.51)]).toEqual([expect.closeTo(1.5), false, true]);
+    [{ z: 30 }, 1.5, true],
+    [{ z: 30 }, 5, false],
+    [{ x: 9, z: 30 }, 1.5, false],
+  ])('with the prize at %j and at %d pc/s, "speed up" is %s', (local, speed, is) => {
+    expect(read(local, null, speed).isTooSlow).toBe(is);
   });
 });
 
@@ -226,11 +213,16 @@ test.each([
 
 test.each([
   [{ x: -8.72, y: 2.2, z: 41 }, 0, 'Prize 42 parsecs, 12 degrees left, 3 degrees up'],
-  [{ x: 0.1, y: -0.1, z: 20 }, 0, 'Prize 20 parsecs, 0 degrees right, 0 degrees down, on course'],
+  [{ x: 0.1, y: -0.1, z: 20 }, 9, 'Prize 20 parsecs, 0 degrees right, 0 degrees down, on course'],
+  [
+    { x: 0.1, y: 0.1, z: 20 },
+    1,
+    'Prize 20 parsecs, 0 degrees right, 0 degrees up, on course, speed up',
+  ],
   [
     { x: 10, y: 0.1, z: -10 },
     50,
-    'Prize 14 parsecs, 135 degrees right, 0 degrees up, behind, slow down',
+    'Prize 14 parsecs, 135 degrees right, 0 degrees up, behind, slow down and turn',
   ],
 ])('the label for %j', (local, speed, label) => {
   expect(radarLabel(read(local, null, speed))).toBe(label);

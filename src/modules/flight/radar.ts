@@ -1,17 +1,18 @@
 'worklet';
 
-import type { Cue } from '@/constants/cues';
+import { type Cue, CUES } from '@/constants/cues';
 import {
   JAWS_OPEN_DEG,
   MIN_PULSE_SEC,
+  MISS_CUE,
   ON_COURSE_ENTER_PC,
   ON_COURSE_LEAVE_PC,
   PULSE_PC_PER_SEC,
   RADAR_FAR_PC,
   RADAR_NEAR_PC,
-  SLOW_DOWN,
+  TOO_SLOW_PC_PER_SEC,
 } from '@/constants/radar';
-import { type Camera, toCameraFrame, type TurnRates } from '@/models/camera';
+import { type Camera, toCameraFrame } from '@/models/camera';
 import { axesOf } from '@/models/quat';
 import { clamp, RAD_PER_DEG } from '@/models/scalar';
 import { length, type Vec3 } from '@/models/vec3';
@@ -34,10 +35,10 @@ export interface RadarReading {
   readonly isOnCourse: boolean;
   /** Rises evenly from 0 to 1 over the last degrees before the ship is on course. */
   readonly closeness: number;
-  /** The prize lies inside the pilot's turning circle, so steering alone would only orbit it. */
-  readonly isTooFast: boolean;
-  /** The speed at which it no longer would, in parsecs a second. */
-  readonly slowEnough: number;
+  /** The ship has overshot the prize, and has not yet turned back to it. */
+  readonly hasMissed: boolean;
+  /** On course, but nearly stopped. */
+  readonly isTooSlow: boolean;
 }
 
 function bandAt(distancePc: number): RadarBand {
@@ -51,20 +52,18 @@ function pinnedToRim(dot: Point, previous: RadarReading | null): Point {
   return radius === 0 ? { x: 1, y: 0 } : { x: side.x / radius, y: side.y / radius };
 }
 
-/** How hard the pilot has lately been turning, in radians a second: a peak that fades. */
-export function rememberTurn(
-  lastRate: number,
-  { yaw, pitch }: TurnRates,
-  elapsedSec: number,
-): number {
-  return Math.max(Math.hypot(yaw, pitch), lastRate - SLOW_DOWN.fadeRadPerSecSq * elapsedSec);
+function hasMissed(offNoseRad: number, distancePc: number, speed: number, was: boolean): boolean {
+  const { on, off } = MISS_CUE;
+  const offNoseDeg = offNoseRad / RAD_PER_DEG;
+  if (was) return offNoseDeg > off.offNoseDeg && distancePc <= off.beyondPc;
+  if (offNoseDeg <= on.offNoseDeg || distancePc > on.withinPc) return false;
+  return (2 * speed * Math.sin(offNoseRad)) / distancePc > on.turnNeededRadPerSec;
 }
 
 /** `previous` is the last reading of the same prize, if there was one. */
 export function readRadar(
   camera: Camera,
   prize: Vec3,
-  recentTurnRate: number,
   previous: RadarReading | null,
 ): RadarReading {
   const local = toCameraFrame(prize, camera.position, axesOf(camera.orientation));
@@ -73,13 +72,8 @@ export function readRadar(
   const isBehind = local.z < 0;
   const isOnCourse =
     !isBehind && missPc < (previous?.isOnCourse ? ON_COURSE_LEAVE_PC : ON_COURSE_ENTER_PC);
-  const offCourseRad =
-    Math.atan2(missPc, local.z) - Math.asin(Math.min(1, ON_COURSE_ENTER_PC / distancePc));
-  // At this speed the turning circle runs through the prize.
-  const turnRate = Math.max(recentTurnRate, SLOW_DOWN.leastRadPerSec);
-  const circlingSpeed = (turnRate * distancePc * distancePc) / (2 * missPc);
-  const slowEnough = SLOW_DOWN.goesOff * circlingSpeed;
-  const tooFast = previous?.isTooFast ? slowEnough : SLOW_DOWN.comesOn * circlingSpeed;
+  const offNoseRad = Math.atan2(missPc, local.z);
+  const offCourseRad = offNoseRad - Math.asin(Math.min(1, ON_COURSE_ENTER_PC / distancePc));
   const dot = { x: local.x / distancePc, y: -local.y / distancePc };
   return {
     dot: isBehind ? pinnedToRim(dot, previous) : dot,
@@ -90,8 +84,9 @@ export function readRadar(
     isBehind,
     isOnCourse,
     closeness: clamp(1 - offCourseRad / (JAWS_OPEN_DEG * RAD_PER_DEG), 0, 1),
-    isTooFast: !isOnCourse && camera.speed > tooFast,
-    slowEnough,
+    hasMissed:
+      !isOnCourse && hasMissed(offNoseRad, distancePc, camera.speed, !!previous?.hasMissed),
+    isTooSlow: isOnCourse && camera.speed < TOO_SLOW_PC_PER_SEC,
   };
 }
 
@@ -100,14 +95,12 @@ export function centreMarkOf({ distancePc }: RadarReading): number {
   return Math.min(1, ON_COURSE_ENTER_PC / distancePc);
 }
 
-/** The one of `cues`, listed as `CUES` is, that the screen shows. */
-export function cueShown<Shown extends Pick<Cue, 'when'>>(
-  radar: RadarReading,
-  cues: readonly Shown[],
-): Shown | undefined {
-  let shown: Shown | undefined;
-  for (const cue of cues) if (radar[cue.when]) shown = cue;
-  return shown;
+/** The one cue that the screen has room for. */
+export function cueShown(radar: RadarReading): Cue | null {
+  for (let index = CUES.length - 1; index >= 0; index--) {
+    if (radar[CUES[index]!.when]) return CUES[index]!;
+  }
+  return null;
 }
 
 /** Rounded, but never to a figure that belongs to another colour. */

@@ -2,7 +2,6 @@
 
 import { MAX_STEP_SEC, WARP_SOUND_REARM_SEC } from '@/constants/flight';
 import { COLLECT_PC, RESPAWN_PC } from '@/constants/prize';
-import { SLOW_DOWN } from '@/constants/radar';
 import { type Camera, isWarp, START_CAMERA } from '@/models/camera';
 import type { ClearView } from '@/models/clearView';
 import type { GameEvent } from '@/models/event';
@@ -10,18 +9,22 @@ import { type FlightStats, NO_STATS } from '@/models/flightStats';
 import type { Prize } from '@/models/prize';
 import type { NamedStar } from '@/models/star';
 import { distance, distanceSqToSegment } from '@/models/vec3';
+import { nextPace, type Pace, START_PACE } from '@/modules/route/pace';
 import { nextLeg, planAhead, type Route, startRoute } from '@/modules/route/route';
 
 import type { Controls } from './controls';
 import { moveCamera } from './motion';
-import { advancePulse, type RadarReading, readRadar, rememberTurn } from './radar';
+import { type NearbyStars, nearbyStarsAt } from './nearbyStars';
+import { advancePulse, type RadarReading, readRadar } from './radar';
 import { tally } from './tally';
 
 export interface Flight {
   readonly camera: Camera;
   readonly prize: Prize;
   readonly radar: RadarReading;
-  readonly recentTurnRate: number;
+  readonly pace: Pace;
+  /** Null until the first step. */
+  readonly nearby: NearbyStars | null;
   readonly pulsePhase: number;
   readonly stats: FlightStats;
   readonly route: Route;
@@ -44,8 +47,9 @@ export function startFlight(seed: number): Flight {
   return {
     camera: START_CAMERA,
     prize,
-    radar: readRadar(START_CAMERA, prize.position, 0, null),
-    recentTurnRate: 0,
+    radar: readRadar(START_CAMERA, prize.position, null),
+    pace: START_PACE,
+    nearby: null,
     pulsePhase: 0,
     stats: NO_STATS,
     route,
@@ -66,21 +70,22 @@ export function stepFlight(
   const camera = moveCamera(flight.camera, controls, motionSec);
   const collected =
     distanceSqToSegment(flight.prize.position, from, camera.position) <= COLLECT_PC * COLLECT_PC;
-  const stats = tally(flight.stats, { from, camera, elapsedSec, motionSec, collected }, namedStars);
+  const nearby = nearbyStarsAt(camera.position, namedStars, flight.nearby);
+  const progress = { from, camera, elapsedSec, motionSec, collected };
+  const stats = tally(flight.stats, progress, nearby.stars);
 
-  const context = { camera, namedStars, passed: stats.namedStarsPassed, clearView };
+  const pace = nextPace(flight.pace, camera.speed, controls.turn, motionSec);
+  const context = { camera, pace, namedStars, passed: stats.namedStarsPassed, clearView };
   let { prize, route } = flight;
   if (collected || distance(camera.position, prize.position) > RESPAWN_PC) {
     route = nextLeg(route, context);
     prize = prizeOf(route, stats.elapsedSec);
   } else {
-    route = planAhead(route, context);
+    route = planAhead(route, context, flight.radar.isOnCourse);
   }
 
   const lastReading = prize === flight.prize ? flight.radar : null;
-  const credited = Math.max(flight.recentTurnRate, lastReading ? 0 : SLOW_DOWN.newPrizeRadPerSec);
-  const recentTurnRate = rememberTurn(credited, controls.turn, motionSec);
-  const radar = readRadar(camera, prize.position, recentTurnRate, lastReading);
+  const radar = readRadar(camera, prize.position, lastReading);
   const inWarp = isWarp(camera.speed);
   const events: GameEvent[] = [];
   if (inWarp && flight.sinceWarpSec >= WARP_SOUND_REARM_SEC) events.push('warpEntered');
@@ -90,7 +95,8 @@ export function stepFlight(
       camera,
       prize,
       radar,
-      recentTurnRate,
+      pace,
+      nearby,
       pulsePhase: advancePulse(flight.pulsePhase, radar.distancePc, elapsedSec),
       stats,
       route,

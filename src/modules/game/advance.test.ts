@@ -84,11 +84,11 @@ describe('a named star', () => {
   });
 });
 
-test('a straight run at full throttle brings the pointer, and then the way home', () => {
-  const frames = play(toward({ x: 20, z: 50 }), 6.5, thumbsAt(1), undefined, 20);
+test('a straight run at full throttle brings the pointer, and then the thin-sky notice', () => {
+  const frames = play(toward({ x: 20, z: 50 }), 7.5, thumbsAt(1), undefined, 20);
   const firstSec = (part) => shown(frames, part).findIndex(Boolean) / 20;
-  expect([firstSec('pointer'), firstSec('wayHome')]).toEqual(
-    [0.2, 5.6].map((sec) => expect.closeTo(sec, 0.5)),
+  expect([firstSec('pointer'), firstSec('thinSkyNotice')]).toEqual(
+    [0.2, 6.8].map((sec) => expect.closeTo(sec, 0.5)),
   );
 });
 

@@ -35,7 +35,7 @@ export function advance(
     elapsedSec,
     eye: sky.view,
     layout,
-    namedStars: settings.labelsOn ? namedStars : [],
+    labelsOn: settings.labelsOn,
     motion,
   });
   return { scene: { flight, sky, instruments, thumbs, setup }, events };

@@ -1,3 +1,4 @@
+import { CUES } from '@/constants/cues';
 import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { axesOf } from '@/models/quat';
 import { squareAround } from '@/models/viewport';
@@ -19,7 +20,7 @@ const { viewport } = layout;
 const at = viewport.centre;
 const flight = startFlight(0);
 const eye = { position: flight.camera.position, axes: axesOf(flight.camera.orientation), viewport };
-const gem = gemIn(eye, flight.prize.position, 0.2);
+const gem = gemIn(eye, { ...flight, stats: { ...flight.stats, elapsedSec: 0.2 } }, 1);
 const label = {
   name: 'Sun',
   star: at,
@@ -30,11 +31,11 @@ const label = {
 };
 
 function everythingAt(isOnCourse: boolean, halfHeightPt: number): Foreground {
-  const radar = { ...flight.radar, isOnCourse, isBehind: !isOnCourse, isTooFast: !isOnCourse };
+  const radar = { ...flight.radar, isOnCourse, isBehind: !isOnCourse, hasMissed: !isOnCourse };
   return {
     flight: {
       ...flight,
-      radar: { ...radar, closeness: 0.5, slowEnough: 1 },
+      radar: { ...radar, closeness: 0.5 },
       sinceCollectionSec: 0.1,
     },
     instruments: {
@@ -43,7 +44,9 @@ function everythingAt(isOnCourse: boolean, halfHeightPt: number): Foreground {
       burst: burstOf(gem, viewport, 0, 1),
       labels: { shown: [{ ...label, alpha: 0.5 }], hidden: [] },
       caption: null,
-      wayHome: { at, angleRad: 1, distancePc: 0, alpha: 0.5 },
+      gemOffsetShare: 1,
+      cue: { kind: CUES[1], box: layout.cuePill },
+      thinSkyNotice: null,
     },
     thumbs: { stick: { origin: at, offset: { x: 9, y: 9 } }, throttle: 0.5, isThrottleHeld: true },
     setup: { layout, settings: DEFAULT_SETTINGS, motion: 1 },

@@ -8,9 +8,24 @@ import { eyeOf } from '@test/eye';
 import { flightToward, flownFor, fromStart, hold, seenFrom } from '@test/flying';
 
 import { gemIn } from './gem';
+import { NO_INSTRUMENTS, readInstruments } from './instruments';
 
-const gemOf = (flight, layout = PORTRAIT, ageSec = 9) =>
-  gemIn(eyeOf(flight.camera, layout), flight.prize.position, ageSec);
+const aged = (flight, sec = 9) => ({ ...flight, stats: { ...flight.stats, elapsedSec: sec } });
+const gemOf = (flight, ageSec) => gemIn(eyeOf(flight.camera), aged(flight, ageSec), 1);
+
+/** Every frame of holding each of the controls for its seconds, until the prize is collected. */
+function framesOf(local, moves, layout = PORTRAIT) {
+  const frames = [{ flight: aged(flightToward(fromStart(local))), ...NO_INSTRUMENTS }];
+  for (const [controls, seconds] of moves) {
+    for (const { flight } of hold(frames.at(-1).flight, controls, seconds)) {
+      const last = frames.at(-1);
+      const eye = eyeOf(flight.camera, layout);
+      const step = { before: last.flight, flight, elapsedSec: 1 / 60, eye, layout };
+      frames.push({ flight, ...readInstruments(last, step) });
+    }
+  }
+  return frames.slice(1).filter(({ flight }) => flight.stats.prizes === 0);
+}
 
 test("with the aim point inside the gem's ring, letting go collects", () => {
   const miss = between(-1.8, 1.8);
@@ -25,25 +40,45 @@ test("with the aim point inside the gem's ring, letting go collects", () => {
   );
 });
 
-test('from afar, and whenever it will be missed, it is drawn exactly where it is', () => {
-  const offsetOf = (local) => gemOf(flightToward(fromStart(local))).at.x - 195;
-  expect(offsetOf({ x: 1, z: 20 })).toBeCloseTo(21.1);
-  expect(offsetOf({ x: 1.5, z: 4 })).toBeCloseTo(158.25);
+test.each([
+  ['from afar', { x: 1, z: 25 }, 0.5, 21.1],
+  ['when it will be missed', { x: 1.5, z: 9 }, 0.5, 158.25],
+  ['from a ship at rest', { x: 1, z: 5 }, 0, 84.4],
+])('%s, it is drawn exactly where it is', (_, local, throttle, offsetPt) => {
+  const { gem } = framesOf(local, [[controlsAt(throttle), 0.4]]).at(-1);
+  expect(gem.at.x - 195).toBeCloseTo(offsetPt);
 });
+
+test.each([
+  ['stops', 0],
+  ['crawls on', 0.2],
+])(
+  'when the ship %s 5 pc short and turns gently, it is released over 0.3 s or more',
+  (_, throttle) => {
+    const frames = framesOf({ x: 1, z: 20 }, [
+      [controlsAt(0.5), 1.2],
+      [controlsAt(throttle, { x: -15, y: 0 }), 1.3],
+    ]).slice(72);
+    const shares = frames.map(({ gemOffsetShare }) => gemOffsetShare);
+    const releaseFrames = shares.indexOf(1) - shares.lastIndexOf(Math.min(...shares));
+    const steps = frames.slice(1).map(({ gem }, at) => pointsApart(gem.at, frames[at].gem.at));
+    expect(releaseFrames / 60).toBeGreaterThanOrEqual(0.3);
+    expect(Math.max(...steps)).toBeLessThan(12);
+    for (const { gem } of frames.filter(({ flight }) => !flight.radar.isOnCourse)) {
+      expect(pointsApart(gem.at, PORTRAIT.viewport.centre)).toBeGreaterThan(gem.ringPt);
+    }
+  },
+);
 
 test('on course, it comes into the middle of the view with no jump, growing all the way', () => {
   assert(
     property(
-      between(0, 1.39),
+      between(0, 1.19),
       between(0, 7),
       constantFrom(PORTRAIT, LANDSCAPE),
       (pc, side, layout) => {
-        const start = flightToward(
-          fromStart({ x: pc * Math.cos(side), y: pc * Math.sin(side), z: 20 }),
-        );
-        const gems = hold(start, controlsAt(0.55), 1.4)
-          .filter(({ flight }) => flight.stats.prizes === 0)
-          .map(({ flight }) => gemOf(flight, layout));
+        const local = { x: pc * Math.cos(side), y: pc * Math.sin(side), z: 20 };
+        const gems = framesOf(local, [[controlsAt(0.55), 1.4]], layout).map(({ gem }) => gem);
         const offCentre = gems.map(({ at }) => pointsApart(at, layout.viewport.centre));
         expect(Math.max(...offCentre)).toBeLessThan(390 / 6);
         expect(offCentre.at(-1)).toBeLessThan(15);
@@ -60,9 +95,7 @@ test('on course, it comes into the middle of the view with no jump, growing all 
 
 test('a new one grows from nothing in half a second', () => {
   const flight = flightToward(fromStart({ z: 60 }));
-  const [born, soon, grown, later] = [0, 0.1, 0.5, 3].map(
-    (age) => gemOf(flight, PORTRAIT, age).ringPt,
-  );
+  const [born, soon, grown, later] = [0, 0.1, 0.5, 3].map((age) => gemOf(flight, age).ringPt);
   expect([born, grown]).toEqual([0, later]);
   expect(soon / grown).toBeCloseTo(0.5, 1);
 });

@@ -4,9 +4,9 @@ import { COLLECT_PC, GEM } from '@/constants/prize';
 import { ON_COURSE_LEAVE_PC } from '@/constants/radar';
 import { toCameraFrame } from '@/models/camera';
 import type { Eye } from '@/models/eye';
-import { clamp, lerp, smoothstep } from '@/models/scalar';
-import { length, type Vec3 } from '@/models/vec3';
+import { clamp, smoothstep } from '@/models/scalar';
 import { type Point, project } from '@/models/viewport';
+import type { Flight } from '@/modules/flight/step';
 
 /** The prize as it is drawn. */
 export interface Gem {
@@ -19,25 +19,36 @@ export interface Gem {
 }
 
 /**
- * A ship that passes 1.4 pc to one side collects a prize that has left the screen. So a prize that
- * will be hit is drawn easing onto the ship's path. This follows from its place alone, so it never
- * jumps, and never lingers on one that will be missed.
+ * A ship that passes 1.4 pc to one side collects a prize that has left the screen. So a prize that is
+ * about to be hit is drawn nearer to the ship's path. This gives the share of its offset that is drawn.
  */
-function drawnPlace(local: Vec3): Vec3 {
-  const missed = smoothstep(ON_COURSE_LEAVE_PC, COLLECT_PC, Math.hypot(local.x, local.y));
-  const kept = lerp(smoothstep(0, GEM.easesInPc, local.z), 1, missed);
-  return { x: local.x * kept, y: local.y * kept, z: local.z };
+export function nextGemOffsetShare(last: number, before: Flight, flight: Flight): number {
+  if (flight.prize !== before.prize) return 1;
+  const { isOnCourse, distancePc } = flight.radar;
+  const { pc, sec } = GEM.easesIn;
+  if (isOnCourse && distancePc < sec * flight.camera.speed) {
+    const lastPc = before.radar.distancePc;
+    return (last * smoothstep(COLLECT_PC, pc, distancePc)) / smoothstep(COLLECT_PC, pc, lastPc);
+  }
+  return Math.min(1, last + (flight.stats.elapsedSec - before.stats.elapsedSec) / GEM.releaseSec);
 }
 
 /** Null while the prize is behind. */
-export function gemIn({ position, axes, viewport }: Eye, prize: Vec3, ageSec: number): Gem | null {
-  const local = toCameraFrame(prize, position, axes);
-  const at = project(drawnPlace(local), viewport);
+export function gemIn(
+  { position, axes, viewport }: Eye,
+  { prize, radar, stats }: Flight,
+  offsetShare: number,
+): Gem | null {
+  const { x, y, z } = toCameraFrame(prize.position, position, axes);
+  const at = project({ x: x * offsetShare, y: y * offsetShare, z }, viewport);
   if (!at) return null;
+  const ageSec = stats.elapsedSec - prize.spawnedAt / 1000;
   const arrival = clamp(ageSec / GEM.arrivalSec, 0, 1);
   const grown = 1 - (1 - arrival) ** 3;
-  const ringPt = (grown * ON_COURSE_LEAVE_PC * viewport.focalLength) / length(local);
+  const radiusPt = (grown * ON_COURSE_LEAVE_PC * viewport.focalLength) / radar.distancePc;
   // It fills its ring from afar, and levels off so that it never fills the screen.
   const largestPt = GEM.largest * viewport.focalLength;
-  return { at, ringPt, halfHeightPt: (ringPt * largestPt) / (ringPt + largestPt), arrival };
+  const halfHeightPt = (radiusPt * largestPt) / (radiusPt + largestPt);
+  // While the gem slides back, a full-size ring would hold the aim point and promise a hit.
+  return { at, ringPt: radiusPt * (radar.isOnCourse ? 1 : offsetShare), halfHeightPt, arrival };
 }

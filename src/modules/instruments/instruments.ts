@@ -1,37 +1,43 @@
 'worklet';
 
-import { CUES } from '@/constants/cues';
+import { type Cue, THIN_SKY_NOTICE } from '@/constants/cues';
+import { CUE_PILL, PILL, PILL_LINE_PT } from '@/constants/instruments';
 import { BURST_SEC } from '@/constants/prize';
 import type { Eye } from '@/models/eye';
 import type { NamedStar } from '@/models/star';
+import { length } from '@/models/vec3';
+import type { Box } from '@/models/viewport';
 import { cueShown } from '@/modules/flight/radar';
 import type { Flight } from '@/modules/flight/step';
 
 import { type Burst, burstOf } from './burst';
 import { advanceCaption, type Caption, starsToAnnounce } from './caption';
-import { type Gem, gemIn } from './gem';
+import { type Gem, gemIn, nextGemOffsetShare } from './gem';
 import { type Labels, NO_LABELS, placeLabels } from './labels';
 import type { Layout } from './layout';
 import { type Pointer, pointerTo } from './pointer';
-import { type WayHome, wayHomeFrom } from './wayHome';
 
 /** What stands in front of the stars. Each part is null while it does not show. */
 export interface Instruments {
   readonly gem: Gem | null;
+  readonly gemOffsetShare: number;
   readonly pointer: Pointer | null;
   readonly burst: Burst | null;
   readonly labels: Labels;
   readonly caption: Caption | null;
-  readonly wayHome: WayHome | null;
+  readonly cue: { readonly kind: Cue; readonly box: Box } | null;
+  readonly thinSkyNotice: Box | null;
 }
 
 export const NO_INSTRUMENTS: Instruments = {
   gem: null,
+  gemOffsetShare: 1,
   pointer: null,
   burst: null,
   labels: NO_LABELS,
   caption: null,
-  wayHome: null,
+  cue: null,
+  thinSkyNotice: null,
 };
 
 /** One step of a flight, and how it is seen. */
@@ -41,8 +47,7 @@ export interface Step {
   readonly elapsedSec: number;
   readonly eye: Eye;
   readonly layout: Layout;
-  /** The stars to name: none with labels off. */
-  readonly namedStars: readonly NamedStar[];
+  readonly labelsOn: boolean;
   readonly motion: number;
 }
 
@@ -54,30 +59,48 @@ function burstAfter(last: Instruments, { before, flight, eye, motion }: Step): B
 }
 
 function captionAfter(last: Caption | null, step: Step): Caption | null {
-  const { before, flight, namedStars, layout, elapsedSec } = step;
-  if (!layout.caption || namedStars.length === 0) return null;
+  const { before, flight, labelsOn, layout, elapsedSec } = step;
+  if (!layout.caption || !labelsOn) return null;
   const names = flight.stats.namedStarsPassed;
   const known = before.stats.namedStarsPassed.length;
-  const passed = names.length > known ? starsToAnnounce(names.slice(known), namedStars) : [];
+  const passed =
+    names.length > known ? starsToAnnounce(names.slice(known), flight.nearby!.stars) : [];
   return advanceCaption(last, passed, elapsedSec);
 }
 
+/** A pill with these lines, at the top centre of `place`. */
+function pillIn(place: Box, width: number, lines: readonly string[]): Box {
+  const height = PILL.height + (lines.length - 1) * PILL_LINE_PT;
+  return { x: place.x + (place.width - width) / 2, y: place.y, width, height };
+}
+
+function thinSkyNoticeOf({ flight, layout }: Step): Box | null {
+  const { beyondPc, width, lines } = THIN_SKY_NOTICE;
+  const isDue = length(flight.camera.position) > beyondPc;
+  return isDue && layout.caption ? pillIn(layout.caption, width, lines) : null;
+}
+
 export function readInstruments(last: Instruments, step: Step): Instruments {
-  const { flight, eye, layout, namedStars, elapsedSec } = step;
-  const { prize, radar, stats } = flight;
-  const gem = gemIn(eye, prize.position, stats.elapsedSec - prize.spawnedAt / 1000);
+  const { before, flight, eye, layout, labelsOn, elapsedSec } = step;
+  const namedStars = labelsOn ? flight.nearby!.stars : [];
+  const gemOffsetShare = nextGemOffsetShare(last.gemOffsetShare, before, flight);
+  const gem = gemIn(eye, flight, gemOffsetShare);
   const caption = captionAfter(last.caption, step);
-  const wayHome = wayHomeFrom(eye, last.wayHome, elapsedSec);
+  const kind = cueShown(flight.radar);
+  const cue = kind && { kind, box: pillIn(layout.cuePill, CUE_PILL.width, kind.lines) };
+  const thinSkyNotice = caption ? null : thinSkyNoticeOf(step);
 
   // The gem is drawn over every panel on the canvas, but the caption is a view in front of that.
   const overGem = layout.caption && caption ? [layout.caption] : [];
-  const covers = cueShown(radar, CUES) ? [...overGem, layout.cuePill] : overGem;
+  const covers = overGem.concat(cue?.box ?? [], thinSkyNotice ?? []);
   return {
     gem,
-    pointer: pointerTo(radar.dot, gem, layout, overGem),
+    gemOffsetShare,
+    pointer: pointerTo(flight.radar.dot, gem, layout, overGem),
     burst: burstAfter(last, step),
     labels: placeLabels(namedStars, eye, { layout, covers, gem }, last.labels, elapsedSec),
     caption,
-    wayHome,
+    cue,
+    thinSkyNotice,
   };
 }

@@ -1,6 +1,7 @@
 import { assert, integer, oneof, property, record } from 'fast-check';
 
-import { contains, overlaps, squareAround } from '@/models/viewport';
+import { RAD_PER_DEG } from '@/models/scalar';
+import { contains, overlaps, project, squareAround } from '@/models/viewport';
 import { LANDSCAPE, layoutFor, PORTRAIT } from '@bench/screens';
 
 const upTo = (max, min = 0) => integer({ min, max });
@@ -78,8 +79,16 @@ test('the parts make way for large text', () => {
   expect(others.filter((part) => overlaps(layout[part], layout.figures))).toEqual([]);
 });
 
-test('the radar has its full size upright, and shrinks on a short screen', () => {
+test('the radar has its full size upright', () => {
   expect(PORTRAIT.radarRadius).toBe(72);
-  expect(LANDSCAPE.radar.y - 195).toBeGreaterThan(48);
-  expect(LANDSCAPE.radarRadius).toBeGreaterThan(48);
 });
+
+test.each([LANDSCAPE, layoutFor({ width: 844, height: 390 })])(
+  'at 844×390 the radar is smaller, so that a prize 10° low shows',
+  ({ radar, radarRadius, viewport }) => {
+    expect(project({ x: 0, y: -Math.tan(10 * RAD_PER_DEG), z: 1 }, viewport).y).toBeLessThan(
+      radar.y,
+    );
+    expect(radarRadius).toBeGreaterThan(36);
+  },
+);

@@ -3,6 +3,7 @@ import {
   CAPTION_SIZES,
   CLEAR_MIDDLE,
   CUE_HEIGHT,
+  CUE_PILL,
   GAP_PT,
   GAUGE,
   HINT,
@@ -11,10 +12,10 @@ import {
   RADAR_BACKING_MARGIN_PT,
   THUMBS_TOP,
 } from '@/constants/instruments';
-import { RADAR_RADIUS_PT } from '@/constants/radar';
+import { RADAR_RADIUS_PT, SMALL_RADAR } from '@/constants/radar';
 import { SPACE } from '@/constants/theme';
 import type { ClearView } from '@/models/clearView';
-import { clamp } from '@/models/scalar';
+import { clamp, lerp, smoothstep } from '@/models/scalar';
 import {
   type Box,
   boxAround,
@@ -75,8 +76,12 @@ function anchoredIn(
   const bottom = area.y + area.height;
   const gaugeTop = area.y + PAUSE_BUTTON_PT + GAP_PT;
   const fullGauge = THROTTLE_TRAVEL_PT + 2 * GAUGE.knobRadius;
-  const roomPt = bottom - (middle.y + middle.height);
-  const backingRadius = Math.min(RADAR_RADIUS_PT + RADAR_BACKING_MARGIN_PT, Math.floor(roomPt / 2));
+  const { radiusPt, heightPt } = SMALL_RADAR;
+  const radarRadius = Math.min(
+    lerp(radiusPt, RADAR_RADIUS_PT, smoothstep(heightPt.min, heightPt.max, height)),
+    Math.floor((bottom - middle.y - middle.height) / 2) - RADAR_BACKING_MARGIN_PT,
+  );
+  const backingRadius = radarRadius + RADAR_BACKING_MARGIN_PT;
   const radarCentre = { x: centre.x, y: bottom - backingRadius };
   return {
     figures: { x: area.x, y: area.y, ...figures },
@@ -94,7 +99,7 @@ function anchoredIn(
     },
     radar: squareAround(radarCentre, backingRadius),
     radarCentre,
-    radarRadius: backingRadius - RADAR_BACKING_MARGIN_PT,
+    radarRadius,
   };
 }
 
@@ -115,17 +120,19 @@ export function layOut(facts: ScreenFacts): Layout {
     if (box) taken.push(box);
     return box;
   };
-  const placePill = (x: number, y: number): Box => {
-    const wanted = boxAround({ x, y }, PILL);
+  const placePill = (x: number, y: number, size: Size): Box => {
+    const wanted = boxAround({ x, y }, size);
     return place(wanted, aboveThumbs) ?? place(wanted, area) ?? wanted;
   };
   const besideFigures = figures.x + figures.width + GAP_PT + PILL.width / 2;
-  const distancePill = placePill(Math.max(centre.x, besideFigures), area.y + PAUSE_BUTTON_PT / 2);
-  // Upright, the caption stands between the two pills, so the cue leaves it room if it can.
+  const distanceY = area.y + PAUSE_BUTTON_PT / 2;
+  const distancePill = placePill(Math.max(centre.x, besideFigures), distanceY, PILL);
+  // Upright, the caption stands above the cue, which leaves it room if it can.
   const isWide = width > height;
-  const belowCaption = distancePill.y + 1.5 * PILL.height + CAPTION_SIZES[0].height + 2 * GAP_PT;
-  const cueY = Math.max(CUE_HEIGHT * height, isWide ? 0 : belowCaption);
-  const cuePill = placePill(centre.x, Math.min(cueY, middle.y - GAP_PT - PILL.height / 2));
+  const belowCaption = distancePill.y + PILL.height + CAPTION_SIZES[0].height + 2 * GAP_PT;
+  const cueY = Math.max(CUE_HEIGHT * height, isWide ? 0 : belowCaption + CUE_PILL.height / 2);
+  const aboveMiddle = middle.y - GAP_PT - CUE_PILL.height / 2;
+  const cuePill = placePill(centre.x, Math.min(cueY, aboveMiddle), CUE_PILL);
   const caption = CAPTION_SIZES.reduce<Box | null>((found, size) => {
     const x = isWide ? area.x : centre.x - size.width / 2;
     return found ?? place({ x, y: figures.y + figures.height, ...size }, aboveThumbs);

@@ -14,9 +14,9 @@ import { pointerTo } from './pointer';
 const SPLIT = layoutFor({ width: 360, height: 370 }, { hints: { steer: true, throttle: true } });
 
 function seen(local, layout = PORTRAIT, covers = []) {
-  const { radar, prize } = flightToward(fromStart(local));
-  const gem = gemIn(eyeOf(undefined, layout), prize.position, 9);
-  return { gem, pointer: pointerTo(radar.dot, gem, layout, covers) };
+  const flight = flightToward(fromStart(local));
+  const gem = gemIn(eyeOf(undefined, layout), flight, 1);
+  return { gem, pointer: pointerTo(flight.radar.dot, gem, layout, covers) };
 }
 
 test.each([

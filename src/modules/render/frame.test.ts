@@ -45,9 +45,9 @@ describe('images', () => {
     );
   });
 
-  test('the way home', () => {
+  test('the thin sky far out', () => {
     const camera = { ...START_CAMERA, position: fromStart({ x: -80, y: -150, z: -600 }) };
-    expectImage(play(toward({ x: -80, y: -190, z: -540 }, camera), 0.6), 'way-home');
+    expectImage(play(toward({ x: -80, y: -190, z: -540 }, camera), 0.6), 'thin-sky');
   });
 
   test('the labels at Alpha Centauri', () => {

@@ -15,13 +15,12 @@ import type { Stage } from './stage';
 /** Back to front. */
 function drawForeground(stage: Stage, canvas: SkCanvas, scene: Foreground): void {
   const { flight, thumbs } = scene;
-  const { gem, pointer, burst, labels, caption, wayHome } = scene.instruments;
+  const { gem, pointer, burst, labels } = scene.instruments;
   const { layout, motion } = scene.setup;
   const { radar, stats } = flight;
   stage.drawLabels(canvas, labels.shown);
-  if (wayHome) stage.drawWayHome(canvas, wayHome, caption ? null : layout.caption);
-  stage.drawPills(canvas, layout, radar);
-  stage.drawGauge(canvas, layout.gauge, thumbs, radar);
+  stage.drawPills(canvas, layout, radar, scene.instruments);
+  stage.drawGauge(canvas, layout.gauge, thumbs);
   if (gem && isOnScreen(gem.at, layout.viewport, -GEM_REACH_PT)) {
     stage.drawPrize(canvas, gem, stats.elapsedSec, motion);
   }

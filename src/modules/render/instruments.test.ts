@@ -1,9 +1,11 @@
 import { COLORS, RADAR_COLORS } from '@/constants/theme';
+import { START_CAMERA } from '@/models/camera';
 import { realCatalog } from '@bench/catalog';
 import { PHONE, PORTRAIT } from '@bench/screens';
 import { thumbsAt } from '@bench/thumbs';
 import { art, callsOf, rasterise } from '@test/drawing';
 import { flightToward, fromStart } from '@test/flying';
+import { gameWith, play } from '@test/playing';
 
 import { boresightPainter } from './aim';
 import { gaugePainter } from './gauge';
@@ -11,7 +13,6 @@ import { smallFont } from './kit';
 import { labelPainter } from './labels';
 import { pillsPainter } from './pills';
 import { radarPainter } from './radar';
-import { wayHomePainter } from './wayHome';
 
 const range = (count) => Array.from({ length: count }, (_, index) => index);
 const hex = (pixel) => `#${Buffer.from(pixel).toString('hex')}`;
@@ -81,29 +82,32 @@ test("the boresight's jaws close steadily, and shut only on course", () => {
 });
 
 test.each([
-  [{ x: 9, z: 49.4 }, {}, ['51 pc']],
-  [{ z: 14.7 }, {}, ['14 pc', 'ON COURSE']],
-  [{ x: 3, z: -4 }, {}, ['5 pc', 'BEHIND']],
-  [{ x: 3, z: -4 }, { isTooFast: true }, ['5 pc', 'SLOW DOWN']],
-])('the pills for %j and %j read %j', (local, cues, texts) => {
-  expect(
-    textsOf((canvas) => pillsPainter(art)(canvas, PORTRAIT, { ...radarAt(local), ...cues })),
-  ).toEqual(texts);
-});
+  [{ x: 9, z: 49.4 }, 0, 0, ['51 pc']],
+  [{ z: 14.7 }, 0.5, 0, ['14 pc', 'ON COURSE']],
+  [{ z: 14.7 }, 0.17, 0, ['14 pc', 'ON COURSE', 'SPEED UP']],
+  [{ x: 3, z: -4 }, 0, 0, ['5 pc', 'BEHIND']],
+  [{ x: 3, z: -4 }, 0.5, 0, ['5 pc', 'SLOW DOWN', 'AND TURN']],
+  [{ x: 30, z: 320 }, 0, 280, ['50 pc']],
+  [{ x: 30, z: 440 }, 0, 400, ['50 pc', 'FEW STARS HERE', 'PRIZES LEAD HOME']],
+])(
+  'with the prize at %j, a throttle of %d and %d pc out, the pills read %j',
+  (local, throttle, z, texts) => {
+    const camera = { ...START_CAMERA, position: fromStart({ z: z && z + 0.1 }) };
+    const game = gameWith(flightToward(fromStart(local), camera));
+    const [{ scene }] = play(game, 1 / 60, thumbsAt(throttle));
+    const draw = (canvas) =>
+      pillsPainter(art)(canvas, PORTRAIT, scene.flight.radar, scene.instruments);
+    expect(textsOf(draw)).toEqual(texts);
+  },
+);
 
-test('while the ship is too fast, the gauge marks the speed that would do', () => {
-  const { x, y, width, height } = PORTRAIT.gauge;
-  const colorAt = (throttle, radar) => {
-    const { at } = rasterise(PHONE, (canvas) =>
-      gaugePainter(art)(canvas, PORTRAIT.gauge, thumbsAt(0.7), radar),
-    );
-    return hex(at(x + width - 11, y + height - 8 - throttle * (height - 16)));
-  };
-  const tooFast = { isTooFast: true, slowEnough: 8 };
-  expect(
-    [0.37, 0.41, 0.6].map((throttle) => colorAt(throttle, tooFast) === COLORS.caution),
-  ).toEqual([false, true, true]);
-  expect(colorAt(0.6, { ...tooFast, isTooFast: false })).not.toBe(COLORS.caution);
+test("no streak shows through the gauge's WARP", () => {
+  const draw = (canvas) => gaugePainter(art)(canvas, PORTRAIT.gauge, thumbsAt(1));
+  const [, x, y] = callsOf(draw).find(({ name }) => name === 'drawText').args;
+  const [overWhite, overBlack] = [onWhite(draw), rasterise(PHONE, draw)].map(({ at }) =>
+    range(290).map((pixel) => at(x + (pixel % 29), y - pixel / 29)),
+  );
+  expect(overWhite).toEqual(overBlack);
 });
 
 describe('a label', () => {
@@ -137,16 +141,4 @@ describe('a label', () => {
     );
     expect(font.getGlyphIDs('★')).toEqual([0]);
   });
-});
-
-test('the way home fades in', () => {
-  const lightAt = (alpha) =>
-    rasterise(PHONE, (canvas) =>
-      wayHomePainter(art)(
-        canvas,
-        { at: { x: 99, y: 400 }, angleRad: 0, distancePc: 300, alpha },
-        PORTRAIT.caption,
-      ),
-    ).totalLight;
-  expect(lightAt(0.25) / lightAt(1)).toBeCloseTo(0.25, 1);
 });

@@ -2,9 +2,12 @@
 
 import type { SkCanvas, SkPaint, SkPath } from '@shopify/react-native-skia';
 
-import { CUES } from '@/constants/cues';
+import { CUES, THIN_SKY_NOTICE } from '@/constants/cues';
+import { PILL, PILL_LINE_PT } from '@/constants/instruments';
 import { COLORS, RADAR_COLORS } from '@/constants/theme';
-import { cueShown, type RadarBand, type RadarReading, wholeParsecs } from '@/modules/flight/radar';
+import type { Box } from '@/models/viewport';
+import { type RadarBand, type RadarReading, wholeParsecs } from '@/modules/flight/radar';
+import type { Instruments } from '@/modules/instruments/instruments';
 import type { Layout } from '@/modules/instruments/layout';
 
 import {
@@ -22,19 +25,24 @@ import {
 const BARS = ['M11 17V14', 'M17 17V10.5', 'M23 17V7'];
 const BARS_WIDTH_PT = 22;
 
-export type PillsPainter = (canvas: SkCanvas, layout: Layout, radar: RadarReading) => void;
+export type PillsPainter = (
+  canvas: SkCanvas,
+  layout: Layout,
+  radar: RadarReading,
+  shown: Pick<Instruments, 'cue' | 'thinSkyNotice'>,
+) => void;
 
-/** The distance and the cue in words, in the same frame as the radar itself. */
+type PillPaints = Readonly<Record<'ground' | 'ink', SkPaint>>;
+
+/** The distance, the cue and the thin-sky notice, in the same frame as the radar itself. */
 export function pillsPainter({ semibold }: Art): PillsPainter {
   const font = smallFont(semibold);
   const backing = fill(COLORS.backing);
   const light = fill(COLORS.text);
-  const cues = CUES.map(({ when, words, ground, ink }) => ({
-    when,
-    text: words.toUpperCase(),
-    ground: fill(ground),
-    ink: fill(ink),
-  }));
+  const cuePaints: Record<string, PillPaints> = {};
+  for (const { when, ground, ink } of CUES)
+    cuePaints[when] = { ground: fill(ground), ink: fill(ink) };
+  const noticePaints = { ground: backing, ink: fill(COLORS.muted) };
 
   const allBars = path(BARS.join(''));
   const unlit = stroke(COLORS.hairline, 3);
@@ -44,7 +52,25 @@ export function pillsPainter({ semibold }: Art): PillsPainter {
   });
   const signals = { far: signal('far', 1), closer: signal('closer', 2), near: signal('near', 3) };
 
-  return (canvas, { distancePill, cuePill }, radar) => {
+  const drawPill = (
+    canvas: SkCanvas,
+    box: Box,
+    lines: readonly string[],
+    paints: PillPaints,
+  ): void => {
+    drawPanel(canvas, box, paints.ground);
+    for (let line = 0; line < lines.length; line++) {
+      const row = {
+        x: box.x,
+        y: box.y + line * PILL_LINE_PT,
+        width: box.width,
+        height: PILL.height,
+      };
+      drawCentredText(canvas, lines[line]!, row, paints.ink, font);
+    }
+  };
+
+  return (canvas, { distancePill }, radar, { cue, thinSkyNotice }) => {
     const { lit, paint } = signals[radar.band];
     drawPanel(canvas, distancePill, backing);
     drawPathAt(canvas, allBars, distancePill, unlit);
@@ -53,10 +79,7 @@ export function pillsPainter({ semibold }: Art): PillsPainter {
     const figure = { x: x + BARS_WIDTH_PT, y, width: width - BARS_WIDTH_PT, height };
     drawCentredText(canvas, `${wholeParsecs(radar)} pc`, figure, light, font);
 
-    const cue = cueShown(radar, cues);
-    if (cue) {
-      drawPanel(canvas, cuePill, cue.ground);
-      drawCentredText(canvas, cue.text, cuePill, cue.ink, font);
-    }
+    if (cue) drawPill(canvas, cue.box, cue.kind.lines, cuePaints[cue.kind.when]!);
+    if (thinSkyNotice) drawPill(canvas, thinSkyNotice, THIN_SKY_NOTICE.lines, noticePaints);
   };
 }

@@ -17,7 +17,6 @@ import { type PrizePainter, prizePainter } from './prize';
 import { type RadarPainter, radarPainter } from './radar';
 import { buildStars, type Stars } from './stars';
 import { type StickPainter, stickPainter } from './stick';
-import { type WayHomePainter, wayHomePainter } from './wayHome';
 
 /** All that frames reuse. It is built once, on the UI runtime, and must never be read from React. */
 export interface Stage {
@@ -26,7 +25,6 @@ export interface Stage {
   readonly drawNebula: NebulaPainter;
   readonly drawStars: Stars['draw'];
   readonly drawLabels: LabelPainter;
-  readonly drawWayHome: WayHomePainter;
   readonly drawPills: PillsPainter;
   readonly drawPrize: PrizePainter;
   readonly drawBurst: BurstPainter;
@@ -45,7 +43,6 @@ export function buildStage(catalog: Catalog, art: Art): Stage {
     drawNebula: nebulaPainter(art),
     drawStars: stars.draw,
     drawLabels: labelPainter(art),
-    drawWayHome: wayHomePainter(art),
     drawPills: pillsPainter(art),
     drawPrize: prizePainter(),
     drawBurst: burstPainter(),

@@ -9,13 +9,19 @@ import { clamp, RAD_PER_DEG } from '@/models/scalar';
 import { length, type Vec3 } from '@/models/vec3';
 import { project, squareAround } from '@/models/viewport';
 
-const CONE_RAD = SPAWN_CONE_DEG * RAD_PER_DEG;
+import { distanceToTurn, type Pace, widestTurnIn } from './pace';
 
-/** Where a leg starts: the ship itself, or the ship as foreseen at a later prize. */
+/** Where a leg starts: the ship itself, or the ship as predicted at a later prize. */
 export type Pose = Pick<Camera, 'position' | 'orientation'>;
 
 /** The way to a prize, in the frame of the pose that it starts from: right, up and ahead. */
 export type Leg = Vec3;
+
+/** What a leg must suit, besides the spawn cone and range. */
+export interface LegLimits {
+  readonly pace: Pace;
+  readonly clearView: ClearView;
+}
 
 /** The bearing runs anticlockwise from the right of the screen. */
 export function legAt(offCentreRad: number, bearingRad: number, rangePc: number): Leg {
@@ -35,36 +41,41 @@ export function endOf(leg: Leg, { position, orientation }: Pose): Vec3 {
   return fromCameraFrame(leg, position, axesOf(orientation));
 }
 
-/** The same leg, brought within the cone and the range that a prize may take. */
-export function madeLegal(leg: Leg): Leg {
-  const rangePc = length(leg);
-  return legAt(
-    Math.min(Math.atan2(Math.hypot(leg.x, leg.y), leg.z), CONE_RAD),
-    Math.atan2(leg.y, leg.x),
-    clamp(rangePc, SPAWN_RANGE_PC.min, SPAWN_RANGE_PC.max),
-  );
+export function hardestTurnRad(pace: Pace): number {
+  return Math.min(SPAWN_CONE_DEG * RAD_PER_DEG, widestTurnIn(SPAWN_RANGE_PC.max, pace));
 }
 
-export function startsInPlainView(leg: Leg, clearView: ClearView, slackPt: number): boolean {
-  const at = project(leg, clearView.viewport);
-  return at !== null && isInPlainView(squareAround(at, LEG.gemPt + slackPt), clearView);
+function startsInPlainView(leg: Leg, clearView: ClearView): boolean {
+  return isInPlainView(squareAround(project(leg, clearView.viewport)!, LEG.gemPt), clearView);
 }
 
-/** The straight run that ends a leg. It starts `LEG.slipPc` ahead of the pose. */
+/** The leg on the same bearing as `wanted` that is legal, in plain view, and leaves time to turn. */
+export function fitLeg(wanted: Leg, leastPc: number, { pace, clearView }: LegLimits): Leg {
+  const { x, y, z } = wanted;
+  const bearingRad = Math.atan2(y, x);
+  let turnRad = Math.min(Math.atan2(Math.hypot(x, y), z), hardestTurnRad(pace));
+  while (turnRad > 0 && !startsInPlainView(legAt(turnRad, bearingRad, 1), clearView)) {
+    turnRad -= LEG.stepInDeg * RAD_PER_DEG;
+  }
+  const rangePc = Math.max(length(wanted), leastPc, distanceToTurn(turnRad, pace));
+  return legAt(turnRad, bearingRad, clamp(rangePc, SPAWN_RANGE_PC.min, SPAWN_RANGE_PC.max));
+}
+
+/** The straight run that ends a leg. Its x, y and z are a unit vector. */
 export interface Run extends Vec3 {
-  /** The run's x, y and z are a unit vector. */
+  /** It starts this far ahead of the leg's own start. */
+  readonly startPc: number;
   readonly lengthPc: number;
 }
 
-export function runOf({ x, y, z }: Leg): Run {
-  const ahead = z - LEG.slipPc;
+export function runOf({ x, y, z }: Leg, startPc: number): Run {
+  const ahead = z - startPc;
   const lengthPc = Math.sqrt(x * x + y * y + ahead * ahead);
-  return { x: x / lengthPc, y: y / lengthPc, z: ahead / lengthPc, lengthPc };
+  return { x: x / lengthPc, y: y / lengthPc, z: ahead / lengthPc, startPc, lengthPc };
 }
 
 /** The ship at the end of a leg, having turned onto its run by the shortest way. */
-export function arrivalOf(leg: Leg, from: Pose): Pose {
-  const run = runOf(leg);
+export function arrivalOf(leg: Leg, run: Run, from: Pose): Pose {
   return {
     position: endOf(leg, from),
     orientation: turn(from.orientation, { x: run.y, y: -run.x, z: 0, w: 1 + run.z }),

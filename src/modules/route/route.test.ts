@@ -7,9 +7,10 @@ import { distance, distanceSqToSegment, length, ORIGIN } from '@/models/vec3';
 import { isOnScreen, overlaps, project, squareAround } from '@/models/viewport';
 import { realCatalog } from '@bench/catalog';
 import { layoutFor } from '@bench/screens';
-import { camera, seed } from '@test/arbitraries';
+import { between, camera, seed } from '@test/arbitraries';
 import { fromStart } from '@test/flying';
 
+import { START_PACE } from './pace';
 import { nextLeg, startRoute } from './route';
 
 const localTo = (from, point) => toCameraFrame(point, from.position, axesOf(from.orientation));
@@ -17,8 +18,9 @@ const offCentreDeg = (local) => Math.acos(local.z / length(local)) / RAD_PER_DEG
 const { clearView } = layoutFor();
 
 /** The next prize for a ship that gave the route no time to plan. */
-const next = (from, value, namedStars = [], passed = []) =>
-  nextLeg(startRoute(START_CAMERA, value), { camera: from, namedStars, passed, clearView }).prize;
+const next = (from, value, namedStars = [], passed = [], pace = START_PACE) =>
+  nextLeg(startRoute(START_CAMERA, value), { camera: from, namedStars, passed, clearView, pace })
+    .prize;
 
 function expectLegal(local) {
   expect(length(local)).toBeGreaterThanOrEqual(40 - 1e-9);
@@ -54,6 +56,26 @@ test.each([
       expect(overlaps(squareAround(at, 15), gauge)).toBe(false);
       expect(distance({ ...at, z: 0 }, { ...radarCentre, z: 0 })).toBeGreaterThan(90);
     }),
+  );
+});
+
+test('every leg leaves 0.62 s to react, and time for its turn at 0.6 of the pilot’s rate', () => {
+  assert(
+    property(
+      camera(300),
+      seed,
+      between(1, 50),
+      between(0.48, 0.72),
+      (from, value, speed, turnRate) => {
+        const local = localTo(
+          from,
+          next(from, value, realCatalog.namedStars, [], { speed, turnRate }),
+        );
+        const turnSec = (offCentreDeg(local) * RAD_PER_DEG) / (0.6 * turnRate);
+        expectLegal(local);
+        expect(length(local) / speed).toBeGreaterThan(0.62 + turnSec - 1e-6);
+      },
+    ),
   );
 });
 

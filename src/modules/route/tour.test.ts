@@ -4,17 +4,18 @@ import { distance, length } from '@/models/vec3';
 import { startFlight } from '@/modules/flight/step';
 import { realCatalog } from '@bench/catalog';
 import { chasePrizes } from '@bench/chase/fly';
+import { humanTrial } from '@bench/chase/humans';
+import { recovery } from '@bench/chase/misses';
 import { laggingPilot } from '@bench/chase/pilots';
-import { isLegal, prizeSeenIn, repeatedTurns, showsPlainly, starsMet } from '@bench/chase/tour';
+import { summarise } from '@bench/chase/summary';
+import { flyTour, isLegal, prizeSeenIn, showsPlainly, starsMet } from '@bench/chase/tour';
 import { wandering } from '@bench/chase/wanderer';
-import { median } from '@bench/report';
 import { LANDSCAPE, PORTRAIT } from '@bench/screens';
 import { controlsAt } from '@bench/thumbs';
-import { flownFor, fromStart, hold, worldOf } from '@test/flying';
+import { flightToward, flownFor, fromStart, hold, worldOf } from '@test/flying';
 
 const HERTZ = 30;
 const SEEDS = [901, 902, 903, 904, 905];
-const shareOf = (facts) => facts.filter(Boolean).length / facts.length;
 
 /** The flight as each of its first 20 prizes is collected. */
 function tour(seed, { clearView } = PORTRAIT, pilot = laggingPilot(15, HERTZ, true)) {
@@ -26,23 +27,45 @@ test.each([
   ['upright', PORTRAIT],
   ['sideways', LANDSCAPE],
 ])('held %s, a tour is legal, varied, in plain view and rich in named stars', (_, layout) => {
-  const tours = SEEDS.map((seed) => tour(seed, layout));
-  const prizes = tours.map((flights) => flights.map(prizeSeenIn));
-  const inView = prizes.flat().map((prize) => showsPlainly(prize, layout.clearView));
-  expect(shareOf(prizes.flat().map(isLegal))).toBe(1);
-  expect(shareOf(inView)).toBeGreaterThanOrEqual(0.95);
-  expect(shareOf(prizes.flatMap(repeatedTurns))).toBeLessThan(0.45);
-  expect(median(tours.map((flights) => starsMet(flights.at(-1)).length))).toBeGreaterThan(16);
-  expect(
-    new Set(
-      tours.map((flights) =>
-        starsMet(flights.at(-1))
-          .map(({ id }) => id)
-          .join(),
-      ),
-    ).size,
-  ).toBe(5);
+  const habits = { speed: 15, longestDragPt: 60 };
+  const tours = SEEDS.map((seed) => flyTour(seed, humanTrial(habits, seed, layout), 20));
+  const summary = summarise(tours);
+  const starLists = tours.map(({ chases }) => starsMet(chases.at(-1).flight).map(({ id }) => id));
+  expect(summary).toMatchObject({ legal: 100, inPlainView: 100, firstPass: 100 });
+  expect(summary.repeatedTurns).toBeLessThan(45);
+  expect(summary.namedStars).toBeGreaterThan(16);
+  expect(summary.startRed).toBeGreaterThan(35);
+  expect(new Set(starLists.map(String)).size).toBe(5);
 });
+
+test.each([
+  [25, 40],
+  [35, 60],
+  [50, 60],
+])(
+  'a person who holds %d pc/s with a %d pt drag hits the prizes, and stays among the stars',
+  (speed, longestDragPt) => {
+    const summary = summarise(
+      SEEDS.map((seed) => flyTour(seed, humanTrial({ speed, longestDragPt }, seed), 20)),
+    );
+    expect(summary.firstPass).toBeGreaterThanOrEqual(95);
+    expect(summary.meanSpeed).toBeGreaterThan(0.9 * speed);
+    expect(summary.hitsWithCue).toBeLessThanOrEqual(5);
+    expect(summary.farthestPc).toBeLessThan(400);
+    expect(summary.starsInView).toBeGreaterThan(50);
+  },
+);
+
+test.each([15, 30, 50])(
+  'after a miss at %d pc/s, a slow person is cued once and recovers',
+  (speed) => {
+    for (const seed of SEEDS) {
+      const chase = recovery({ speed, longestDragPt: 40, lagSec: 0.35 }, seed);
+      expect(chase).toMatchObject({ isCollected: true, missCues: 1 });
+      expect(chase.seconds).toBeLessThan(9.5);
+    }
+  },
+);
 
 test('a player who wanders off still gets legal prizes in plain view', () => {
   const prizes = SEEDS.flatMap((seed) =>
@@ -56,25 +79,20 @@ test('each prize has a seed, and so an id, of its own', () => {
 });
 
 describe('planning', () => {
-  const depths = (steps) => steps.map(({ flight }) => flight.route.ahead?.plan.depth);
+  const depths = (steps) => steps.map(({ flight }) => flight.route.plan?.depth);
+  const onCourse = flightToward(fromStart({ z: 60 }));
 
-  test('is spread over the steps of a leg, and then rests', () => {
-    const steps = hold(startFlight(1), controlsAt(0), 2);
+  test('is spread over the frames of a leg, and then rests', () => {
+    const steps = hold(onCourse, controlsAt(0), 2);
     const finishedAt = depths(steps).indexOf(PLAN.depth);
     expect(finishedAt).toBeGreaterThan(5 * PLAN.depth);
     expect(steps.at(-1).flight.route).toBe(steps[finishedAt].flight.route);
   });
 
-  test('starts again when the phone is turned', () => {
-    const planned = flownFor(startFlight(1), controlsAt(0), 2);
-    const world = { namedStars: [], clearView: LANDSCAPE.clearView };
-    expect(depths(hold(planned, controlsAt(0), 1 / 60, { world }))).toEqual([0]);
-  });
-
-  test('starts again when the ship has strayed from its line', () => {
-    const planned = flownFor(startFlight(1), controlsAt(0), 2);
-    const strayed = { ...planned, camera: { ...START_CAMERA, position: fromStart({ y: 15 }) } };
-    expect(depths(hold(strayed, controlsAt(0), 1 / 60))).toEqual([0]);
+  test('is dropped when the ship goes off course', () => {
+    const planned = flownFor(onCourse, controlsAt(0), 2);
+    const turning = depths(hold(planned, controlsAt(0, { x: 20, y: 0 }), 0.5));
+    expect([turning[0], turning.at(-1)]).toEqual([PLAN.depth, undefined]);
   });
 
   test('leads past a star that is two legs on, unless the flight has passed it', () => {

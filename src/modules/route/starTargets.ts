@@ -1,7 +1,7 @@
 'worklet';
 
 import { SPAWN_CONE_DEG, SPAWN_RANGE_PC } from '@/constants/prize';
-import { LEG, SCORE } from '@/constants/route';
+import { LEG, STAR_POINTS } from '@/constants/route';
 import { axesOf } from '@/models/quat';
 import { lerp, RAD_PER_DEG } from '@/models/scalar';
 import type { NamedStar } from '@/models/star';
@@ -12,31 +12,38 @@ import type { Pose, Run } from './leg';
 const CONE_TAN = Math.tan(SPAWN_CONE_DEG * RAD_PER_DEG);
 
 /** The named stars, and what they are worth to this flight. */
-export interface Interests {
+export interface StarInterest {
   readonly namedStars: readonly NamedStar[];
   readonly passed: readonly string[];
-  /** From 0 to 1, and fixed for a flight. It decides how much the flight likes each star. */
-  readonly taste: number;
+  /** From 0 to 1, and fixed for a flight. It varies each star's worth. */
+  readonly variation: number;
 }
 
 /** A star worth passing, in the frame of a pose. */
-export interface Sight extends Vec3 {
+export interface StarTarget extends Vec3 {
   readonly worth: number;
 }
 
-function worthOf({ id, mag }: NamedStar, taste: number): number {
-  const liking = lerp(SCORE.liking.min, SCORE.liking.max, (id * taste) % 1);
-  return liking * (mag < SCORE.brightMag ? SCORE.brightStar : SCORE.star);
+function worthOf({ id, mag }: NamedStar, variation: number): number {
+  const preference = lerp(
+    STAR_POINTS.preference.min,
+    STAR_POINTS.preference.max,
+    (id * variation) % 1,
+  );
+  return preference * (mag < STAR_POINTS.brightMag ? STAR_POINTS.bright : STAR_POINTS.plain);
 }
 
 /** The unpassed named stars that some leg from `pose` could lead past. */
-export function sightsFrom(pose: Pose, { namedStars, passed, taste }: Interests): Sight[] {
+export function starTargetsFrom(
+  pose: Pose,
+  { namedStars, passed, variation }: StarInterest,
+): StarTarget[] {
   const { right, up, forward } = axesOf(pose.orientation);
   const { x: fromX, y: fromY, z: fromZ } = pose.position;
   const { x: aheadX, y: aheadY, z: aheadZ } = forward;
   const { corridorPc } = LEG;
   const reachPc = SPAWN_RANGE_PC.max;
-  const sights: Sight[] = [];
+  const targets: StarTarget[] = [];
   // The search's hottest loop, so it makes no call or vector for a star that is out of reach.
   for (let index = 0, count = namedStars.length; index < count; index++) {
     const star = namedStars[index]!;
@@ -50,25 +57,22 @@ export function sightsFrom(pose: Pose, { namedStars, passed, taste }: Interests)
     if (passed.includes(star.name)) continue;
     const x = dx * right.x + dy * right.y + dz * right.z;
     const y = dx * up.x + dy * up.y + dz * up.z;
-    sights.push({ x, y, z, worth: worthOf(star, taste) });
+    targets.push({ x, y, z, worth: worthOf(star, variation) });
   }
-  return sights;
+  return targets;
 }
 
 /** What the stars along a run are worth together. */
-export function worthAlong(run: Run, sights: readonly Sight[]): number {
-  const { x: runX, y: runY, z: runZ, lengthPc } = run;
-  const { slipPc, corridorPc } = LEG;
-  let best = 0;
+export function worthAlong(run: Run, targets: readonly StarTarget[]): number {
+  const { x: runX, y: runY, z: runZ, startPc, lengthPc } = run;
+  const { corridorPc } = LEG;
   let total = 0;
-  for (let index = 0, count = sights.length; index < count; index++) {
-    const { x, y, z, worth } = sights[index]!;
-    const ahead = z - slipPc;
+  for (let index = 0, count = targets.length; index < count; index++) {
+    const { x, y, z, worth } = targets[index]!;
+    const ahead = z - startPc;
     const along = x * runX + y * runY + ahead * runZ;
     const missSq = x * x + y * y + ahead * ahead - along * along;
-    if (along > lengthPc || missSq > corridorPc * corridorPc) continue;
-    total += worth;
-    if (worth > best) best = worth;
+    if (along <= lengthPc && missSq <= corridorPc * corridorPc) total += worth;
   }
-  return best + SCORE.furtherStarShare * (total - best);
+  return total;
 }
