@@ -2,25 +2,93 @@ import { realCatalog } from '@bench/catalog';
 
 import { starFact } from './starFact';
 
-const factOf = (wanted) => starFact(realCatalog.namedStars.find(({ name }) => name === wanted));
+const captions = realCatalog.namedStars.map((star) => {
+  const [kind, distance] = starFact(star).split('\n');
+  const [, color, size] = /^(\S*) ?(.*)$/.exec(kind);
+  const parsecs = Math.hypot(star.x, star.y, star.z);
+  const absoluteMag = star.mag + 5 - 5 * Math.log10(parsecs);
+  return { ...star, kind, color, size, distance, parsecs, absoluteMag };
+});
+const failing = (holds) =>
+  captions.filter((star) => !holds(star)).map((star) => `${star.name}: ${starFact(star)}`);
 
 test.each([
-  ['Vega', 'White star\n7.7 pc from the Sun'],
-  ['Betelgeuse', 'Red supergiant\n150 pc from the Sun'],
-  ['Aldebaran', 'Orange giant\n20 pc from the Sun'],
-  ['Alcyone', expect.stringMatching(/^Blue-white giant\n1\d0 pc/)],
-  ['Rigel', expect.stringMatching(/^Blue-white supergiant\n/)],
-])('%s', (name, fact) => expect(factOf(name)).toEqual(fact));
+  ['Vega', 'White star', '7.7 pc'],
+  ['Betelgeuse', 'Red supergiant', '150 pc'],
+  ['Aldebaran', 'Orange giant', '20 pc'],
+  ['Capella', 'Yellow giant', '13 pc'],
+  ['Procyon', 'Yellow-white subgiant', '3.5 pc'],
+  ['Rigel', 'Blue-white supergiant', '260 pc'],
+  ['Naos', 'Blue supergiant', 'About 300 pc'],
+  ['La Superba', 'Red carbon star', '230 pc'],
+  ['Regor', 'Blue Wolf-Rayet star', 'About 300 pc'],
+  ['The Garnet Star', 'Red supergiant', 'Over 500 pc'],
+  // The type listed is the companion's.
+  ['Izar', 'Orange giant', '64 pc'],
+  // The type gives several classes, no size, or nothing.
+  ['Zibal', 'White star', '35 pc'],
+  ['Xihe', 'Orange giant', '130 pc'],
+  ['Dabih Minor', 'White star', '96 pc'],
+  // These are too faint for the size listed.
+  ['Deneb Algedi', 'White star', '12 pc'],
+  ['Copernicus', 'Orange star', '13 pc'],
+])('%s: %s, %s', (name, kind, distance) => {
+  expect(captions.find((star) => star.name === name)).toMatchObject({
+    kind,
+    distance: `${distance} from the Sun`,
+  });
+});
 
 test.each([
   ['K2+IIIa', 'Orange giant'],
-  ['F5IV-V+DQZ', 'Yellow-white subgiant'],
-  ['B1V+B2:III', 'Blue-white star'],
-  ['Am+F7/8III', 'White star'],
-  ['kA5hF0mF2III', 'Giant'],
-  ['kA4hA5mA5Va', 'Star'],
-  ['C-N5', 'Carbon star'],
-  [null, 'Star'],
-])('the type %s is a "%s"', (spect, kind) => {
-  expect(starFact({ x: 3, y: 4, z: 0, spect })).toBe(`${kind}\n5 pc from the Sun`);
+  ['B8+B9III', 'Blue-white star'],
+  [null, 'White star'],
+])('without a measured colour, the type %s is a "%s"', (spect, kind) => {
+  const star = { x: 6, y: 8, z: 0, mag: -0.8, ci: null, spect };
+  expect(starFact(star)).toBe(`${kind}\n10 pc from the Sun`);
+});
+
+describe('each of the 392 captions', () => {
+  test('has a colour that fits the measured B−V', () => {
+    const ranges = {
+      Blue: [-0.35, 0.05],
+      'Blue-white': [-0.3, 0.1],
+      White: [-0.05, 0.35],
+      'Yellow-white': [0.2, 0.7],
+      Yellow: [0.5, 1],
+      Orange: [0.75, 1.75],
+      Red: [1.45, 3],
+    };
+    expect(captions).toHaveLength(392);
+    expect(failing(({ color, ci }) => ci >= ranges[color]?.[0] && ci <= ranges[color][1])).toEqual(
+      [],
+    );
+  });
+
+  test('has a size that fits the measured luminosity', () => {
+    const fits = ({ size, ci, absoluteMag }) => {
+      // A straight line is near enough to the main sequence, except among the hottest stars.
+      const aboveMainSequence = 1 + 5.6 * ci - absoluteMag;
+      const isHot = ci < 0.1;
+      if (size === 'star') return isHot ? absoluteMag > -5.5 : aboveMainSequence < 2.5;
+      if (size === 'subgiant')
+        return isHot ? absoluteMag < 1.5 : aboveMainSequence > -0.5 && absoluteMag > 0;
+      if (size === 'supergiant') return absoluteMag < -3;
+      return absoluteMag < 2 && aboveMainSequence > 1;
+    };
+    expect(failing(fits)).toEqual([]);
+  });
+
+  test('has a true distance, with no more figures than its parallax bears', () => {
+    const fits = ({ distance, parsecs }) => {
+      const [, word, digits] = /^(About |Over |)([\d.]+) pc from the Sun$/.exec(distance);
+      const parallaxMas = 1000 / parsecs;
+      if (word === 'Over ') return Number(digits) < 1000 / (parallaxMas + 0.5);
+      if (word === 'About ') return /^\d00$/.test(digits) && Math.abs(digits - parsecs) <= 50;
+      return (
+        parallaxMas > 3 && /^\d\.?\d?0?$/.test(digits) && Math.abs(digits / parsecs - 1) < 0.05
+      );
+    };
+    expect(failing(fits)).toEqual([]);
+  });
 });

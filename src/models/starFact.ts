@@ -1,40 +1,56 @@
+import {
+  CLASS_BY_COLOR_INDEX,
+  DISTANCE_PRECISION_PC,
+  SPECTRAL_CLASSES,
+} from '@/constants/captions';
+
+import { clamp } from './scalar';
 import type { Star } from './star';
 import { length } from './vec3';
 
-const COLOR_WORDS: Readonly<Record<string, string>> = {
-  O: 'Blue',
-  B: 'Blue-white',
-  A: 'White',
-  F: 'Yellow-white',
-  G: 'Yellow',
-  K: 'Orange',
-  M: 'Red',
-};
-const SIZE_WORDS: Readonly<Record<string, string>> = {
-  I: 'supergiant',
-  II: 'giant',
-  III: 'giant',
-  IV: 'subgiant',
-};
-const RARE_KINDS: Readonly<Record<string, string>> = { C: 'Carbon star', W: 'Wolf-Rayet star' };
+type SpectralClass = (typeof SPECTRAL_CLASSES)[keyof typeof SPECTRAL_CLASSES];
 
-/**
- * The brightest component's class, and its luminosity class if that follows: `M1-M2Ia-Iab`.
- * A type that starts with `k` gives several classes for one star, and so no colour.
- */
-const SPECTRAL_TYPE = /^([OBAFGKMCWk])(?:[^IV+]|\+(?=[IV]))*(IV|V|I{1,3})?/;
+const CLASSES: Readonly<Record<string, SpectralClass>> = SPECTRAL_CLASSES;
+/** Smallest first. A main-sequence dwarf is plain "star", since a white dwarf is something else. */
+const SIZES = ['star', 'subgiant', 'giant', 'supergiant'];
+const GIANT = SIZES.indexOf('giant');
+const SIZE_BY_LUMINOSITY_CLASS: Readonly<Record<string, number>> = { IV: 1, III: 2, II: 2, I: 3 };
+const RARE_KINDS: Readonly<Record<string, string>> = {
+  C: 'Red carbon star',
+  W: 'Blue Wolf-Rayet star',
+};
 
-function kindOf(spect: string | null): string {
-  const [, letter = '', luminosity = ''] = SPECTRAL_TYPE.exec(spect ?? '') ?? [];
-  // A main-sequence "dwarf" is plain "star", since a white dwarf is something else.
-  const size = SIZE_WORDS[luminosity] ?? 'star';
-  const color = COLOR_WORDS[letter];
-  return (
-    RARE_KINDS[letter] ?? (color ? `${color} ${size}` : size[0]!.toUpperCase() + size.slice(1))
-  );
+/** The first component's letter and luminosity class: `K` and `II` in `K3II+B9.5V`. */
+const SPECTRAL_TYPE = /^(.)(?:[^IV+]|\+(?=[IV]))*(IV|V|I{1,3})?/;
+
+/** The listed class if the measured colour fits it, and otherwise the class of that colour. */
+function classOf(letter: string, ci: number | null): SpectralClass {
+  const listed = CLASSES[letter];
+  // A star with neither is drawn white.
+  if (ci === null) return listed ?? SPECTRAL_CLASSES.A;
+  if (listed && ci >= listed.ci[0] && ci <= listed.ci[1]) return listed;
+  return SPECTRAL_CLASSES[CLASS_BY_COLOR_INDEX.find(({ under }) => ci < under)!.letter];
 }
 
-/** Its kind, and on a second line its distance, to the two figures that a parallax can bear. */
+function kindOf(star: Star): string {
+  const [, letter = '', luminosityClass = ''] = SPECTRAL_TYPE.exec(star.spect ?? '') ?? [];
+  const { color, brightestDwarf, faintest } = classOf(letter, star.ci);
+  // The listed size gives way to the nearest one that the measured luminosity allows.
+  const absoluteMag = star.mag - 5 * Math.log10(length(star) / 10);
+  const smallest = absoluteMag < brightestDwarf ? GIANT : 0;
+  const largest = faintest.filter((limit) => absoluteMag <= limit).length;
+  const size = clamp(SIZE_BY_LUMINOSITY_CLASS[luminosityClass] ?? 0, smallest, largest);
+  return RARE_KINDS[letter] ?? `${color} ${SIZES[size]}`;
+}
+
+function distanceText(distancePc: number): string {
+  const { twoFigures, oneFigure, lowerBound } = DISTANCE_PRECISION_PC;
+  if (distancePc <= twoFigures) return `${Number(distancePc.toPrecision(2))} pc`;
+  if (distancePc <= oneFigure) return `About ${Number(distancePc.toPrecision(1))} pc`;
+  return `Over ${lowerBound} pc`;
+}
+
+/** The star's kind, and on a second line its distance. */
 export function starFact(star: Star): string {
-  return `${kindOf(star.spect)}\n${Number(length(star).toPrecision(2))} pc from the Sun`;
+  return `${kindOf(star)}\n${distanceText(length(star))} from the Sun`;
 }
