@@ -11,8 +11,10 @@ import { Text } from '../ui/Text';
 
 import { Pinned } from './Pinned';
 
-/** Any larger, and it would grow over the cue. */
+/** Larger text would cover the radar's cue. */
 const MAX_TEXT_SCALE = 1.2;
+/** A longer name wraps, and "and 7 more" then shares its second line. */
+const MAX_ONE_LINE_NAME = 15;
 
 const styles = StyleSheet.create({
   room: { alignItems: 'center' },
@@ -28,16 +30,16 @@ interface Props {
 
 export function StarCaption({ box, star, others }: Props): ReactElement {
   const color = `rgb(${star.r}, ${star.g}, ${star.b})`;
+  const separator = star.name.length > MAX_ONE_LINE_NAME ? ' ' : '\n';
   return (
     <Pinned box={box} style={styles.room}>
       <View testID="star-passed" accessible style={[shared.backed, styles.panel]}>
-        <Text
-          variant="strong"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={[styles.text, { color }]}
-        >
-          {star.name}
-          {others > 0 && <Text variant="small"> +{others}</Text>}
+        <Text variant="small" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.text}>
+          Passed{' '}
+          <Text variant="strong" style={{ color }}>
+            {star.name}
+          </Text>
+          {others > 0 && `${separator}and ${others} more`}
         </Text>
         <Text variant="small" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.text}>
           {starFact(star)}

@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { BUNDLED_CATALOG } from '@/modules/catalog/bundledCatalog';
+import { FIXTURE_SOURCE } from '@test/catalogs';
 import { device } from '@test/phone/device';
 import { player } from '@test/phone/player';
 import { takeOff, withSmallSky } from '@test/phone/takeOff';
 
 import * as figures from '../ui/Figure';
 
+const caption = () => screen.queryByTestId('star-passed');
 const hints = () => screen.queryAllByText(/^(Steer to|Drag up)/).map(({ props }) => props.children);
 
 beforeEach(withSmallSky);
@@ -25,20 +28,43 @@ test('a hint stays through a tap or a tremble, and goes once its thumb is really
   expect(hints()).toEqual([]);
 });
 
-test('passing Vega brings its caption, in its own colour, for two seconds', async () => {
+test('Sirius is announced, in its own colour, from when the ship comes to it until it is behind', async () => {
   await takeOff();
-  // Vega is 143° from where a flight starts facing: 1.5 rad/s for 1.7 s, up and a little left.
-  player.drag('steer-zone', -42, -118);
-  await player.fly(1.7);
-  player.lift('steer-zone');
-  player.drag('throttle-zone', 0, -60);
-  await player.fly(0.3);
-  expect(screen.queryByTestId('star-passed')).toBeNull();
-  await player.fly(1);
-  expect(screen.getByTestId('star-passed')).toHaveTextContent('VegaWhite star 7.7 pc from the Sun');
-  expect(screen.getByText('Vega')).toHaveStyle({ color: 'rgb(165, 190, 255)' });
-  await player.fly(2);
-  expect(screen.queryByTestId('star-passed')).toBeNull();
+  // At 0.28 pc/s the ship has halved the distance after 5.5 s, and is level with it after 8.8 s.
+  player.drag('throttle-zone', 0, -15);
+  await player.fly(5, 50);
+  expect(caption()).toBeNull();
+  await player.fly(1, 50);
+  expect(caption()).toHaveTextContent('Passed SiriusWhite star 2.6 pc from the Sun');
+  expect(screen.getByText('Sirius')).toHaveStyle({ color: 'rgb(168, 192, 255)' });
+  await player.fly(2.5, 50);
+  expect(caption()).toBeOnTheScreen();
+  await player.fly(1, 50);
+  expect(caption()).toBeNull();
+});
+
+test('at full speed a caption is still on the screen for two seconds', async () => {
+  await takeOff();
+  player.drag('throttle-zone', 0, -200);
+  let shownMs = 0;
+  for (let frame = 0; frame < 60; frame++) {
+    await player.fly(0.05, 50);
+    if (caption()) shownMs += 50;
+  }
+  expect(shownMs).toBeGreaterThanOrEqual(2000);
+  expect(caption()).toBeNull();
+});
+
+test('a caption counts the other stars passed with its own', async () => {
+  const stars = await FIXTURE_SOURCE.read();
+  const { x, y, z } = stars.find(({ name }) => name === 'Sirius');
+  const cluster = stars.map((star) => ({ ...star, x, y, z, name: star.name ?? `HIP ${star.id}` }));
+  BUNDLED_CATALOG.read.mockResolvedValue(cluster);
+  jest.replaceProperty(BUNDLED_CATALOG, 'counts', { stars: 10, named: 10 });
+  await takeOff();
+  player.drag('throttle-zone', 0, -130);
+  await player.fly(0.5);
+  expect(screen.getByText('Passed Sirius and 9 more')).toBeOnTheScreen();
 });
 
 test.each([

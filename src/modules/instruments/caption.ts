@@ -1,37 +1,50 @@
 'worklet';
 
+import { MIN_CAPTION_SEC } from '@/constants/captions';
 import { STAR_PASSED_PC } from '@/constants/flight';
-import { CAPTION } from '@/constants/labels';
+import { toCameraFrame } from '@/models/camera';
+import type { Eye } from '@/models/eye';
 import type { NamedStar } from '@/models/star';
 import { length } from '@/models/vec3';
 
 /** Names a star just passed. */
 export interface Caption {
   readonly star: NamedStar;
-  /** How many others were passed with it, and go unnamed. */
+  /** How many other stars share this caption without being named. */
   readonly others: number;
   readonly ageSec: number;
-  /** Passed since it came up. */
+  /** The stars passed since this caption appeared. */
   readonly waiting: readonly NamedStar[];
 }
 
-/** Those that are passed by merely leaving the Sun are no news. */
-export function starsToAnnounce(names: readonly string[], all: readonly NamedStar[]): NamedStar[] {
-  return all.filter((star) => names.includes(star.name) && length(star) > STAR_PASSED_PC);
+function isCloseAhead(star: NamedStar, { position, axes }: Eye): boolean {
+  const local = toCameraFrame(star, position, axes);
+  return local.z > 0 && length(local) <= STAR_PASSED_PC;
 }
 
-/** All that wait share the next caption, under the brightest's name, so it never falls behind. */
+/** Names the brightest of the stars still close ahead, or of them all if none is. */
+function captionFor(stars: readonly NamedStar[], eye: Eye): Caption {
+  const ahead = stars.filter((star) => isCloseAhead(star, eye));
+  const candidates = ahead.length > 0 ? ahead : stars;
+  const star = candidates.reduce((best, other) => (other.mag < best.mag ? other : best));
+  return { star, others: stars.length - 1, ageSec: 0, waiting: [] };
+}
+
+/**
+ * A caption stays long enough to be read, and then for as long as its star is close ahead. All the
+ * stars passed meanwhile share the next one, so no queue builds up.
+ */
 export function advanceCaption(
   last: Caption | null,
   passed: readonly NamedStar[],
+  eye: Eye,
   elapsedSec: number,
 ): Caption | null {
-  if (!last && passed.length === 0) return null;
   const waiting = last ? [...last.waiting, ...passed] : passed;
-  const ageSec = last ? last.ageSec + elapsedSec : Infinity;
-  if (waiting.length > 0 && ageSec >= CAPTION.leastSec) {
-    const star = waiting.reduce((best, other) => (other.mag < best.mag ? other : best));
-    return { star, others: waiting.length - 1, ageSec: 0, waiting: [] };
+  if (last) {
+    const ageSec = last.ageSec + elapsedSec;
+    if (ageSec < MIN_CAPTION_SEC || isCloseAhead(last.star, eye))
+      return { ...last, ageSec, waiting };
   }
-  return last && ageSec < CAPTION.sec ? { ...last, ageSec, waiting } : null;
+  return waiting.length > 0 ? captionFor(waiting, eye) : null;
 }
