@@ -1,9 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { WARP_BADGE } from '@/constants/cues';
 import { GAP_PT } from '@/constants/instruments';
 import { COLORS, FONTS, SPACE } from '@/constants/theme';
+import { useKnownHistory } from '@/hooks/useKnownHistory';
+import { isNewBest } from '@/models/achievements';
 import type { Size } from '@/models/viewport';
 import type { Layout } from '@/modules/instruments/layout';
 
@@ -15,7 +17,7 @@ import { Pinned } from './Pinned';
 import { Pulse } from './Pulse';
 
 /** Room for "100%" and "99s", so that the panel holds still. */
-const LEAST_WIDTH_PT = { speed: 50, time: 38 };
+const MIN_WIDTH_PT = { speed: 50, time: 38 };
 
 const styles = StyleSheet.create({
   room: { alignItems: 'flex-start', height: 'auto' },
@@ -27,7 +29,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.s,
     paddingVertical: SPACE.xs,
   },
-  badge: {
+  newBest: { color: COLORS.gold },
+  warp: {
     color: COLORS.background,
     backgroundColor: COLORS.warp,
     fontFamily: FONTS.semibold,
@@ -45,14 +48,21 @@ interface Props {
   readonly onResize: (size: Size) => void;
 }
 
-/** It takes the figures as they are shown, so it renders only when one of them changes. */
+/** Its props are already rounded, so it renders only when a figure on the screen changes. */
 export const Hud = memo(function Hud(props: Props): ReactElement {
   const { layout, speedPercent, isWarp, prizes, seconds, motion, onResize } = props;
   const { figures, pause } = layout;
   const { fontScale } = useWindowDimensions();
-  const badge = isWarp && (
-    <Text variant="caption" testID="hud-warp" style={styles.badge}>
+  const warpBadge = isWarp && (
+    <Text variant="caption" testID="hud-warp" style={styles.warp}>
       {WARP_BADGE}
+    </Text>
+  );
+  const history = useKnownHistory();
+  const isBest = useMemo(() => isNewBest(prizes, history ?? []), [prizes, history]);
+  const bestBadge = isBest && (
+    <Text variant="caption" style={styles.newBest}>
+      New best
     </Text>
   );
   return (
@@ -65,13 +75,13 @@ export const Hud = memo(function Hud(props: Props): ReactElement {
           },
         }) => onResize({ width, height })}
       >
-        <View style={{ minWidth: LEAST_WIDTH_PT.speed * fontScale }}>
-          <Figure caption="Speed" badge={badge} value={`${speedPercent}%`} testID="hud-speed" />
+        <View style={{ minWidth: MIN_WIDTH_PT.speed * fontScale }}>
+          <Figure caption="Speed" badge={warpBadge} value={`${speedPercent}%`} testID="hud-speed" />
         </View>
         <Pulse count={prizes} motion={motion}>
-          <Figure caption="Prizes" value={prizes} testID="hud-prizes" />
+          <Figure caption="Prizes" badge={bestBadge} value={prizes} testID="hud-prizes" />
         </Pulse>
-        <View style={{ minWidth: LEAST_WIDTH_PT.time * fontScale }}>
+        <View style={{ minWidth: MIN_WIDTH_PT.time * fontScale }}>
           <Figure caption="Time" value={`${seconds}s`} testID="hud-time" />
         </View>
       </View>

@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { CATALOG_COUNTS } from '@/constants/catalog';
 import { APP_NAME, MESSAGES } from '@/constants/texts';
 import { SPACE } from '@/constants/theme';
 import { useStored } from '@/hooks/useLogbook';
 import { useSky } from '@/hooks/useSky';
 import { useStartingSky } from '@/hooks/useStartingSky';
+import { starsEverPassed } from '@/models/achievements';
 import { lifetimeStats } from '@/models/session';
 
 import type { ScreenProps } from '../routes';
@@ -31,14 +33,16 @@ const styles = StyleSheet.create({
   },
   half: { flex: 1, maxWidth: 290 },
   part: { gap: SPACE.m },
-  totals: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
+  totals: { rowGap: SPACE.s, paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
 });
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const size = useSafeAreaFrame();
   const picture = useStartingSky(size);
   const { status } = useSky();
-  const totals = lifetimeStats(useStored('sessions'));
+  const sessions = useStored('sessions');
+  const totals = useMemo(() => lifetimeStats(sessions), [sessions]);
+  const starCount = useMemo(() => starsEverPassed(sessions).size, [sessions]);
   const isWide = size.width > size.height;
 
   return (
@@ -54,6 +58,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
               <Figure caption="Prizes" value={totals.totalPrizes} testID="total-prizes" />
               <Figure caption="Sessions" value={totals.totalSessions} testID="total-sessions" />
               <Figure caption="Best session" value={totals.bestPrizes} testID="best-session" />
+              <Figure
+                caption="Named stars passed"
+                value={`${starCount} of ${CATALOG_COUNTS.named}`}
+                testID="total-stars"
+              />
             </View>
           </View>
           <View style={[shared.stack, isWide && styles.half]}>

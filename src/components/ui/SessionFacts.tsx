@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
@@ -10,8 +10,15 @@ import { Text } from './Text';
 
 const styles = StyleSheet.create({ names: { paddingTop: SPACE.s + SPACE.xs } });
 
-export function SessionFacts({ session }: { readonly session: Session }): ReactElement {
+interface Props {
+  readonly session: Session;
+  /** The stars that no earlier flight passed. If given, they are counted and highlighted. */
+  readonly newStars?: readonly string[] | null;
+}
+
+export function SessionFacts({ session, newStars }: Props): ReactElement {
   const names = session.namedStarsPassed;
+  const listVariant = newStars?.length ? 'muted' : 'body';
   return (
     <View>
       <Fact name="Duration" value={durationText(session.durationSec)} />
@@ -20,7 +27,17 @@ export function SessionFacts({ session }: { readonly session: Session }): ReactE
       <Fact name="Top speed" value={`${session.topSpeedPc.toFixed(1)} pc/s`} />
       <Fact name="Warp time" value={`${session.warpSec.toFixed(1)} s`} />
       <Fact name="Named stars passed" value={names.length} />
-      {names.length > 0 && <Text style={styles.names}>{names.join(', ')}</Text>}
+      {newStars && names.length > 0 && <Fact name="For the first time" value={newStars.length} />}
+      {names.length > 0 && (
+        <Text variant={listVariant} style={styles.names}>
+          {names.map((name, at) => (
+            <Fragment key={at}>
+              {at > 0 && ', '}
+              {newStars?.includes(name) ? <Text variant="strong">{name}</Text> : name}
+            </Fragment>
+          ))}
+        </Text>
+      )}
     </View>
   );
 }
