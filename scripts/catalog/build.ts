@@ -8,7 +8,7 @@ import { inIndexOrder } from './indexOrder';
 import { chooseNames } from './names';
 import { starColor } from './starColor';
 import { readMeasurements, readNames } from './stellarium';
-import { readSightings } from './xhip';
+import { readXhipStars } from './xhip';
 
 const MIN_PARALLAX_MAS = 0.25;
 
@@ -19,10 +19,10 @@ if (!d3CelestialFolder || !stellariumFolder) {
 }
 
 const measurements = readMeasurements(stellariumFolder);
-const brightest = readSightings(d3CelestialFolder)
-  .flatMap((sighting) => {
-    const measured = measurements.get(sighting.hip);
-    return measured && measured.parallaxMas >= MIN_PARALLAX_MAS ? { ...measured, ...sighting } : [];
+const brightest = readXhipStars(d3CelestialFolder)
+  .flatMap((star) => {
+    const measured = measurements.get(star.hip);
+    return measured && measured.parallaxMas >= MIN_PARALLAX_MAS ? { ...measured, ...star } : [];
   })
   .sort((a, b) => a.mag - b.mag || a.hip - b.hip)
   .slice(0, CATALOG_COUNTS.stars);

@@ -15,14 +15,14 @@ const geoJsonSchema = z.object({
   ),
 });
 
-export interface Sighting {
+export interface XhipStar {
   readonly hip: number;
   readonly direction: Vec3;
   readonly mag: number;
   readonly ci: number | null;
 }
 
-export function readSightings(d3CelestialFolder: string): Sighting[] {
+export function readXhipStars(d3CelestialFolder: string): XhipStar[] {
   const text = readFileSync(join(d3CelestialFolder, 'data/stars.8.json'), 'utf8');
   return geoJsonSchema.parse(JSON.parse(text)).features.map(({ id, properties, geometry }) => ({
     hip: id,

@@ -19,7 +19,7 @@ const fieldsSchema = z.object({
 
 export type Session = Readonly<z.infer<typeof fieldsSchema>>;
 
-/** Makes the figures agree. The duration is rounded down, so warp time alone could pass it. */
+/** Keeps the end from preceding the start, and warp time within the rounded-down duration. */
 function reconciled(session: Session): Session {
   const { startedAt, endedAt, warpSec, durationSec } = session;
   return {
@@ -38,7 +38,7 @@ export interface LifetimeStats {
   readonly totalDistancePc: number;
 }
 
-/** More digits would only use up the room for history. */
+/** More digits would only waste storage. */
 const hundredths = (value: number): number => Math.round(value * 100) / 100;
 
 export function sessionOf(

@@ -2,7 +2,7 @@
 
 import type { Vec3 } from './vec3';
 
-/** One record of the bundled catalog, in parsecs from the Sun: z is north, x is ascension 0. */
+/** A catalog record, in parsecs from the Sun: z is north, x is right ascension 0. */
 export interface Star extends Vec3 {
   /** The Hipparcos number. */
   readonly id: number;
@@ -29,7 +29,7 @@ export function starsWithin(
 ): NamedStar[] {
   const radiusSq = radiusPc * radiusPc;
   const found: NamedStar[] = [];
-  // This runs every frame, so it makes no call or vector for a star that is out of reach.
+  // This runs every frame, so the distance is worked out inline, with no allocation.
   for (const star of stars) {
     const dx = star.x - x;
     if (dx * dx > radiusSq) continue;

@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import { BURST_SEC } from '@/constants/prize';
 import { COLORS, CORNER_RADIUS_PT, SPACE } from '@/constants/theme';
 
-const SWELL = 0.3;
+const GROWTH = 0.3;
 
 const styles = StyleSheet.create({
   frame: {
@@ -24,12 +24,12 @@ interface Props {
   readonly children: ReactNode;
 }
 
-/** A gold frame that swells and fades around its children each time that `count` rises. */
+/** A gold frame that grows and fades around its children each time that `count` rises. */
 export function Pulse({ count, motion, children }: Props): ReactElement {
   const pulse = {
     animationName: {
       from: { opacity: 1, transform: [{ scale: 1 }] },
-      to: { opacity: 0, transform: [{ scale: 1 + SWELL * motion }] },
+      to: { opacity: 0, transform: [{ scale: 1 + GROWTH * motion }] },
     },
     animationDuration: 1000 * BURST_SEC,
   };
