@@ -1,3 +1,4 @@
+import { layoutFor } from '@bench/screens';
 import { eyeOf } from '@test/eye';
 import { fromStart } from '@test/flying';
 
@@ -45,3 +46,17 @@ test.each([
 test('a star still close ahead is named before a brighter one behind', () => {
   expect(shownFor(1, { 0: [vega, star('Cursa', 2.8, 3)] })).toEqual(['Cursa+1']);
 });
+
+test.each([
+  [320, 568],
+  [360, 640],
+  [568, 320],
+])(
+  'at %d×%d there is room for four lines as long as "About 400 pc from the Sun"',
+  (width, height) => {
+    const insets = { top: 24, right: 0, bottom: 0, left: 0 };
+    const { caption } = layoutFor({ width, height }, { insets });
+    expect(caption.width).toBeGreaterThanOrEqual(196);
+    expect(caption.height).toBeGreaterThanOrEqual(78);
+  },
+);
