@@ -20,8 +20,8 @@ export const GAUGE = { width: 56, leastHeight: 64, trackWidth: 6, knobRadius: 8 
 export const HINT = { width: 88, height: 88 } as const;
 /** The room for a caption: the first of these that fits. */
 export const CAPTION_SIZES = [
-  { width: 190, height: 62 },
-  { width: 116, height: 112 },
+  { width: 204, height: 80 },
+  { width: 120, height: 136 },
 ] as const;
 
 export const POINTER = {

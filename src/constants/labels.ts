@@ -17,6 +17,3 @@ export const LABEL_PADDING_PT = 4;
 export const STAR_MARK_PT = 7;
 /** How far a label may stand from its star, across and down, nearest first. */
 export const LABEL_GAPS_PT = [14, 38, 70] as const;
-
-/** A caption stays for the first time, or the second if another star has been passed. */
-export const CAPTION = { sec: 2, leastSec: 1 } as const;

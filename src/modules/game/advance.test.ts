@@ -45,18 +45,18 @@ describe('a named star', () => {
     }),
   );
 
-  test('is announced when passed, but the seven around the Sun are only recorded', () => {
-    const frames = play(towardVega, 1.2, thumbsAt(0.4));
+  test('is announced when passed, and leaving the Sun passes none of the seven around it', () => {
+    const frames = play(towardVega, 2.5, thumbsAt(0.4));
     const announced = new Set(shown(frames, 'caption').map((caption) => caption?.star.name));
     expect([...announced]).toEqual([undefined, 'Altair', 'Vega']);
-    expect(frames[0].scene.flight.stats.namedStarsPassed).toHaveLength(7);
+    expect(frames[0].scene.flight.stats.namedStarsPassed).toEqual([]);
   });
 
   test('brings the pointer only while its caption hides the gem', () => {
     const { viewport, caption: place } = setupWith().layout;
     const y = (50 * (viewport.centre.y - place.y - place.height / 2)) / viewport.focalLength;
     const game = toward({ y, z: 50 });
-    const caption = { star: namedStar('Vega'), others: 0, ageSec: 1.9, waiting: [] };
+    const caption = { star: namedStar('Vega'), others: 0, ageSec: 2.1, waiting: [] };
     const frames = play({ ...game, instruments: { ...game.instruments, caption } }, 0.2);
     expect(shown(frames, 'pointer').map(Boolean)).toEqual(shown(frames, 'caption').map(Boolean));
     expect(new Set(shown(frames, 'pointer').map(Boolean))).toEqual(new Set([true, false]));

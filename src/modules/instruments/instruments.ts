@@ -11,7 +11,7 @@ import { cueShown } from '@/modules/flight/radar';
 import type { Flight } from '@/modules/flight/step';
 
 import { type Burst, burstOf } from './burst';
-import { advanceCaption, type Caption, starsToAnnounce } from './caption';
+import { advanceCaption, type Caption } from './caption';
 import { type Gem, gemIn, nextGemOffsetShare } from './gem';
 import { type Labels, NO_LABELS, placeLabels } from './labels';
 import type { Layout } from './layout';
@@ -59,13 +59,15 @@ function burstAfter(last: Instruments, { before, flight, eye, motion }: Step): B
 }
 
 function captionAfter(last: Caption | null, step: Step): Caption | null {
-  const { before, flight, labelsOn, layout, elapsedSec } = step;
+  const { before, flight, labelsOn, layout, eye, elapsedSec } = step;
   if (!layout.caption || !labelsOn) return null;
   const names = flight.stats.namedStarsPassed;
   const known = before.stats.namedStarsPassed.length;
   const passed =
-    names.length > known ? starsToAnnounce(names.slice(known), flight.nearby!.stars) : [];
-  return advanceCaption(last, passed, elapsedSec);
+    names.length > known
+      ? flight.nearby!.stars.filter(({ name }) => names.includes(name, known))
+      : [];
+  return advanceCaption(last, passed, eye, elapsedSec);
 }
 
 /** A pill with these lines, at the top centre of `place`. */

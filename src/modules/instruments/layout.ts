@@ -129,7 +129,8 @@ export function layOut(facts: ScreenFacts): Layout {
   const distancePill = placePill(Math.max(centre.x, besideFigures), distanceY, PILL);
   // Upright, the caption stands above the cue, which leaves it room if it can.
   const isWide = width > height;
-  const belowCaption = distancePill.y + PILL.height + CAPTION_SIZES[0].height + 2 * GAP_PT;
+  const topRowBottom = Math.max(figures.y + figures.height, distancePill.y + PILL.height);
+  const belowCaption = topRowBottom + CAPTION_SIZES[0].height + 2 * GAP_PT;
   const cueY = Math.max(CUE_HEIGHT * height, isWide ? 0 : belowCaption + CUE_PILL.height / 2);
   const aboveMiddle = middle.y - GAP_PT - CUE_PILL.height / 2;
   const cuePill = placePill(centre.x, Math.min(cueY, aboveMiddle), CUE_PILL);
