@@ -116,6 +116,19 @@ test('two rows swiped at once ask one question', async ({ game, page }) => {
   }
 });
 
+test('on a short screen, a swipe shows both answers', async ({ game, page }) => {
+  await page.setViewportSize({ width: 800, height: 360 });
+  const cdp = await page.context().newCDPSession(page);
+  const insets = { top: 24, right: 24, bottom: 24, left: 24 };
+  await cdp.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await game.open({ sessions: TWO });
+  await game.tap('History');
+  await swipeAway(game, rows(page).last());
+  for (const name of ['Delete', 'Cancel']) {
+    await expect(game.button(name)).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('a mouse can swipe a row, without opening it', async ({ game, page }) => {
   await game.open({ sessions: TWO });
   await game.tap('History');
@@ -151,4 +164,25 @@ test('a long history mounts only the rows near the screen, and scrolls by touch'
   await game.fingers.swipe({ x: 200, y: 700 }, { x: 200, y: 150 });
   await expect(rows(page).filter({ hasText: newest.split('\n')[0] })).not.toBeInViewport();
   expect(await rows(page).count()).toBeLessThan(70);
+});
+
+test('a long history knows its length at any text size, so one scroll reaches its end', async ({
+  game,
+  page,
+}) => {
+  const sessions = manySessions(500).with(0, sessionNumber(0, { prizes: 1234, durationSec: 8000 }));
+  await game.open({ sessions });
+  await game.tap('History');
+  const list = page.getByTestId('history-list');
+  const length = () => list.evaluate((view) => view.scrollHeight);
+  const rowHeight = async () => (await rows(page).first().boundingBox()).height;
+  await expect.poll(async () => (await length()) / (await rowHeight())).toBe(500);
+
+  await page.addStyleTag({ content: '[dir=auto] { font-size: 30px !important }' });
+  await expect.poll(rowHeight).toBeGreaterThan(150);
+  await expect.poll(length).toBe(500 * (await rowHeight()));
+  await list.evaluate((view) => (view.scrollTop = view.scrollHeight));
+  const oldest = rows(page).filter({ hasText: '1234 prizes' });
+  await expect(oldest).toBeInViewport({ ratio: 1 });
+  expect(await oldest.evaluate((row) => row.scrollHeight - row.clientHeight)).toBe(0);
 });

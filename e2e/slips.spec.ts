@@ -28,20 +28,26 @@ async function doubleTap(game, first, next, spot) {
   await game.run(500);
 }
 
-test.describe('a double tap', () => {
-  test('on Reset all data leaves the question open', async ({ game, page }) => {
-    await page.setViewportSize(TALL);
-    await game.open({ sessions: manySessions(12) });
-    await game.tap('Settings');
-    const confirm = page.getByRole('dialog').getByRole('button', { name: 'Reset all data' });
-    await game.tap('Reset all data');
-    const spot = await middleOf(confirm);
-    await game.confirm('Cancel');
-    await doubleTap(game, game.button('Reset all data'), confirm, spot);
-    await expect(confirm).toBeVisible();
-    expect(await game.stored('sessions')).toHaveLength(12);
-  });
+test('taps on Reset all data, at any pace, and Enter leave the question open', async ({
+  game,
+  page,
+}) => {
+  await page.setViewportSize(TALL);
+  await game.open({ sessions: manySessions(12) });
+  await game.tap('Settings');
+  const spot = await middleOf(game.button('Reset all data'));
+  await game.stopClock();
+  for (const waitMs of [260, 260, 470, 2000]) {
+    await game.fingers.tap(spot);
+    await expect(game.heading('Reset the game?')).toBeVisible();
+    await game.run(waitMs);
+  }
+  await page.keyboard.press('Enter');
+  await expect(game.heading('Reset the game?')).toBeVisible();
+  expect(await game.stored('sessions')).toHaveLength(12);
+});
 
+test.describe('a double tap', () => {
   test('on Got it stays on Home', async ({ game, page }) => {
     await page.goto('/');
     await doubleTap(game, game.button('Got it'), game.button('Settings'));
@@ -119,10 +125,23 @@ test.describe('while paused', () => {
     expect(await game.hud('speed')).toBeGreaterThan(15);
   });
 
-  test('a panel that overflows scrolls', async ({ game, page }) => {
-    await page.setViewportSize({ width: 320, height: 160 });
-    await expect(game.button('End Session')).not.toBeInViewport();
+  test('a panel that overflows scrolls, by "More below" and by a drag', async ({ game, page }) => {
+    await page.setViewportSize({ width: 320, height: 190 });
+    await page.clock.resume();
+    await expect(game.button('How to Play')).not.toBeInViewport();
+    await game.tapOn(page.getByText('More below').filter({ visible: true }));
+    await expect(game.button('How to Play')).toBeInViewport({ ratio: 1 });
+    await expect(game.button('End Session')).not.toBeInViewport({ ratio: 1 });
     await game.fingers.swipe({ x: 160, y: 105 }, { x: 160, y: 0 });
-    await expect(game.button('End Session')).toBeInViewport();
+    await expect(game.button('End Session')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('Tab, Enter and Space work the menu and Pause, at any pace', async ({ game, page }) => {
+    await game.button('Resume').press('Space');
+    await expect(game.button('Resume')).toBeHidden();
+    await game.button('Pause').press('Enter');
+    await expect(game.button('Resume')).toBeVisible();
+    for (const key of ['Tab', 'Tab', 'Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
+    await expect(game.heading('Session Summary')).toBeVisible();
   });
 });

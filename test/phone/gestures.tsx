@@ -1,8 +1,10 @@
 jest.mock('react-native-gesture-handler', () => {
-  const { cloneElement } = jest.requireActual('react');
-  const { View } = jest.requireActual('react-native');
+  const { cloneElement, createElement } = jest.requireActual('react');
+  const { FlatList, View } = jest.requireActual('react-native');
   const { device } = jest.requireActual('./device');
   return {
+    ...jest.requireActual('react-native-gesture-handler/src/PointerType'),
+    FlatList: (props) => createElement('ScrollGesture', null, createElement(FlatList, props)),
     GestureHandlerRootView: View,
     useTapGesture: (config) => ({ tap: config }),
     usePanGesture: (config) => config,
@@ -11,5 +13,13 @@ jest.mock('react-native-gesture-handler', () => {
       device.pans[children.props.testID] = gesture;
       return children;
     },
+  };
+});
+
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => {
+  const { createElement, useImperativeHandle } = jest.requireActual('react');
+  return function Swipeable({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ close: props.onSwipeableClose }));
+    return createElement('Swipeable', props);
   };
 });

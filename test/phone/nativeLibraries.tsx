@@ -6,8 +6,6 @@ import './frames';
 import './gestures';
 import './screen';
 
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
-
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 jest.mock('expo-font', () => ({ __esModule: true, loadAsync: async () => undefined }));
 jest.mock('@react-native-async-storage/async-storage', () =>

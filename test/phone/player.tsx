@@ -1,13 +1,14 @@
 import './nativeLibraries';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AppState, BackHandler } from 'react-native';
 
 import { App } from '@/components/App';
 
 import { device } from './device';
+import { input } from './input';
 import { pilot, touches } from './pilot';
 import { settle } from './settle';
 
@@ -19,13 +20,10 @@ function listen(event, handle) {
   return { remove: () => listeners.delete(listener) };
 }
 
-let taps = 0;
-/** The stand-in has no layout. Unless a test says where a tap lands, it is far from every other. */
-const freshSpot = () => ({ x: 1000 * ++taps, y: 0 });
-
 /** Plays the whole app against the stand-ins, with every worklet in the UI runtime. */
 export const player = {
   ...pilot,
+  ...input,
   renders: 0,
 
   async launch(settings = {}, { sessions = [], faults = {} } = {}) {
@@ -50,21 +48,6 @@ export const player = {
         .filter((listener) => listener.event === event)
         .forEach(({ handle }) => handle(value)),
     ),
-
-  /**
-   * Puts a finger on a control, and returns what lifts it. As on Android, a pan leaves touches to
-   * other gestures but none to a Pressable.
-   */
-  async hold(control, { x, y } = freshSpot()) {
-    const { tap } = control.props;
-    if (tap) {
-      await settle(() => tap.runOnJS && tap.onBegin({ absoluteX: x, absoluteY: y }));
-      return () => settle(() => tap.runOnJS && [tap.onActivate(), tap.onFinalize()]);
-    }
-    if (touches.size > 0) return () => settle(() => undefined);
-    await fireEvent(control, 'pressIn', { nativeEvent: { pageX: x, pageY: y } });
-    return () => fireEvent.press(control).then(() => settle(() => undefined));
-  },
 
   async tap(name, spot) {
     const lift = await player.hold(screen.getByRole('button', { name }), spot);

@@ -6,14 +6,14 @@ import type { Box } from '@/models/viewport';
 
 import { bar, Drawing } from '../ui/Drawing';
 import { shared } from '../ui/sharedStyles';
-import { FlightTouch } from '../ui/Touch';
+import { GestureTouch } from '../ui/Touch';
 
 import { Pinned } from './Pinned';
 
 const ICON = [bar(-4, 0, 4, 16, COLORS.text), bar(4, 0, 4, 16, COLORS.text)];
 
 const styles = StyleSheet.create({
-  place: { pointerEvents: 'box-none' },
+  frame: { pointerEvents: 'box-none' },
   button: { alignItems: 'center' },
 });
 
@@ -24,15 +24,16 @@ interface Props {
 
 export const PauseButton = memo(function PauseButton({ box, onPress }: Props): ReactElement {
   return (
-    <Pinned box={box} style={styles.place}>
-      <FlightTouch
+    <Pinned box={box} style={styles.frame}>
+      <GestureTouch
+        isUnguarded
         testID="pause"
         aria-label="Pause"
         onPress={onPress}
         style={[shared.backed, styles.button, { width: box.width, height: box.height }]}
       >
         <Drawing shapes={ICON} width={16} height={16} />
-      </FlightTouch>
+      </GestureTouch>
     </Pinned>
   );
 });

@@ -4,25 +4,25 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 
 import { QUESTIONS } from '@/constants/texts';
 import { COLORS, SPACE } from '@/constants/theme';
-import { useDateText } from '@/hooks/useDateText';
 import { useTaps } from '@/hooks/useTaps';
-import { durationText, prizesText } from '@/models/format';
 import type { Session } from '@/models/session';
+import type { Point } from '@/models/viewport';
 
 import { shared } from '../ui/sharedStyles';
 import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { pointOf, Touch } from '../ui/Touch';
+
+import { HistoryRowText } from './HistoryRowText';
 
 const { deleteFlight } = QUESTIONS;
-/** A row ignores drags to the right, which on iOS go back. */
-const NEVER_PT = 10_000;
+/** Longer than any drag. A row must ignore drags to the right, which go back on iOS. */
+const UNREACHABLE_PT = 10_000;
 const ACTIONS = [{ name: 'delete', label: deleteFlight.action }];
 
 const styles = StyleSheet.create({
   opaque: { paddingHorizontal: SPACE.m, backgroundColor: COLORS.background },
   // The row slides out to the screen's edge, past the list's margin.
   bleed: { marginHorizontal: -SPACE.m },
-  prizes: { color: COLORS.gold },
   underlay: {
     justifyContent: 'center',
     paddingHorizontal: SPACE.l,
@@ -42,23 +42,25 @@ const renderUnderlay = (): ReactElement => (
 /** A deletion that the player has yet to confirm. */
 export interface Deletion {
   readonly session: Session;
-  /** For a row that stays. Closing one that is being removed updates a gesture that is gone. */
+  /** Call on Cancel only: closing a deleted row would update a gesture that no longer exists. */
   readonly closeRow: () => void;
 }
 
 interface Props {
   readonly session: Session;
+  readonly height: number;
   readonly onOpen: (session: Session) => void;
   readonly onAsk: (deletion: Deletion) => void;
 }
 
 export const HistoryRow = memo(function HistoryRow({
   session,
+  height,
   onOpen,
   onAsk,
 }: Props): ReactElement {
   const swipes = useTaps();
-  const dateText = useDateText();
+  const touchStart = useRef<Point>(undefined);
   const swipeable = useRef<SwipeableMethods>(null);
   // A mouse that swipes the row also clicks it.
   const isSwiped = useRef(false);
@@ -66,7 +68,7 @@ export const HistoryRow = memo(function HistoryRow({
   const ask = (): void => onAsk({ session, closeRow });
   const beginSwipe = (): void => {
     isSwiped.current = true;
-    swipes.begin();
+    swipes.begin(touchStart.current);
   };
 
   return (
@@ -75,7 +77,7 @@ export const HistoryRow = memo(function HistoryRow({
       testID="swipeable"
       renderRightActions={renderUnderlay}
       overshootRight={false}
-      dragOffsetFromLeft={NEVER_PT}
+      dragOffsetFromLeft={UNREACHABLE_PT}
       onSwipeableOpenStartDrag={beginSwipe}
       onSwipeableClose={() => (isSwiped.current = false)}
       onSwipeableWillOpen={() => (swipes.end() ? ask() : closeRow())}
@@ -85,17 +87,14 @@ export const HistoryRow = memo(function HistoryRow({
       <Touch
         testID="history-row"
         onPress={() => isSwiped.current || onOpen(session)}
+        onTouchStart={({ nativeEvent }) => {
+          touchStart.current = pointOf(nativeEvent.changedTouches[0] ?? {});
+        }}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={ask}
-        style={shared.ruled}
+        style={[shared.ruled, { height }]}
       >
-        <View style={shared.pair}>
-          <Text style={shared.shrink}>{dateText(session.startedAt)}</Text>
-          <Text variant="strong" style={styles.prizes}>
-            {prizesText(session.prizes)}
-          </Text>
-        </View>
-        <Text variant="muted">{durationText(session.durationSec)}</Text>
+        <HistoryRowText {...session} />
       </Touch>
     </Swipeable>
   );

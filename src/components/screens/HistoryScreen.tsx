@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { FlatList } from 'react-native';
+// On Android, React Native's own list would let a row's swipe interrupt a scroll.
+import { FlatList } from 'react-native-gesture-handler';
 
 import { MESSAGES, QUESTIONS } from '@/constants/texts';
 import { useDateText } from '@/hooks/useDateText';
@@ -17,9 +18,12 @@ import { Text } from '../ui/Text';
 
 import { deleteQuestion } from './deleteQuestion';
 import { type Deletion, HistoryRow } from './HistoryRow';
+import { HistoryRowSizer } from './HistoryRowSizer';
 
 /** Rows are mounted for the screen in view and one on either side. */
 const SCREENS_MOUNTED = 3;
+/** A row's height at the default text size, used until it has been measured. */
+const DEFAULT_ROW_PT = 63;
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
   const logbook = useLogbook();
@@ -27,15 +31,21 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
   const dateText = useDateText();
   const isUnread = useStored('notice') === 'historyUnread';
   const [asked, setAsked] = useState<Deletion | null>(null);
+  const [rowHeight, setRowHeight] = useState(DEFAULT_ROW_PT);
   const open = useCallback(
     (session: Session) => navigation.navigate('SessionDetail', { session }),
     [navigation],
   );
   return (
     <Screen title="History" onBack={() => navigation.goBack()}>
+      <HistoryRowSizer sessions={sessions} onHeight={setRowHeight} />
       <FlatList
+        testID="history-list"
         data={sessions}
-        renderItem={({ item }) => <HistoryRow session={item} onOpen={open} onAsk={setAsked} />}
+        renderItem={({ item }) => (
+          <HistoryRow session={item} height={rowHeight} onOpen={open} onAsk={setAsked} />
+        )}
+        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
         windowSize={SCREENS_MOUNTED}
         contentContainerStyle={shared.column}
         ListEmptyComponent={

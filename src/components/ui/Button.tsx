@@ -7,10 +7,10 @@ import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
 
 const TONES = {
-  primary: { ground: COLORS.gold, border: COLORS.gold, ink: COLORS.onGold },
-  plain: { ground: COLORS.surface, border: COLORS.hairline, ink: COLORS.text },
-  danger: { ground: COLORS.surface, border: COLORS.hairline, ink: COLORS.danger },
-  disabled: { ground: COLORS.background, border: COLORS.hairline, ink: COLORS.muted },
+  primary: { fill: COLORS.gold, border: COLORS.gold, text: COLORS.onGold },
+  plain: { fill: COLORS.surface, border: COLORS.hairline, text: COLORS.text },
+  danger: { fill: COLORS.surface, border: COLORS.hairline, text: COLORS.danger },
+  disabled: { fill: COLORS.background, border: COLORS.hairline, text: COLORS.muted },
 } as const;
 
 const styles = StyleSheet.create({
@@ -41,7 +41,7 @@ export function Button({
   disabled,
   touch: Target = Touch,
 }: Props): ReactElement {
-  const { ground, border, ink } = TONES[disabled ? 'disabled' : tone];
+  const { fill, border, text } = TONES[disabled ? 'disabled' : tone];
   return (
     <Target
       aria-label={title}
@@ -50,10 +50,10 @@ export function Button({
       style={[
         styles.button,
         disabled && styles.disabled,
-        { backgroundColor: ground, borderColor: border },
+        { backgroundColor: fill, borderColor: border },
       ]}
     >
-      <Text variant="strong" style={[styles.title, { color: ink }]}>
+      <Text variant="strong" style={[styles.title, { color: text }]}>
         {title}
       </Text>
     </Target>

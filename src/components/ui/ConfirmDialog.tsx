@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { Modal } from 'react-native';
+
+import { tapGuard } from '@/hooks/useTaps';
 
 import { Button } from './Button';
+import { Footer } from './Footer';
 import { Overlay } from './Overlay';
-import { shared } from './sharedStyles';
 import { Text } from './Text';
 
 export interface Question {
@@ -20,7 +22,9 @@ interface Props {
   readonly onCancel: () => void;
 }
 
+/** Opens clear of the tap that asked for it, so that no repeat of that tap can answer it. */
 export function ConfirmDialog({ question, onConfirm, onCancel }: Props): ReactElement {
+  const [openingTap] = useState(tapGuard.lastTap);
   return (
     <Modal
       transparent
@@ -29,13 +33,18 @@ export function ConfirmDialog({ question, onConfirm, onCancel }: Props): ReactEl
       // Otherwise iOS would turn the screen upright for it.
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
     >
-      <Overlay title={question.title}>
+      <Overlay
+        title={question.title}
+        avoid={openingTap}
+        footer={
+          <Footer>
+            <Button title="Cancel" onPress={onCancel} />
+            <Button title={question.action} tone="danger" onPress={onConfirm} />
+          </Footer>
+        }
+      >
         {question.subject && <Text>{question.subject}</Text>}
         <Text variant="muted">{question.message}</Text>
-        <View style={shared.stack}>
-          <Button title={question.action} tone="danger" onPress={onConfirm} />
-          <Button title="Cancel" onPress={onCancel} />
-        </View>
       </Overlay>
     </Modal>
   );

@@ -1,24 +1,29 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DIALOG_SIZE_PT } from '@/constants/taps';
 import { COLORS, CORNER_RADIUS_PT, SPACE } from '@/constants/theme';
-import { useCovering } from '@/hooks/useTaps';
+import { tapGuard } from '@/hooks/useTaps';
+import { grown, type Point } from '@/models/viewport';
+import { dialogArea } from '@/modules/taps/dialogArea';
 
 import { Scroller } from './Scroller';
 import { Text } from './Text';
 
 const styles = StyleSheet.create({
-  scrim: {
+  scrim: { backgroundColor: COLORS.scrim, pointerEvents: 'box-none' },
+  area: {
+    position: 'absolute',
     justifyContent: 'center',
     alignItems: 'center',
-    backgroundColor: COLORS.scrim,
     pointerEvents: 'box-none',
   },
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 348,
+    maxWidth: DIALOG_SIZE_PT.width,
+    overflow: 'hidden',
     backgroundColor: COLORS.background,
     borderWidth: 1,
     borderColor: COLORS.hairline,
@@ -30,27 +35,47 @@ const styles = StyleSheet.create({
 interface Props {
   readonly title: string;
   readonly children: ReactNode;
+  /** Stays in view while the rest scrolls, unless large text makes it fill over half the room. */
+  readonly footer?: ReactNode;
+  /** A spot that the panel must not cover. */
+  readonly avoid?: Point;
 }
 
 /** A titled panel over a dimmed screen. A touch outside the panel reaches what lies beneath. */
-export function Overlay({ title, children }: Props): ReactElement {
-  useCovering();
+export function Overlay({ title, children, footer, avoid }: Props): ReactElement {
+  useLayoutEffect(() => {
+    tapGuard.noteViewChange();
+    return tapGuard.noteViewChange;
+  }, []);
+  const frame = useSafeAreaFrame();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const clearance = {
-    paddingTop: top + SPACE.m,
-    paddingRight: right + SPACE.m,
-    paddingBottom: bottom + SPACE.m,
-    paddingLeft: left + SPACE.m,
+  const safeArea = {
+    x: left,
+    y: top,
+    width: frame.width - left - right,
+    height: frame.height - top - bottom,
   };
+  const { x, y, width, height } = dialogArea(grown(safeArea, -SPACE.m), avoid);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isFooterPinned = footerHeight <= height / 2;
+  const measuredFooter = (
+    <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>{footer}</View>
+  );
   return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.scrim, clearance]}>
-      <View style={styles.panel}>
-        <Scroller style={styles.content}>
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          {children}
-        </Scroller>
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.scrim]}>
+      <View style={[styles.area, { left: x, top: y, width, height }]}>
+        <View style={styles.panel}>
+          <Scroller>
+            <View style={styles.content}>
+              <Text variant="heading" role="heading">
+                {title}
+              </Text>
+              {children}
+            </View>
+            {!isFooterPinned && measuredFooter}
+          </Scroller>
+          {isFooterPinned && measuredFooter}
+        </View>
       </View>
     </View>
   );

@@ -1,30 +1,32 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ComponentRef, type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { COLORS, SPACE } from '@/constants/theme';
 
 import { chevron, Drawing } from './Drawing';
 import { Text } from './Text';
+import { Touch } from './Touch';
 
 /** Content ends in this much padding, which is not worth scrolling to. */
 const PADDING_PT = SPACE.m;
+/** A tap on "More below" scrolls by this share of the view, so that no line is skipped. */
+const PAGE_SHARE = 0.8;
 const ARROW = [chevron(0, -2, COLORS.text, 180)];
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, flexShrink: 1 },
   content: { flexGrow: 1, paddingVertical: PADDING_PT },
-  sign: {
+  more: {
     flexDirection: 'row',
     justifyContent: 'center',
     alignItems: 'center',
     gap: SPACE.s,
-    paddingVertical: SPACE.xs,
     backgroundColor: COLORS.background,
     borderTopWidth: 1,
     borderColor: COLORS.hairline,
   },
   // It keeps its room, so that nothing moves as the end comes into view.
-  unseen: { opacity: 0 },
+  invisible: { opacity: 0 },
 });
 
 interface Props {
@@ -38,7 +40,9 @@ export function Scroller({ children, style }: Props): ReactElement {
   const [viewHeight, setViewHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [scrolled, setScrolled] = useState(0);
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const end = contentHeight - PADDING_PT;
+  const isAtEnd = scrolled + viewHeight >= end;
 
   return (
     <View
@@ -46,6 +50,7 @@ export function Scroller({ children, style }: Props): ReactElement {
       onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}
     >
       <ScrollView
+        ref={scrollView}
         testID="scroller"
         tabIndex={0}
         alwaysBounceVertical={false}
@@ -58,10 +63,17 @@ export function Scroller({ children, style }: Props): ReactElement {
         {children}
       </ScrollView>
       {end > frameHeight && (
-        <View aria-hidden style={[styles.sign, scrolled + viewHeight >= end && styles.unseen]}>
+        <Touch
+          // Keyboards and screen readers have their own ways to scroll.
+          aria-hidden
+          tabIndex={-1}
+          disabled={isAtEnd}
+          onPress={() => scrollView.current?.scrollTo({ y: scrolled + PAGE_SHARE * viewHeight })}
+          style={[styles.more, isAtEnd && styles.invisible]}
+        >
           <Text variant="caption">More below</Text>
           <Drawing shapes={ARROW} width={12} height={12} />
-        </View>
+        </Touch>
       )}
     </View>
   );

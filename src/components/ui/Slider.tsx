@@ -12,13 +12,13 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const styles = StyleSheet.create({ slider: { height: MIN_TOUCH_PT } });
 
 /**
- * The platform's slider, which leaves upright drags to the page. The view around it speaks to
+ * The platform's slider, which leaves vertical drags to the page. The view around it speaks to
  * screen readers, because the library does not pass on VoiceOver's adjustments.
  */
 export function Slider({ name, value, valueText, range, onChange }: SliderProps): ReactElement {
-  const isSlip = useRef(false);
-  // The native slider moves its own knob. Only a new one puts it back after a slip.
-  const [slips, setSlips] = useState(0);
+  const isRepeatTap = useRef(false);
+  // The native slider moves its own knob. After an ignored tap, only remounting puts it back.
+  const [resets, setResets] = useState(0);
   return (
     <View
       accessible
@@ -30,19 +30,19 @@ export function Slider({ name, value, valueText, range, onChange }: SliderProps)
         onChange(value + (actionName === 'increment' ? range.step : -range.step))
       }
       onTouchStart={({ nativeEvent: { pageX, pageY } }) => {
-        isSlip.current = tapGuard.isRepeat({ x: pageX, y: pageY });
+        isRepeatTap.current = tapGuard.isRepeat({ x: pageX, y: pageY });
       }}
     >
       <NativeSlider
-        key={slips}
+        key={resets}
         importantForAccessibility="no"
         value={value}
         minimumValue={range.min}
         maximumValue={range.max}
         step={range.step}
         tapToSeek
-        onValueChange={(next) => isSlip.current || onChange(next)}
-        onSlidingComplete={() => isSlip.current && setSlips(slips + 1)}
+        onValueChange={(next) => isRepeatTap.current || onChange(next)}
+        onSlidingComplete={() => isRepeatTap.current && setResets(resets + 1)}
         minimumTrackTintColor={COLORS.text}
         maximumTrackTintColor={COLORS.hairline}
         thumbTintColor={COLORS.text}

@@ -10,9 +10,9 @@ const STYLE = { height: MIN_TOUCH_PT, margin: 0, accentColor: COLORS.text };
 const DRAG_PT = 8;
 
 /** A pointer that has landed on the track, and may yet turn out to be scrolling the page. */
-interface Landing {
+interface PendingPress {
   readonly x: number;
-  readonly isSlip: boolean;
+  readonly isRepeatTap: boolean;
   value?: number;
 }
 
@@ -21,18 +21,18 @@ const isRepeat = ({ pageX, pageY }: MouseEvent): boolean =>
 
 /** The browser's own slider. The library's web one takes a scroll for a drag, and has no keys. */
 export function Slider({ name, value, valueText, range, onChange }: SliderProps): ReactElement {
-  const landing = useRef<Landing | null>(null);
+  const pending = useRef<PendingPress | null>(null);
 
-  const land = (event: MouseEvent): void => {
-    landing.current = { x: event.pageX, isSlip: isRepeat(event) };
+  const begin = (event: MouseEvent): void => {
+    pending.current = { x: event.pageX, isRepeatTap: isRepeat(event) };
   };
   const accept = (): void => {
-    const landed = landing.current;
-    landing.current = null;
-    if (landed?.value !== undefined && !landed.isSlip) onChange(landed.value);
+    const press = pending.current;
+    pending.current = null;
+    if (press?.value !== undefined && !press.isRepeatTap) onChange(press.value);
   };
   const change = (next: number): void => {
-    if (landing.current) landing.current.value = next;
+    if (pending.current) pending.current.value = next;
     else onChange(next);
   };
 
@@ -45,14 +45,14 @@ export function Slider({ name, value, valueText, range, onChange }: SliderProps)
       aria-valuetext={valueText}
       {...range}
       value={value}
-      onPointerDown={land}
+      onPointerDown={begin}
       onPointerMove={({ pageX }) =>
-        Math.abs(pageX - (landing.current?.x ?? pageX)) > DRAG_PT && accept()
+        Math.abs(pageX - (pending.current?.x ?? pageX)) > DRAG_PT && accept()
       }
       onPointerUp={accept}
       // A browser follows a tap with mouse events, which would move the knob after all.
       onMouseDown={(event) => isRepeat(event) && event.preventDefault()}
-      onPointerCancel={() => (landing.current = null)}
+      onPointerCancel={() => (pending.current = null)}
       onChange={({ target }) => change(target.valueAsNumber)}
       style={STYLE}
     />

@@ -1,8 +1,15 @@
 import { TapGuard } from './tapGuard';
 
-const guard = new TapGuard(() => 0);
+const SPOT = { x: 200, y: 500 };
+let guard;
+let nowMs;
 
-test('of two touches that are down together, the first to lift acts, before anything is redrawn', () => {
+beforeEach(() => {
+  nowMs = 0;
+  guard = new TapGuard(() => nowMs);
+});
+
+test('of two touches that are down together, only the first to lift acts', () => {
   const [one, other] = [guard.watch(), guard.watch()];
   one.begin();
   other.begin();
@@ -14,4 +21,15 @@ test('a touch that is down while the view changes does nothing, and the next one
   taps.begin();
   guard.noteViewChange();
   expect([taps.end(), taps.end()]).toEqual([false, true]);
+});
+
+test('a spot is ignored for 450 ms after its tap changes the view, and not after later changes', () => {
+  guard.noteTap(SPOT);
+  expect(guard.isRepeat(SPOT)).toBe(false);
+  guard.noteViewChange();
+  nowMs = 449;
+  expect(guard.isRepeat(SPOT)).toBe(true);
+  nowMs = 450;
+  guard.noteViewChange();
+  expect(guard.isRepeat(SPOT)).toBe(false);
 });

@@ -1,54 +1,59 @@
-import { DOUBLE_TAP_MS, DOUBLE_TAP_PT } from '@/constants/taps';
+import { DOUBLE_TAP_MS, SAME_SPOT_PT } from '@/constants/taps';
 import { type Point, pointsApart } from '@/models/viewport';
 
 /** The touches of one control. */
 export interface Taps {
-  /** A finger has landed. A key has no point. */
   readonly begin: (point?: Point) => void;
-  /** Whether the control should act. A screen reader's tap has no `begin`, and always does. */
+  /** The finger has lifted. Returns whether the control should act. */
   readonly end: () => boolean;
 }
 
 /**
- * Lets a tap act only on what the player could see. It drops the second half of a double tap, and
- * a touch that was already down when another one acted or the view changed.
+ * Lets a tap act only on what the player could see. It drops the second half of a double tap whose
+ * first half changed the view, and a touch that was already down when another control acted or the
+ * view changed.
  */
 export class TapGuard {
-  /** Counts the taps that acted and the changes of view. */
-  private turn = 0;
-  private lastTap: Point | undefined;
-  private changedAtMs = -Infinity;
+  /** Where the last control to act was touched. A key or a screen reader gives no point. */
+  lastTap: Point | undefined;
+  /** When the view first changed after that tap, if it has. */
+  private viewChangedAtMs: number | undefined;
+  /** Goes up whenever a control acts or the view changes. */
+  private version = 0;
 
   constructor(private readonly nowMs: () => number) {}
 
-  /** A screen, overlay or dialog has come or gone. */
+  /** A screen, overlay or dialog has opened or closed. */
   readonly noteViewChange = (): void => {
-    this.turn++;
-    this.changedAtMs = this.nowMs();
+    this.version++;
+    this.viewChangedAtMs ??= this.nowMs();
   };
 
-  /** Whether a finger landing here now is the second half of a double tap. */
-  isRepeat(point: Point): boolean {
-    const { lastTap } = this;
-    if (!lastTap || this.nowMs() - this.changedAtMs >= DOUBLE_TAP_MS) return false;
-    return pointsApart(point, lastTap) <= DOUBLE_TAP_PT;
+  /** A control is about to act. */
+  noteTap(point?: Point): void {
+    this.version++;
+    this.lastTap = point;
+    this.viewChangedAtMs = undefined;
   }
 
-  /** An urgent control always acts, and still counts against the others. */
-  watch(isUrgent = false): Taps {
-    let touch: { point: Point | undefined; turn: number; isRepeat: boolean } | null = null;
+  /** Whether a finger landing here now is the second half of a double tap. */
+  isRepeat(point?: Point): boolean {
+    if (!point || !this.lastTap || this.viewChangedAtMs === undefined) return false;
+    const isSoon = this.nowMs() - this.viewChangedAtMs < DOUBLE_TAP_MS;
+    return isSoon && pointsApart(point, this.lastTap) <= SAME_SPOT_PT;
+  }
+
+  watch(): Taps {
+    let touch: { point?: Point; version: number; isRepeat: boolean } | undefined;
     return {
       begin: (point) => {
-        touch = { point, turn: this.turn, isRepeat: point !== undefined && this.isRepeat(point) };
+        touch = { point, version: this.version, isRepeat: this.isRepeat(point) };
       },
       end: () => {
-        const ended = touch;
-        touch = null;
-        const isSlip = ended !== null && (ended.isRepeat || ended.turn !== this.turn);
-        if (isSlip && !isUrgent) return false;
-        this.turn++;
-        this.lastTap = ended?.point;
-        return true;
+        const shouldAct = !touch || (!touch.isRepeat && touch.version === this.version);
+        if (shouldAct) this.noteTap(touch?.point);
+        touch = undefined;
+        return shouldAct;
       },
     };
   }
