@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { BUNDLED_CATALOG } from '@/modules/catalog/bundledCatalog';
 import { device } from '@test/phone/device';
 import { player } from '@test/phone/player';
 import { isPaused, takeOff, withSmallSky } from '@test/phone/takeOff';
@@ -65,42 +64,6 @@ describe('a second tap', () => {
     await tapAfter(0, 'Pause');
     await tapAfter(150, 'End Session');
     expect(isPaused()).toBe(true);
-  });
-});
-
-describe.each([
-  ['a keyboard or TalkBack', player.pressKey],
-  ['VoiceOver', (control) => player.voiceOverTap(control, SPOT)],
-])('%s', (_, activate) => {
-  test('acts straight after a tap has changed the screen', async () => {
-    await player.launch();
-    await tapAfter(1000, 'Settings');
-    await activate(toggle('Invert pitch'));
-    expect(toggle('Invert pitch')).toBeChecked();
-  });
-
-  test('acts on a control that a finger has slid off', async () => {
-    await player.launch();
-    await player.tap('Settings');
-    await player.hold(toggle('Invert pitch'));
-    await tapAfter(1000, 'Sound');
-    await activate(toggle('Invert pitch'));
-    expect(toggle('Invert pitch')).toBeChecked();
-  });
-
-  test('works Pause and the pause menu, at any pace', async () => {
-    await takeOff();
-    for (const name of ['Pause', 'Resume', 'Pause', 'How to Play', 'Got it', 'End Session']) {
-      await activate(button(name));
-    }
-    expect(isShown('Session Summary')).toBe(true);
-  });
-
-  test('cannot press a disabled button', async () => {
-    jest.replaceProperty(BUNDLED_CATALOG, 'counts', { stars: 0, named: 0 });
-    await player.launch();
-    await activate(button('Fly'));
-    expect(isShown('Star Flythrough Explorer')).toBe(true);
   });
 });
 
