@@ -63,7 +63,10 @@ test('a cancelled touch stops the turn, and the next one works', async ({ game }
   await expectSteadyTurn(game);
 });
 
-test('turning the screen stops the turn, and the next touch works', async ({ game, page }) => {
+test('turning the screen stops the turn, and the held thumb steers again', async ({
+  game,
+  page,
+}) => {
   await game.steer(50, 0);
   await page.setViewportSize({ width: 844, height: 390 });
   await expect
@@ -71,8 +74,7 @@ test('turning the screen stops the turn, and the next touch works', async ({ gam
     .toBeGreaterThan(330);
   await game.steer(60, 0);
   expect(await turnOver(game, 500)).toBe(0);
-  await game.letGo();
-  await game.steer(50, 0);
+  await game.steer(110, 0);
   await expectSteadyTurn(game);
 });
 

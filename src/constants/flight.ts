@@ -1,7 +1,7 @@
 export const MAX_SPEED_PC_PER_SEC = 50;
 export const WARP_SPEED_PC_PER_SEC = 30;
 export const MAX_STEP_SEC = 0.05;
-/** How long warp must have been left before entering it sounds again. */
+/** The warp sound plays again only after this long out of warp. */
 export const WARP_SOUND_REARM_SEC = 1;
 
 export const STEER_RAD_PER_SEC_PER_PT = 1.2 / 100;
@@ -9,10 +9,29 @@ export const MAX_TURN_RAD_PER_SEC = 1.5;
 /** The drag that takes the throttle from 0 to 1. */
 export const THROTTLE_TRAVEL_PT = 200;
 
-/** A finger that stays this near where it landed is resting, if another is there too. */
-export const RESTING_DRIFT_PT = 10;
-/** What counts as having used a control, which removes its hint. */
-export const THUMB_USED = { steerPt: 15, throttle: 0.15 } as const;
+/** A finger is moving while it covers this distance in this time. A slower one is resting. */
+export const FINGER_MOVING = { distancePt: 3, withinSec: 0.5 } as const;
+/** After a move this long, a finger keeps control when another lands. */
+export const MIN_DRAG_PT = 4;
+/** To take control, a move must beat the active finger's longest, held within these limits. */
+export const TAKEOVER_PT = { min: 10, max: 20 } as const;
+
+/** A key acts for at least this long, so that every tap does the same. */
+export const KEY_TAP_SEC = 0.1;
+/** The drag that an arrow key stands for. A tap turns 0.8°, fine enough to aim from 80 pc. */
+export const KEY_STEER = {
+  tapPt: 12,
+  fullPt: MAX_TURN_RAD_PER_SEC / STEER_RAD_PER_SEC_PER_PT,
+  buildUpSec: 1,
+} as const;
+export const KEY_THROTTLE_PT_PER_SEC = 100;
+/** A wheel's usual notch of 100 px equals one tap of a key. */
+export const WHEEL_THROTTLE_PT_PER_PX = 0.1;
+
+/** How long a hint must apply before it replaces the other, so that neither flickers. */
+export const HINT_DELAY_SEC = { throttle: 0.3, steer: 1.5 } as const;
+/** The hints end once the ship is aimed and has this much throttle. */
+export const HINT_DONE_THROTTLE = 0.15;
 
 export const STAR_PASSED_PC = 5;
 

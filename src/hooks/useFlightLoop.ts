@@ -10,7 +10,7 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { READOUT_INTERVAL_SEC } from '@/constants/flight';
 import type { GameEvent } from '@/models/event';
-import { type Hands, thumbsOf } from '@/modules/flight/hands';
+import { thumbsOf, type TouchState } from '@/modules/flight/touchState';
 import { advance } from '@/modules/game/advance';
 import { type Readout, readoutOf } from '@/modules/game/readout';
 import type { Game, Setup } from '@/modules/game/scene';
@@ -23,7 +23,9 @@ import { useSky } from './useSky';
 interface FlightLoop {
   readonly start: Game;
   readonly setup: Setup;
-  readonly hands: SharedValue<Hands>;
+  readonly touchState: SharedValue<TouchState>;
+  /** Each frame sets it to the time flown. */
+  readonly flightSec: SharedValue<number>;
   readonly pausing: Pause;
   /** Called ten times a second, at once for an event, and on pausing. It must be stable. */
   readonly onReport: (readout: Readout, events: readonly GameEvent[]) => void;
@@ -33,7 +35,8 @@ interface FlightLoop {
 export function useFlightLoop({
   start,
   setup,
-  hands,
+  touchState,
+  flightSec,
   pausing: { isPaused, isPausedOnUI },
   onReport,
 }: FlightLoop): SharedValue<SkPicture> {
@@ -49,27 +52,28 @@ export function useFlightLoop({
       const { scene, events } = advance(
         stage.get()!.world,
         game.get(),
-        thumbsOf(hands.get()),
+        thumbsOf(touchState.get()),
         latestSetup.get(),
         elapsedSec,
       );
       game.set(scene);
       show(drawScene(stage.get()!, scene));
 
-      const { flight } = scene;
-      const isDue = flight.stats.elapsedSec - reportedAtSec.get() >= READOUT_INTERVAL_SEC;
+      const nowSec = scene.flight.stats.elapsedSec;
+      flightSec.set(nowSec);
+      const isDue = nowSec - reportedAtSec.get() >= READOUT_INTERVAL_SEC;
       if (isDue || mustReport || events.length > 0) {
-        reportedAtSec.set(flight.stats.elapsedSec);
-        scheduleOnRN(onReport, readoutOf(scene, hands.get()), events);
+        reportedAtSec.set(nowSec);
+        scheduleOnRN(onReport, readoutOf(scene), events);
       }
     },
-    [stage, game, hands, latestSetup, reportedAtSec, show, onReport],
+    [stage, game, touchState, flightSec, latestSetup, reportedAtSec, show, onReport],
   );
 
   const onFrame = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {
       'worklet';
-      // A frame queued before the app left can run on its return, and that absence is not flown.
+      // A frame queued before the app left can run on its return. The time away must not count.
       if (!isPausedOnUI.get()) runFrame((timeSincePreviousFrame ?? 0) / 1000, false);
     },
     [runFrame, isPausedOnUI],
@@ -79,7 +83,7 @@ export function useFlightLoop({
   useEffect(() => {
     latestSetup.set(setup);
     frames.setActive(!isPaused);
-    // One still frame sends the last readout, and redraws if the screen turns while paused.
+    // One still frame sends the last readout, and redraws if the screen rotates while paused.
     if (isPaused) scheduleOnUI(runFrame, 0, true);
   }, [setup, isPaused, latestSetup, frames, runFrame]);
 

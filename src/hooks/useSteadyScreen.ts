@@ -13,10 +13,10 @@ const stillFits = (held: Screen, { size, insets }: Screen): boolean =>
   size.height === held.size.height &&
   SIDES.every((side) => insets[side] <= held.insets[side]);
 
-/** The size and insets that a flight is laid out in. They keep the room of a bar that hides. */
+/** The size and insets that a flight is laid out in. They stay the same when a system bar hides. */
 export function useSteadyScreen(): Screen {
   const current = { size: useSafeAreaFrame(), insets: useSafeAreaInsets() };
-  const [held, hold] = useState<Screen>(current);
-  if (!stillFits(held, current)) hold(current);
+  const [held, setHeld] = useState<Screen>(current);
+  if (!stillFits(held, current)) setHeld(current);
   return held;
 }

@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import {
+  type GestureTouchEvent,
   type PanGesture,
   type PanGestureConfig,
   usePanGesture,
@@ -7,8 +8,8 @@ import {
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import type { Size } from '@/models/viewport';
-import { type Control, type Hands, NO_HANDS, withZone } from '@/modules/flight/hands';
-import { EMPTY_ZONE, land, lift, move, type Touch, type Zone } from '@/modules/flight/zone';
+import { NO_TOUCHES, type TouchState, withZone, type ZoneName } from '@/modules/flight/touchState';
+import { afterRotation, EMPTY_ZONE, land, lift, move, recentre } from '@/modules/flight/zone';
 
 import type { Pause } from './usePause';
 
@@ -16,69 +17,78 @@ import type { Pause } from './usePause';
  * A pan's own translation follows the newest finger on Android and the average on iOS, so only its
  * touches are read. Being a pan, it ends by itself when the last of them lifts or is cancelled.
  */
-function useZone(
-  hands: SharedValue<Hands>,
-  control: Control,
+function useZoneGesture(
+  name: ZoneName,
+  touchState: SharedValue<TouchState>,
   isPaused: SharedValue<boolean>,
+  flightSec: SharedValue<number>,
 ): PanGesture {
   const config = useMemo((): PanGestureConfig => {
-    const apply = (touches: readonly Touch[], change: (zone: Zone, touch: Touch) => Zone): void => {
+    const apply = ({ changedTouches }: GestureTouchEvent, change: typeof move): void => {
       'worklet';
-      for (const touch of touches) {
-        const current = hands.get();
-        hands.set(withZone(current, control, change(current[control], touch), isPaused.get()));
+      for (const { id, x, y } of changedTouches) {
+        const state = touchState.get();
+        const zone = change(state[name], { id, x, y, timeSec: flightSec.get() });
+        touchState.set(withZone(state, name, zone, isPaused.get()));
       }
     };
     return {
       // Active from the start, so that no other gesture can take a finger that is still at rest.
       minDistance: 0,
-      onTouchesDown: ({ changedTouches }) => {
+      onTouchesDown: (event) => {
         'worklet';
-        apply(changedTouches, land);
+        apply(event, land);
       },
-      onTouchesMove: ({ changedTouches }) => {
+      onTouchesMove: (event) => {
         'worklet';
-        apply(changedTouches, move);
+        apply(event, move);
       },
-      onTouchesUp: ({ changedTouches }) => {
+      onTouchesUp: (event) => {
         'worklet';
-        apply(changedTouches, lift);
+        apply(event, lift);
       },
       onFinalize: () => {
         'worklet';
-        hands.set({ ...hands.get(), [control]: EMPTY_ZONE });
+        touchState.set({ ...touchState.get(), [name]: EMPTY_ZONE });
       },
     };
-  }, [hands, control, isPaused]);
+  }, [name, touchState, isPaused, flightSec]);
   return usePanGesture(config);
 }
 
-export type ThumbGestures = Readonly<Record<Control, PanGesture>>;
+export type ThumbGestures = Readonly<Record<ZoneName, PanGesture>>;
 
+/** Touch events carry no time, so a finger's speed is measured by `flightSec`. */
 export function useThumbs(
   { isPaused, isPausedOnUI }: Pause,
   { width, height }: Size,
-): { hands: SharedValue<Hands>; gestures: ThumbGestures } {
-  const hands = useSharedValue(NO_HANDS);
+  flightSec: SharedValue<number>,
+): { touchState: SharedValue<TouchState>; gestures: ThumbGestures } {
+  const touchState = useSharedValue(NO_TOUCHES);
 
-  // A thumb that is held through a pause resumes at zero.
+  // A thumb that is held through a pause resumes with no turn.
   useEffect(() => {
     if (!isPaused) return;
-    hands.modify((current) => {
+    touchState.modify((state) => {
       'worklet';
-      return withZone(current, 'steering', current.steering, true) as typeof current;
+      return { ...state, steerZone: recentre(state.steerZone) };
     });
-  }, [hands, isPaused]);
+  }, [touchState, isPaused]);
 
-  // Turning the screen moves it under the thumbs, which would read as a drag.
+  const isLandscape = width > height;
   useEffect(() => {
-    hands.modify((current) => {
+    touchState.modify((state) => {
       'worklet';
-      return { ...current, steering: EMPTY_ZONE, throttling: EMPTY_ZONE };
+      return {
+        ...state,
+        steerZone: afterRotation(state.steerZone),
+        throttleZone: afterRotation(state.throttleZone),
+      };
     });
-  }, [hands, width, height]);
+  }, [touchState, isLandscape]);
 
-  const steering = useZone(hands, 'steering', isPausedOnUI);
-  const throttling = useZone(hands, 'throttling', isPausedOnUI);
-  return { hands, gestures: useMemo(() => ({ steering, throttling }), [steering, throttling]) };
+  const steerZone = useZoneGesture('steerZone', touchState, isPausedOnUI, flightSec);
+  const throttleZone = useZoneGesture('throttleZone', touchState, isPausedOnUI, flightSec);
+  const gestures = useMemo(() => ({ steerZone, throttleZone }), [steerZone, throttleZone]);
+  return { touchState, gestures };
 }

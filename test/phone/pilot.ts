@@ -56,15 +56,25 @@ export const pilot = {
     return { right: (side === 'right' ? 1 : -1) * yaw, up: (level === 'up' ? 1 : -1) * pitch };
   },
 
-  async collect(prizes) {
-    pilot.drag('throttle-zone', 0, -130);
-    for (let glance = 0; glance < 400 && pilot.hud('prizes') < prizes; glance++) {
+  /** Steers toward the dot, and lets go when the radar says "on course". */
+  async chaseUntil(isDone) {
+    for (let glance = 0; glance < 400 && !isDone(); glance++) {
       const { right, up } = pilot.bearing();
       if (pilot.radar().includes('on course')) pilot.lift('steer-zone');
       else pilot.drag('steer-zone', 5 * right, -5 * up);
       await pilot.fly(0.1);
     }
     pilot.lift('steer-zone');
+  },
+
+  async aim() {
+    await pilot.chaseUntil(() => pilot.radar().includes('on course'));
+    expect(pilot.radar()).toContain('on course');
+  },
+
+  async collect(prizes) {
+    pilot.drag('throttle-zone', 0, -130);
+    await pilot.chaseUntil(() => pilot.hud('prizes') >= prizes);
     expect(pilot.hud('prizes')).toBe(prizes);
   },
 };

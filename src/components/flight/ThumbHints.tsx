@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACE } from '@/constants/theme';
+import { hasMouse } from '@/hooks/useDesktopControls';
 import type { Box } from '@/models/viewport';
 import type { Layout } from '@/modules/instruments/layout';
 
@@ -13,34 +14,45 @@ import { Pinned } from './Pinned';
 
 const THUMB = ring(0, 0, 10, COLORS.muted, 1.5);
 const UP = chevron(0, -17, COLORS.muted);
-const STEER = [
-  THUMB,
-  UP,
-  chevron(17, 0, COLORS.muted, 90),
-  chevron(0, 17, COLORS.muted, 180),
-  chevron(-17, 0, COLORS.muted, 270),
-];
-const THROTTLE = [THUMB, UP, chevron(0, 17, COLORS.muted, 180)];
+const DOWN = chevron(0, 17, COLORS.muted, 180);
+const SIDEWAYS = [chevron(17, 0, COLORS.muted, 90), chevron(-17, 0, COLORS.muted, 270)];
+const STEER = {
+  shapes: [THUMB, UP, DOWN, ...SIDEWAYS],
+  touchText: 'Steer to\nthe dot',
+  mouseText: 'Steer to\nthe dot',
+  mouseControls: 'Arrow keys,\nor drag the\nleft half',
+};
+const THROTTLE = {
+  shapes: [THUMB, UP],
+  touchText: 'Drag up\na little',
+  mouseText: 'Speed up\na little',
+  mouseControls: 'W/S, wheel,\nor drag the\nright half',
+};
 
 const styles = StyleSheet.create({
   // Large text grows upward, away from the instruments.
   hint: { justifyContent: 'flex-end' },
-  panel: { alignItems: 'center', paddingVertical: SPACE.xs, paddingHorizontal: SPACE.s },
-  text: { textAlign: 'center' },
+  panel: { alignItems: 'center', paddingVertical: SPACE.xs },
+  centred: { textAlign: 'center' },
+  bright: { color: COLORS.text },
 });
 
-function hint(box: Box | null, shapes: readonly ViewStyle[], text: string): ReactElement | null {
+function renderHint(box: Box, hint: typeof STEER): ReactElement {
+  const isMouse = hasMouse();
   return (
-    box && (
-      <Pinned box={box} style={styles.hint}>
-        <View style={[shared.backed, styles.panel]}>
-          <Drawing shapes={shapes} width={48} height={48} />
-          <Text variant="small" style={styles.text}>
-            {text}
+    <Pinned box={box} style={styles.hint}>
+      <View style={[shared.backed, styles.panel]}>
+        {!isMouse && <Drawing shapes={hint.shapes} width={48} height={48} />}
+        <Text variant="small" style={[styles.centred, styles.bright]}>
+          {isMouse ? hint.mouseText : hint.touchText}
+        </Text>
+        {isMouse && (
+          <Text variant="small" style={styles.centred}>
+            {hint.mouseControls}
           </Text>
-        </View>
-      </Pinned>
-    )
+        )}
+      </View>
+    </Pinned>
   );
 }
 
@@ -50,8 +62,8 @@ export const ThumbHints = memo(function ThumbHints({
 }: Pick<Layout, 'steerHint' | 'throttleHint'>): ReactElement {
   return (
     <>
-      {hint(steerHint, STEER, 'Steer to\nthe dot')}
-      {hint(throttleHint, THROTTLE, 'Drag up\nto fly')}
+      {steerHint && renderHint(steerHint, STEER)}
+      {throttleHint && renderHint(throttleHint, THROTTLE)}
     </>
   );
 });

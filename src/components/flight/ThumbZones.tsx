@@ -9,15 +9,15 @@ import { shared } from '../ui/sharedStyles';
 const styles = StyleSheet.create({ halves: { flexDirection: 'row' } });
 
 export const ThumbZones = memo(function ThumbZones({
-  steering,
-  throttling,
+  steerZone,
+  throttleZone,
 }: ThumbGestures): ReactElement {
   return (
     <View style={[StyleSheet.absoluteFill, styles.halves]}>
-      <GestureDetector gesture={steering}>
+      <GestureDetector gesture={steerZone}>
         <View testID="steer-zone" collapsable={false} style={shared.fill} />
       </GestureDetector>
-      <GestureDetector gesture={throttling}>
+      <GestureDetector gesture={throttleZone}>
         <View testID="throttle-zone" collapsable={false} style={shared.fill} />
       </GestureDetector>
     </View>

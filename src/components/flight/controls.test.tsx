@@ -1,8 +1,24 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { player } from '@test/phone/player';
 import { isPaused, takeOff, withSmallSky } from '@test/phone/takeOff';
+
+const resize = (width, height) =>
+  fireEvent(screen.getByTestId('window'), 'insetsChange', {
+    nativeEvent: {
+      frame: { x: 0, y: 0, width, height },
+      insets: { top: 0, right: 0, bottom: 0, left: 0 },
+    },
+  });
+
+/** Degrees turned to the right in half a second. A drag of 50 pt makes 17. */
+async function measureTurn() {
+  await player.fly(0.25, 50);
+  const before = player.bearing().right;
+  await player.fly(0.5, 50);
+  return before - player.bearing().right;
+}
 
 beforeEach(withSmallSky);
 
@@ -28,6 +44,43 @@ describe('touch and navigation', () => {
     player.drag('throttle-zone', 0, -160);
     await player.fly(0.2);
     expect(player.hud('speed')).toBe(64);
+  });
+
+  test('a palm that creeps 14 pt in 4 s does not steer, and one that drags as far does', async () => {
+    await takeOff();
+    player.drag('steer-zone', 0, 0, 'palm');
+    player.drag('steer-zone', 20, 0);
+    player.lift('steer-zone');
+    const before = player.radar();
+    for (let x = 1; x <= 14; x++) {
+      player.drag('steer-zone', x, 0, 'palm');
+      await player.fly(0.28, 140);
+    }
+    expect(player.radar()).toBe(before);
+    player.drag('steer-zone', 28, 0, 'palm');
+    expect(await measureTurn()).toBeGreaterThan(2);
+  });
+
+  test('a held turn goes on through a 2 pt change of the window', async () => {
+    await takeOff();
+    player.drag('steer-zone', 50, 0);
+    await resize(390, 842);
+    expect(await measureTurn()).toBeGreaterThan(12);
+  });
+
+  test('a rotation moves neither control, and both held thumbs work after it', async () => {
+    await takeOff();
+    player.drag('steer-zone', 50, 0);
+    player.drag('throttle-zone', 0, -40);
+    await resize(844, 390);
+    player.drag('steer-zone', 200, -300);
+    player.drag('throttle-zone', 200, -300);
+    expect(Math.abs(await measureTurn())).toBeLessThanOrEqual(1);
+    expect(player.hud('speed')).toBe(4);
+    player.drag('steer-zone', 250, -300);
+    player.drag('throttle-zone', 200, -320);
+    expect(await measureTurn()).toBeGreaterThan(12);
+    expect(player.hud('speed')).toBe(9);
   });
 
   test('a thumb held still through a pause resumes with no turn', async () => {

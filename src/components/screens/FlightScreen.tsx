@@ -23,8 +23,8 @@ import { SkyCanvas } from '../ui/SkyCanvas';
 export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElement {
   const pausing = usePause();
   const { isPaused, pause, resume } = pausing;
-  const [figures, setFigures] = useState({ width: 0, height: 0 });
-  const { picture, gestures, readout, setup } = useFlight(pausing, figures);
+  const [hudSize, setHudSize] = useState({ width: 0, height: 0 });
+  const { picture, gestures, readout, setup } = useFlight(pausing, hudSize);
   const { layout, motion } = setup;
   const { speed, stats, caption } = readout;
   const endSession = useSessionRecorder(stats, isPaused);
@@ -49,7 +49,7 @@ export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElemen
         prizes={stats.prizes}
         seconds={Math.floor(stats.elapsedSec)}
         motion={motion}
-        onResize={setFigures}
+        onResize={setHudSize}
       />
       <PauseButton box={layout.pause} onPress={pause} />
       {isPaused ? (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
+import { hasMouse } from '@/hooks/useDesktopControls';
 import { useLogbook, useStored } from '@/hooks/useLogbook';
 
 import type { ScreenProps } from '../routes';
@@ -15,7 +16,7 @@ import { Text } from '../ui/Text';
 
 import { lessonsFor } from './lessons';
 
-const DONT_SHOW_NOTE = `“Don't show again” removes the two thumb hints from the start of each flight. This page stays in the menu.`;
+const DONT_SHOW_NOTE = `“Don't show again” hides the hints in flight.`;
 
 const styles = StyleSheet.create({
   lesson: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
@@ -25,14 +26,14 @@ const styles = StyleSheet.create({
 export function HowToPlayScreen({ navigation }: ScreenProps<'HowToPlay'>): ReactElement {
   const logbook = useLogbook();
   const settings = useStored('settings');
-  const dismissForGood = (): void => {
+  const hideHintsAndClose = (): void => {
     void logbook.changeSettings({ tutorialSeen: true });
     navigation.goBack();
   };
   return (
     <Screen title="How to Play">
       <Page>
-        {lessonsFor(settings).map(({ title, text, shapes }) => (
+        {lessonsFor(settings, hasMouse()).map(({ title, text, shapes }) => (
           <View key={title} style={styles.lesson}>
             <Drawing shapes={shapes} width={80} height={80} />
             <View style={[shared.fill, styles.words]}>
@@ -47,7 +48,7 @@ export function HowToPlayScreen({ navigation }: ScreenProps<'HowToPlay'>): React
       </Page>
       <Footer>
         <Button title="Got it" tone="primary" onPress={() => navigation.goBack()} />
-        <Button title="Don't show again" onPress={dismissForGood} />
+        <Button title="Don't show again" onPress={hideHintsAndClose} />
       </Footer>
     </Screen>
   );

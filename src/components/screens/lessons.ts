@@ -16,12 +16,12 @@ export interface Lesson {
 }
 
 const { text: ink, muted, hairline, gold, warp } = COLORS;
-const PHONE = [
+const SCREEN_HALVES = [
   { ...bar(0, 0, 80, 72, 'transparent'), borderWidth: 1, borderColor: muted, borderRadius: 8 },
   bar(0, 0, 1, 70, hairline),
 ];
 
-function around(
+function aroundCircle(
   count: number,
   shape: (cos: number, sin: number, deg: number, index: number) => ViewStyle,
 ): ViewStyle[] {
@@ -31,31 +31,48 @@ function around(
   });
 }
 
-export const lessonsFor = ({ invertPitch }: Settings): readonly Lesson[] => [
+export const lessonsFor = ({ invertPitch }: Settings, hasMouse: boolean): readonly Lesson[] => [
   {
-    title: 'Right thumb: speed',
-    text: 'Drag up to fly faster and down to slow. The speed stays where you leave it.',
-    shapes: [...PHONE, disc(20, 0, 8, ink), chevron(20, -18, ink), chevron(20, 18, ink, 180)],
+    title: 'Collect gold prizes',
+    text: 'Fly into one, and the next appears.' + (hasMouse ? ' Escape pauses.' : ''),
+    shapes: [
+      bar(0, 0, 15, 15, gold, 45),
+      ring(0, 0, 17, gold, 1.5),
+      ...aroundCircle(BURST_PARTICLES, (cos, sin, deg, index) => {
+        const radius = index % 2 ? 27 : 36;
+        return bar(radius * cos, radius * sin, 6, 2.5, gold, deg);
+      }),
+    ],
   },
   {
-    title: 'Left thumb: steer',
+    title: hasMouse ? 'Arrow keys: steer' : 'Left thumb: steer',
     text:
-      (invertPitch
-        ? 'Drag sideways to turn, down to climb and up to dive. '
-        : 'Drag the way you want to turn. ') +
-      'Make a big drag to swing round, and a small one to finish. Let go to fly straight.',
+      (hasMouse ? 'Or drag the left half. ' : '') +
+      (hasMouse || invertPitch ? 'Turn' : 'Drag') +
+      ' toward the radar dot. At ON COURSE, let go.' +
+      (invertPitch ? ' Down climbs, up dives.' : ''),
     shapes: [
-      ...PHONE,
+      ...SCREEN_HALVES,
       ring(-23, 8, 13, muted),
       bar(-19, 0, 18, 1, muted, -60),
       disc(-14, -9, 8, ink),
     ],
   },
   {
-    title: 'Follow the radar',
-    text:
-      `The dot is the prize: red when far, yellow from ${RADAR_FAR_PC} parsecs (pc), green under ${RADAR_NEAR_PC}, and hollow when behind you. ` +
-      'Turn toward it, and ease off as the white ring closes. At ON COURSE, let go.',
+    title: hasMouse ? 'W and S: speed' : 'Right thumb: speed',
+    text: hasMouse
+      ? 'W is faster, S slower. Or use the wheel, or drag the right half.'
+      : 'Drag up a little to fly, down to slow.',
+    shapes: [
+      ...SCREEN_HALVES,
+      disc(20, 0, 8, ink),
+      chevron(20, -18, ink),
+      chevron(20, 18, ink, 180),
+    ],
+  },
+  {
+    title: 'Radar',
+    text: `Red when far, yellow under ${RADAR_FAR_PC} parsecs, green under ${RADAR_NEAR_PC}. A parsec (pc) is about 3.3 light-years.`,
     shapes: [
       ring(0, 0, 40, muted),
       bar(22, -22, 8, 8, RADAR_COLORS.far),
@@ -66,23 +83,11 @@ export const lessonsFor = ({ invertPitch }: Settings): readonly Lesson[] => [
   },
   {
     title: 'Warp',
-    text: `Above ${WARP_PERCENT}% speed the stars streak and turns get wide. If SLOW DOWN shows, drag down to the gauge's SLOW mark, or you will only circle.`,
-    shapes: around(12, (cos, sin, deg, index) =>
+    text: `Above ${WARP_PERCENT}% speed, turns widen. Missed? Slow down and turn.`,
+    shapes: aroundCircle(12, (cos, sin, deg, index) =>
       index % 2
         ? bar(22 * cos, 22 * sin, 14, 1.5, muted, deg)
         : bar(27 * cos, 27 * sin, 26, 2, warp, deg),
     ),
-  },
-  {
-    title: 'Collect the prize',
-    text: 'Fly into the gold prize, and the next appears ahead. When it is out of sight, a gold arrow points to it.',
-    shapes: [
-      bar(0, 0, 15, 15, gold, 45),
-      ring(0, 0, 17, gold, 1.5),
-      ...around(BURST_PARTICLES, (cos, sin, deg, index) => {
-        const radius = index % 2 ? 27 : 36;
-        return bar(radius * cos, radius * sin, 6, 2.5, gold, deg);
-      }),
-    ],
   },
 ];

@@ -1,77 +1,116 @@
 'worklet';
 
-import { RESTING_DRIFT_PT } from '@/constants/flight';
+import { FINGER_MOVING, MIN_DRAG_PT, TAKEOVER_PT } from '@/constants/flight';
+import { clamp } from '@/models/scalar';
 import { type Point, pointsApart } from '@/models/viewport';
 
-/** A finger as the touch screen reports it. Its id is its own only while it is down. */
+/** A finger as the touch screen reports it. Its id may be reused once it lifts. */
 export interface Touch extends Point {
   readonly id: number;
+  readonly timeSec: number;
 }
 
 interface Finger {
-  readonly id: number;
-  readonly start: Point;
+  readonly touch: Touch;
+  /** Where its current move began. Resting or creeping ends a move. */
+  readonly moveStart: Point;
+  /** Where and when its speed was last checked. */
+  readonly checkpoint: Touch;
+  /** The screen has rotated since `touch` was reported. */
+  readonly isStale: boolean;
+}
+
+interface ActiveFinger extends Finger {
   /** Where its drag is measured from. */
   readonly origin: Point;
-  readonly at: Point;
-  /** The farthest that it has been from its start. */
-  readonly reachPt: number;
+  readonly longestMovePt: number;
 }
 
-/** One half of the screen. It follows the finger that drags, whatever else rests there. */
+/** The fingers on one half of the screen. Only the active one works the control. */
 export interface Zone {
-  readonly followed: Finger | null;
-  readonly resting: readonly Finger[];
+  readonly active: ActiveFinger | null;
+  readonly idle: readonly Finger[];
 }
 
-export const EMPTY_ZONE: Zone = { followed: null, resting: [] };
+export const EMPTY_ZONE: Zone = { active: null, idle: [] };
 
-function landedAt({ id, x, y }: Touch): Finger {
-  const at = { x, y };
-  return { id, start: at, origin: at, at, reachPt: 0 };
+function fingerAt(touch: Touch): Finger {
+  return { touch, moveStart: touch, checkpoint: touch, isStale: false };
 }
 
-function movedTo(finger: Finger, { x, y }: Point): Finger {
-  const at = { x, y };
-  return { ...finger, at, reachPt: Math.max(finger.reachPt, pointsApart(finger.start, at)) };
+function endMove(finger: Finger): Finger {
+  return { ...fingerAt(finger.touch), isStale: finger.isStale };
 }
 
-function following(finger: Finger, { followed, resting }: Zone): Zone {
-  const others = resting.filter(({ id }) => id !== finger.id);
-  return { followed: finger, resting: followed ? [...others, followed] : others };
+function movedTo(finger: Finger, touch: Touch): Finger {
+  if (finger.isStale) return fingerAt(touch);
+  const hasRested = touch.timeSec - finger.checkpoint.timeSec >= FINGER_MOVING.withinSec;
+  const before = hasRested ? fingerAt({ ...finger.touch, timeSec: touch.timeSec }) : finger;
+  const isMoving = pointsApart(before.checkpoint, touch) >= FINGER_MOVING.distancePt;
+  return { ...before, touch, checkpoint: isMoving ? touch : before.checkpoint };
 }
 
-/** A new finger is followed from its first point, unless another is really dragging. */
+function moveLength({ moveStart, touch }: Finger): number {
+  return pointsApart(moveStart, touch);
+}
+
+function activate(finger: Finger): ActiveFinger {
+  return { ...finger, origin: finger.moveStart, longestMovePt: moveLength(finger) };
+}
+
+function takeOver({ active, idle }: Zone, finger: Finger): Zone {
+  const others = idle.filter(({ touch }) => touch.id !== finger.touch.id);
+  return { active: activate(finger), idle: (active ? [...others, active] : others).map(endMove) };
+}
+
+/** A new finger is active from its first point, unless another holds a drag. */
 export function land(zone: Zone, touch: Touch): Zone {
-  const finger = landedAt(touch);
-  const isInUse = zone.followed !== null && zone.followed.reachPt > RESTING_DRIFT_PT;
-  return isInUse ? { ...zone, resting: [...zone.resting, finger] } : following(finger, zone);
+  const finger = fingerAt(touch);
+  const isInUse = zone.active !== null && zone.active.longestMovePt >= MIN_DRAG_PT;
+  return isInUse ? { ...zone, idle: [...zone.idle, finger] } : takeOver(zone, finger);
 }
 
-/** A resting finger takes over by dragging farther than the followed one ever has. */
+/** An idle finger takes over by making a long enough move while the active one rests. */
 export function move(zone: Zone, touch: Touch): Zone {
-  const { followed, resting } = zone;
-  if (followed?.id === touch.id) return { followed: movedTo(followed, touch), resting };
-  const last = resting.find(({ id }) => id === touch.id);
-  if (!last) return zone;
-  const finger = movedTo(last, touch);
-  if (finger.reachPt > Math.max(RESTING_DRIFT_PT, followed?.reachPt ?? 0)) {
-    return following(finger, zone);
+  const { active, idle } = zone;
+  if (active?.touch.id === touch.id) {
+    const finger = movedTo(active, touch);
+    const origin = active.isStale ? touch : active.origin;
+    const longestMovePt = Math.max(active.longestMovePt, moveLength(finger));
+    const isMoving = finger.checkpoint === touch;
+    return {
+      active: { ...finger, origin, longestMovePt },
+      idle: isMoving ? idle.map(endMove) : idle,
+    };
   }
-  return { followed, resting: resting.map((other) => (other === last ? finger : other)) };
+  const previous = idle.find((other) => other.touch.id === touch.id);
+  if (!previous) return zone;
+  const finger = movedTo(previous, touch);
+  const neededPt = clamp(active?.longestMovePt ?? 0, TAKEOVER_PT.min, TAKEOVER_PT.max);
+  if (moveLength(finger) > neededPt) return takeOver(zone, finger);
+  return { active, idle: idle.map((other) => (other === previous ? finger : other)) };
 }
 
-/** What the fingers left behind have drifted so far is forgotten, so that none takes over by it. */
-export function lift({ followed, resting }: Zone, { id }: Touch): Zone {
-  return {
-    followed: followed?.id === id ? null : followed,
-    resting: resting
-      .filter((finger) => finger.id !== id)
-      .map((finger) => landedAt({ id: finger.id, ...finger.at })),
-  };
+/** Control never passes to a finger that is left behind. */
+export function lift({ active, idle }: Zone, { id }: Touch): Zone {
+  if (active?.touch.id === id) return { active: null, idle: idle.map(endMove) };
+  return { active, idle: idle.filter(({ touch }) => touch.id !== id) };
 }
 
-/** The drag starts again from wherever the finger now is. */
-export function recentre({ followed, resting }: Zone): Zone {
-  return { followed: followed && { ...followed, origin: followed.at }, resting };
+/** Measures the drag from where the active finger now is. */
+export function recentre({ active, idle }: Zone): Zone {
+  return { active: active && { ...active, origin: active.touch }, idle };
+}
+
+/** Forgets how far every finger has moved so far. */
+export function forgetMoves({ active, idle }: Zone): Zone {
+  return recentre({ active: active && { ...active, ...endMove(active) }, idle: idle.map(endMove) });
+}
+
+/** A rotation changes every finger's coordinates, which must not count as a drag. */
+export function afterRotation({ active, idle }: Zone): Zone {
+  return recentre({
+    active: active && { ...active, isStale: true },
+    idle: idle.map((finger) => ({ ...finger, isStale: true })),
+  });
 }

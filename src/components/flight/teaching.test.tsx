@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import { player } from '@test/phone/player';
+import { takeOff, withSmallSky } from '@test/phone/takeOff';
+
+const textsOf = (elements) => elements.map(({ props }) => props.children);
+const hints = () => textsOf(screen.queryAllByText(/^(Steer to|Drag up)/));
+
+async function openHowToPlay(settings) {
+  await player.launch(settings);
+  await player.tap('How to Play');
+}
+
+beforeEach(withSmallSky);
+
+test('a flight says to steer, and once on course, to drag up a little', async () => {
+  await takeOff();
+  await player.fly(2, 200);
+  expect(hints()).toEqual(['Steer to\nthe dot']);
+  expect(screen.queryByText(/keys/)).toBeNull();
+  await player.aim();
+  await player.fly(0.5);
+  expect(hints()).toEqual(['Drag up\na little']);
+  player.drag('throttle-zone', 0, -40);
+  await player.fly(0.2);
+  expect(hints()).toEqual([]);
+});
+
+test('"Don\'t show again" is stored, and removes both hints', async () => {
+  await openHowToPlay();
+  await player.tap("Don't show again");
+  expect(JSON.parse(await AsyncStorage.getItem('settings'))).toMatchObject({ tutorialSeen: true });
+  await player.tap('Fly');
+  expect(hints()).toEqual([]);
+  await player.aim();
+  await player.fly(0.5);
+  expect(hints()).toEqual([]);
+});
+
+test('How to Play starts with the goal, explains a parsec, and names no keys on a phone', async () => {
+  await openHowToPlay();
+  expect(textsOf(screen.getAllByRole('heading'))).toEqual([
+    'How to Play',
+    'Collect gold prizes',
+    'Left thumb: steer',
+    'Right thumb: speed',
+    'Radar',
+    'Warp',
+  ]);
+  expect(screen.getByText(/yellow under 50 .* about 3\.3 light-years/)).toBeOnTheScreen();
+  expect(screen.queryByText(/keys|wheel|Escape/)).toBeNull();
+});
+
+test.each([
+  [false, /^Drag toward the radar dot.*let go\.$/],
+  [true, /^Turn toward the radar dot.*Down climbs, up dives\.$/],
+])('with Invert pitch %s, How to Play tells how to steer', async (invertPitch, words) => {
+  await openHowToPlay({ invertPitch });
+  expect(screen.getByText(words)).toBeOnTheScreen();
+});

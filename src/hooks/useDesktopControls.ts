@@ -1,0 +1,15 @@
+import type { SharedValue } from 'react-native-reanimated';
+
+import type { Size } from '@/models/viewport';
+import type { TouchState } from '@/modules/flight/touchState';
+
+import type { Pause } from './usePause';
+
+export const hasMouse = (): boolean => false;
+
+/** Keys and the wheel fly the ship only in a browser. See the `.web.ts` file. */
+export function useDesktopControls(
+  _touchState: SharedValue<TouchState>,
+  _pausing: Pause,
+  _screen: Size,
+): void {}
