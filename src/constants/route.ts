@@ -21,7 +21,7 @@ export const PACE = {
 
 export const LEG = {
   /** A leg's least length is an even draw from the spawn range, to this power, so most are short. */
-  shortBias: 3.5,
+  shortBias: 4,
   /** Under the passing distance, since no pilot flies exactly the planned line. */
   corridorPc: 4.6,
   /** A leg leads this far beside its star, which would otherwise stand in front of the prize. */
@@ -37,7 +37,7 @@ export const PLAN = {
   depth: 3,
   width: 10,
   /** From each prize it tries this many hard turns, and legs aimed at this many named stars. */
-  hardTurns: 10,
+  hardTurns: 14,
   aimedLegs: 8,
 } as const;
 
@@ -51,19 +51,18 @@ export const STAR_POINTS = {
 } as const;
 
 /** The route flies loops through the Sun. Faster flight needs wider ones. */
-export const LOOP_RADIUS = { atRestPc: 80, growthSec: 1.1 } as const;
+export const LOOP_RADIUS = { atRestPc: 85, growthSec: 1 } as const;
 
 /** The points that a leg loses. */
 export const COST = {
   /** For turning the same way as the last leg. */
-  sameTurn: { points: 18, withinDeg: 47 },
+  sameTurn: { points: 19, withinDeg: 47 },
   /** For ending more than this many loop radii from the Sun. */
   farFromSun: { radii: 2.1, perPc: 1.5 },
   /** For ending with a view of a point that lies far above or below the Milky Way's plane. */
   offDisc: { aheadPc: 220, freePc: 128, perPc: 0.5 },
   /** For how far a loop from the leg's end would miss the Sun, and for the turn still to make. */
-  offLoopPerPc: 1.3,
-  turnHomePerRad: 48,
+  turnHome: { perPcMissed: 1.3, perRad: 48 },
 } as const;
 
 export const GALACTIC_POLE_DEG = { rightAscension: 192.86, declination: 27.13 } as const;

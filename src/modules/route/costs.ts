@@ -28,34 +28,42 @@ export function sameTurnCost({ x, y }: Leg, last: Leg): number {
   return x * last.x + y * last.y > SAME_TURN_COS * sizes ? COST.sameTurn.points : 0;
 }
 
-/**
- * For ending a leg where the sky will be thin. Named stars crowd round the Sun and far stars lie
- * along the Milky Way, so the best route is a loop in that plane which passes through the Sun.
- */
-export function strayCost(leg: Leg, run: Run, { sun, pole }: Landmarks, { speed }: Pace): number {
-  const { farFromSun, offDisc, offLoopPerPc, turnHomePerRad } = COST;
-  const radiusPc = LOOP_RADIUS.atRestPc + LOOP_RADIUS.growthSec * speed;
+export function loopRadiusPc({ speed }: Pace): number {
+  return LOOP_RADIUS.atRestPc + LOOP_RADIUS.growthSec * speed;
+}
+
+/** The catalog thins with distance from the Sun, and its far stars lie along the Milky Way. */
+export function thinSkyCost(leg: Leg, run: Run, { sun, pole }: Landmarks, loopPc: number): number {
+  const { farFromSun, offDisc } = COST;
   const x = leg.x - sun.x;
   const y = leg.y - sun.y;
   const z = leg.z - sun.z;
   const fromSunPc = Math.sqrt(x * x + y * y + z * z);
-  const limitPc = farFromSun.radii * radiusPc;
-
+  const limitPc = farFromSun.radii * loopPc;
   const rise = run.x * pole.x + run.y * pole.y + run.z * pole.z;
   const heightPc = Math.abs(x * pole.x + y * pole.y + z * pole.z + offDisc.aheadPc * rise);
   // A lost ship makes for the Sun, and not for the disc.
   const discWeight = Math.min(1, (limitPc / fromSunPc) ** 2);
-
-  const outwardPc = x * run.x + y * run.y + z * run.z;
-  const sidewaysPc = Math.sqrt(Math.abs(fromSunPc * fromSunPc - outwardPc * outwardPc));
-  const outsideLoopPc = Math.hypot(outwardPc, sidewaysPc - radiusPc) - radiusPc;
-  // Heading inward, a wider turn reaches a Sun that is outside the loop.
-  const offLoopPc = outwardPc > 0 ? Math.abs(outsideLoopPc) : Math.max(0, -outsideLoopPc);
-  const turnHomeRad = Math.atan2(sidewaysPc, -outwardPc) * Math.min(1, fromSunPc / radiusPc);
   return (
     farFromSun.perPc * Math.max(0, fromSunPc - limitPc) +
-    offDisc.perPc * discWeight * Math.max(0, heightPc - offDisc.freePc) +
-    offLoopPerPc * offLoopPc +
-    turnHomePerRad * turnHomeRad
+    offDisc.perPc * discWeight * Math.max(0, heightPc - offDisc.freePc)
   );
+}
+
+/**
+ * Stands for the legs beyond the search. Named stars crowd round the Sun, so the best of those legs
+ * follow a loop that passes through it.
+ */
+export function turnHomeCost(leg: Leg, run: Run, { sun }: Landmarks, loopPc: number): number {
+  const x = leg.x - sun.x;
+  const y = leg.y - sun.y;
+  const z = leg.z - sun.z;
+  const fromSunSq = x * x + y * y + z * z;
+  const outwardPc = x * run.x + y * run.y + z * run.z;
+  const sidewaysPc = Math.sqrt(Math.abs(fromSunSq - outwardPc * outwardPc));
+  const sunOutsidePc = Math.hypot(outwardPc, sidewaysPc - loopPc) - loopPc;
+  // A ship that is heading inward can reach a Sun outside the loop, by turning less.
+  const missPc = outwardPc > 0 ? Math.abs(sunOutsidePc) : Math.max(0, -sunOutsidePc);
+  const turnRad = Math.atan2(sidewaysPc, -outwardPc) * Math.min(1, Math.sqrt(fromSunSq) / loopPc);
+  return COST.turnHome.perPcMissed * missPc + COST.turnHome.perRad * turnRad;
 }

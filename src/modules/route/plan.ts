@@ -7,7 +7,7 @@ import { lerp } from '@/models/scalar';
 import type { Vec3 } from '@/models/vec3';
 
 import { hardTurns, legsPast } from './candidates';
-import { landmarksFrom, sameTurnCost, strayCost } from './costs';
+import { landmarksFrom, loopRadiusPc, sameTurnCost, thinSkyCost, turnHomeCost } from './costs';
 import { arrivalOf, fitLeg, type Leg, type LegLimits, type Pose, type Run, runOf } from './leg';
 import { turnDelayPc } from './pace';
 import { type StarInterest, starTargetsFrom, worthAlong } from './starTargets';
@@ -36,6 +36,8 @@ interface Branch {
   readonly leg: Leg;
   readonly run: Run;
   readonly score: number;
+  /** The score, less what the way home from its end would cost. */
+  readonly rank: number;
 }
 
 /** A beam search over the legs after the prize being chased. It can be left off at any step. */
@@ -66,7 +68,7 @@ export function leastLengthPc({ legCount, variation }: PlanContext, depth: numbe
 /** Puts `branch` in its place in `best`, which is best first and never grows past the beam's width. */
 function keepIfAmongBest(best: Branch[], branch: Branch): void {
   let place = best.length;
-  while (place > 0 && best[place - 1]!.score < branch.score) place--;
+  while (place > 0 && best[place - 1]!.rank < branch.rank) place--;
   if (place < PLAN.width) best.splice(place, 0, branch);
   if (best.length > PLAN.width) best.pop();
 }
@@ -89,10 +91,13 @@ export function extendPlan(plan: Plan, context: PlanContext): Plan {
 
   const best = plan.best.slice();
   const delayPc = turnDelayPc(context.pace);
+  const loopPc = loopRadiusPc(context.pace);
   for (const leg of turns.concat(legsPast(targets, leastPc, context, random), legHome)) {
     const run = runOf(leg, delayPc);
-    const cost = sameTurnCost(leg, from.leg) + strayCost(leg, run, landmarks, context.pace);
-    keepIfAmongBest(best, { from, leg, run, score: from.score + worthAlong(run, targets) - cost });
+    const cost = sameTurnCost(leg, from.leg) + thinSkyCost(leg, run, landmarks, loopPc);
+    const score = from.score + worthAlong(run, targets) - cost;
+    const rank = score - turnHomeCost(leg, run, landmarks, loopPc);
+    keepIfAmongBest(best, { from, leg, run, score, rank });
   }
 
   const seed = drawSeed(random);
