@@ -6,7 +6,12 @@ export const device = {
   /** Calls to audio and haptics, in order. */
   log: [],
   players: {},
+  audioMode: null,
+  /** What reached the app's error boundary. A test fails unless it takes them out. */
+  caughtErrors: [],
+  isExpoGo: false,
   awakeLocks: 0,
+  /** How many mounted components ask to hide each bar. */
   hiddenBars: { status: 0, navigation: 0 },
   redraws: 0,
   uses24hourClock: true,

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
@@ -45,6 +46,23 @@ function mockBar(name) {
 }
 jest.mock('expo-status-bar', () => ({ StatusBar: mockBar('status') }));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: mockBar('navigation') }));
+
+jest.mock('expo', () => {
+  const { device } = jest.requireActual('./device');
+  return { ...jest.requireActual('expo'), isRunningInExpoGo: () => device.isExpoGo };
+});
+
+/**
+ * As on an iPhone. A build asks the top screen, and ignores the StatusBar component. Expo Go obeys
+ * the component, and reports the screen's option as an error.
+ */
+export function isStatusBarHidden() {
+  const top = screen.container.queryAll(({ type }) => type === 'RNSScreen').at(-1);
+  const { statusBarHidden = false } = top.props;
+  if (!device.isExpoGo) return statusBarHidden;
+  if (statusBarHidden) throw new Error('UIViewControllerBasedStatusBarAppearance is off.');
+  return device.hiddenBars.status > 0;
+}
 
 jest.mock('expo-localization', () => {
   const { device } = jest.requireActual('./device');

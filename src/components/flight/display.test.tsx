@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { device } from '@test/phone/device';
 import { player } from '@test/phone/player';
+import { isStatusBarHidden } from '@test/phone/screen';
 import { takeOff, withSmallSky } from '@test/phone/takeOff';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -19,16 +20,24 @@ function radar() {
 
 beforeEach(withSmallSky);
 
-test("the system's bars are hidden in flight, and nowhere else", async () => {
-  const shown = { status: 0, navigation: 0 };
+test.each([
+  ['a build', false],
+  ['Expo Go', true],
+])("in %s, the system's bars are hidden in flight, and nowhere else", async (_, isExpoGo) => {
+  jest.replaceProperty(device, 'isExpoGo', isExpoGo);
+  const hiddenBars = () => [isStatusBarHidden(), device.hiddenBars.navigation > 0];
   await player.launch();
-  expect(device.hiddenBars).toEqual(shown);
-  await player.tap('Fly');
-  expect(device.hiddenBars).toEqual({ status: 1, navigation: 1 });
-  await player.tap('Pause');
-  expect(device.hiddenBars).toEqual(shown);
-  await player.tap('End Session');
-  expect(device.hiddenBars).toEqual(shown);
+  expect(hiddenBars()).toEqual([false, false]);
+  for (const [button, areHidden] of [
+    ['Fly', true],
+    ['Pause', false],
+    ['Resume', true],
+    ['Pause', false],
+    ['End Session', false],
+  ]) {
+    await player.tap(button);
+    expect([button, ...hiddenBars()]).toEqual([button, areHidden, areHidden]);
+  }
 });
 
 test('the instruments hold still when the bars hide', async () => {
