@@ -1,9 +1,9 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
+import pTimeout from 'p-timeout';
 
-import { ASSET_PATIENCE_MS } from '@/constants/launch';
+import { ASSET_TIMEOUT_MS } from '@/constants/launch';
 import { MESSAGES } from '@/constants/texts';
-import { withTimeLimit } from '@/modules/time/withTimeLimit';
 
 // Skia binds to CanvasKit when it is first imported, so the app loads second.
 const launch = LoadSkiaWeb({ locateFile: (file) => `/${file}` })
@@ -11,6 +11,7 @@ const launch = LoadSkiaWeb({ locateFile: (file) => `/${file}` })
   .then(({ App }) => registerRootComponent(App));
 
 // The app replaces the message if it starts after all.
-withTimeLimit(ASSET_PATIENCE_MS, launch).catch(() => {
+pTimeout(launch, { milliseconds: ASSET_TIMEOUT_MS }).catch((cause) => {
+  console.error(cause);
   document.getElementById('launch-message')?.append(MESSAGES.launchFailed);
 });

@@ -29,7 +29,7 @@
         color: #ff9d4d;
         font: 15px monospace;
       }
-      /* Gesture-handler claims every drag. These leave upright ones to scroll what they are in. */
+      /* Gesture-handler claims every drag. Here the browser keeps vertical ones, to scroll. */
       [data-testid='swipeable'] *,
       [data-testid='scroller'] [role='button'] {
         touch-action: pan-y !important;

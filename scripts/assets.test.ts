@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
 import FFT from 'fft.js';
 import { PNG } from 'pngjs';
@@ -9,6 +9,10 @@ import stars from '@assets/stars.json';
 
 import { starAtlas } from './images/starAtlas';
 import { SAMPLE_RATE } from './sounds/synth';
+
+const EFFECTS = readdirSync('assets/sounds')
+  .map((file) => file.replace('.wav', ''))
+  .filter((name) => name !== 'ambient');
 
 const samplesOf = (name) => [
   ...new WaveFile(readFileSync(`assets/sounds/${name}.wav`)).getSamples(),
@@ -39,7 +43,7 @@ test('the ambient loop bends no more at its seam than anywhere else', () => {
   expect(Math.max(bends[0], bends.at(-1))).toBeLessThan(sharpestInside);
 });
 
-test.each(['warp', 'chime'])('the %s starts and ends without a click', (name) => {
+test.each(EFFECTS)('the %s starts and ends without a click', (name) => {
   const samples = samplesOf(name);
   expect(Math.abs(samples[0]) + Math.abs(samples.at(-1))).toBeLessThan(5);
   expect(Math.max(...samples.map(Math.abs))).toBeGreaterThan(0x4000);

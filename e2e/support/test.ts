@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { gameOn } from './game';
 
-/** Listens at the browser's speaker and vibrator. */
+/** Records each sound that starts, and each vibration. */
 function recordFeedback() {
   window.felt = [];
   const { play } = HTMLMediaElement.prototype;

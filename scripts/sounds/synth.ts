@@ -31,31 +31,31 @@ const CHORD = [
   [1318.5, 0.1],
 ] as const;
 
-/** A warm chord on A over a breath of air. Every wave fits the loop whole, so it has no seam. */
+/** A chord on A over soft noise. Each wave has a whole number of cycles, so the loop has no seam. */
 export function ambient(): number[] {
   const loopSec = 8;
-  const whole = (hertz: number): number => Math.round(hertz * loopSec) / loopSec;
+  const fitToLoop = (hertz: number): number => Math.round(hertz * loopSec) / loopSec;
   const random = seededRandom(1);
   const chord = CHORD.flatMap(([hertz, gain], voice) => [
-    { hertz: whole(hertz), gain, phase: random() },
-    // A twin, slightly sharp, makes each voice swell and fade at its own slow pace.
-    { hertz: whole(hertz) + (1 + (voice % 3)) / loopSec, gain: 0.4 * gain, phase: random() },
+    { hertz: fitToLoop(hertz), gain, phase: random() },
+    // A slightly sharp copy beats against each voice, so that it slowly swells and fades.
+    { hertz: fitToLoop(hertz) + (1 + (voice % 3)) / loopSec, gain: 0.4 * gain, phase: random() },
   ]);
-  const air = Array.from({ length: 300 }, () => {
-    const hertz = whole(300 * 2 ** (2.5 * random()));
+  const noise = Array.from({ length: 300 }, () => {
+    const hertz = fitToLoop(300 * 2 ** (2.5 * random()));
     return { hertz, gain: 0.9 / Math.sqrt(hertz), phase: random() };
   });
-  const waves = [...chord, ...air];
+  const waves = [...chord, ...noise];
   return render(loopSec, 0.6, (sec) =>
     waves.reduce((sum, { hertz, gain, phase }) => sum + gain * sine(hertz, sec, phase), 0),
   );
 }
 
-/** A rush of air and a fifth, both sweeping up two octaves. */
+/** Noise and a fifth, both sweeping up two octaves. */
 export function warp(): number[] {
   const lengthSec = 1.4;
   const random = seededRandom(2);
-  const rush = Array.from({ length: 120 }, () => ({
+  const noiseWaves = Array.from({ length: 120 }, () => ({
     hertz: 220 * 2 ** (2 * random()),
     phase: random(),
   }));
@@ -63,8 +63,11 @@ export function warp(): number[] {
   return render(lengthSec, 0.7, (sec) => {
     const swept = Math.expm1(growth * sec) / growth;
     const tone = 0.5 * sine(165, swept) + sine(330, swept) + 0.6 * sine(495, swept);
-    const air = rush.reduce((sum, { hertz, phase }) => sum + 0.09 * sine(hertz, swept, phase), 0);
-    return (tone + air) * smoothstep(0, 0.25, sec) * smoothstep(lengthSec, 0.3, sec) ** 2;
+    const noise = noiseWaves.reduce(
+      (sum, { hertz, phase }) => sum + 0.09 * sine(hertz, swept, phase),
+      0,
+    );
+    return (tone + noise) * smoothstep(0, 0.25, sec) * smoothstep(lengthSec, 0.3, sec) ** 2;
   });
 }
 

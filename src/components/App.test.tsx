@@ -12,6 +12,8 @@ import { manySessions } from '@test/sessions';
 import { fail, hang } from '@test/stores';
 
 const NO_STARS = 'Star data could not be loaded — reinstall the app';
+const NO_GRAPHICS = 'The graphics could not be loaded — restart the game';
+const muteErrors = () => jest.spyOn(console, 'error').mockImplementation(() => undefined);
 const fly = () => screen.getByRole('button', { name: 'Fly' });
 const wait = (ms) => settle(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -23,20 +25,24 @@ describe('launching', () => {
   );
   afterEach(() => jest.useRealTimers());
 
+  const breakCatalog = () =>
+    jest.replaceProperty(BUNDLED_CATALOG, 'counts', { stars: 10, named: 3 });
+  const breakImage = () => jest.spyOn(art, 'loadArt').mockRejectedValue(new Error('Not a PNG.'));
+  const hangImage = () => jest.spyOn(art, 'loadArt').mockImplementation(hang);
+  const hangCatalog = () => BUNDLED_CATALOG.read.mockImplementation(hang);
+
   test.each([
-    [
-      'the wrong counts',
-      () => jest.replaceProperty(BUNDLED_CATALOG, 'counts', { stars: 10, named: 3 }),
-    ],
-    [
-      'an image that fails',
-      () => jest.spyOn(art, 'loadArt').mockImplementation(async () => fail()),
-    ],
-    ['a throw while the stage is built', () => jest.spyOn(art, 'loadArt').mockResolvedValue(null)],
-  ])('with %s disables Fly, and Home says why', async (_, spoil) => {
-    spoil();
+    ['the wrong counts', [breakCatalog], NO_STARS, 'names 2 stars, not 3'],
+    ['a catalog that does not answer', [hangCatalog], NO_STARS, 'timed out'],
+    ['an image that fails', [breakImage], NO_GRAPHICS, 'Not a PNG.'],
+    ['neither the catalog nor the images', [breakCatalog, hangImage], NO_STARS, 'timed out'],
+  ])('with %s disables Fly, says why and logs the cause', async (_, faults, message, cause) => {
+    faults.forEach((inject) => inject());
+    const log = muteErrors();
     await player.launch();
-    expect(screen.getByText(NO_STARS)).toBeOnTheScreen();
+    await wait(10_000);
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+    expect(log.mock.calls.join()).toContain(cause);
     expect(fly()).toBeDisabled();
     expect(fly()).toHaveStyle({ backgroundColor: '#05060f' });
   });
@@ -44,12 +50,13 @@ describe('launching', () => {
   test('with an image that does not answer says so, and flies if it comes after all', async () => {
     const loaded = await art.loadArt();
     let answer;
+    muteErrors();
     jest.spyOn(art, 'loadArt').mockReturnValue(new Promise((resolve) => (answer = resolve)));
     await player.launch();
     await wait(10_000);
-    expect(screen.getByText(NO_STARS)).toBeOnTheScreen();
+    expect(screen.getByText(NO_GRAPHICS)).toBeOnTheScreen();
     await settle(() => answer(loaded));
-    expect(screen.queryByText(NO_STARS)).toBeNull();
+    expect(screen.queryByRole('alert')).toBeNull();
     expect(fly()).toBeEnabled();
   });
 

@@ -2,6 +2,11 @@ export const APP_NAME = 'Star Flythrough Explorer';
 
 export const MESSAGES = {
   catalogFailed: 'Star data could not be loaded — reinstall the app',
+  graphicsFailed: 'The graphics could not be loaded — restart the game',
+  drawingFailed: 'The game could not be drawn. If trying again does not help, restart it.',
+  drawingFailedInBrowser:
+    'The game could not be drawn. It needs WebGL, so check that graphics acceleration is on in your browser.',
+  flightsKept: 'Your history is kept, along with any flight that was under way.',
   launchFailed: 'The game could not be loaded — reload the page',
   historyEmpty: 'No flights yet — tap Fly to start.',
   historyUnknown: 'Your flights will show here once they load.',

@@ -2,7 +2,7 @@ import { useCallback, useEffect } from 'react';
 
 import type { GameEvent } from '@/models/event';
 import type { Settings } from '@/models/settings';
-import { thump } from '@/modules/feedback/haptics';
+import { vibrate } from '@/modules/feedback/haptics';
 import { openPlayers } from '@/modules/feedback/players';
 import { RESPONSES } from '@/modules/feedback/responses';
 import { createSound } from '@/modules/feedback/sound';
@@ -12,12 +12,17 @@ import type { Pause } from './usePause';
 
 const sound = createSound(openPlayers);
 
-/** For launch. Making a player on Android blocks the thread that would be drawing a flight. */
-export function usePreparedSound(): void {
-  useEffect(() => sound.prepare(), []);
+/**
+ * Opens the players before a flight, since on Android that blocks the thread that draws. It also
+ * sets the phone's audio route, so it waits until Sound is on.
+ */
+export function usePreparedSound(soundOn: boolean): void {
+  useEffect(() => {
+    if (soundOn) sound.prepare();
+  }, [soundOn]);
 }
 
-/** Keeps the ambient sound in step with the ship, and returns what answers a flight's events. */
+/** Keeps the ambient sound in step with the ship, and returns the handler for a flight's events. */
 export function useFeedback(
   { throttle, speed }: Readout,
   { soundOn, hapticsOn, volume }: Settings,
@@ -37,9 +42,9 @@ export function useFeedback(
   return useCallback(
     (events) => {
       for (const event of events) {
-        const { effect, thumps } = RESPONSES[event];
+        const { effect, vibrates } = RESPONSES[event];
         if (effect) sound.play(effect);
-        if (thumps && hapticsOn) thump();
+        if (vibrates && hapticsOn) vibrate();
       }
     },
     [hapticsOn],

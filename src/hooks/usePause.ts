@@ -3,6 +3,8 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
+import { useContextLoss } from './useContextLoss';
+
 export interface Pause {
   readonly isPaused: boolean;
   /** The same, for worklets. */
@@ -11,7 +13,7 @@ export interface Pause {
   readonly resume: () => void;
 }
 
-/** The flight's one pause. It also comes on going Back, and whenever anything covers the flight. */
+/** The flight's pause state. Going Back pauses too, as does anything that hides the picture. */
 export function usePause(): Pause {
   const [isPaused, setPaused] = useState(false);
   const pause = useCallback(() => setPaused(true), []);
@@ -23,7 +25,7 @@ export function usePause(): Pause {
   const isInFront = useIsFocused();
   if (!isInFront && !isPaused) pause();
 
-  // Only being replaced removes the screen.
+  // End Session replaces the screen. Any other attempt to leave it pauses.
   const navigation = useNavigation();
   usePreventRemove(true, ({ data: { action } }) => {
     if (action.type === 'REPLACE') navigation.dispatch(action);
@@ -38,6 +40,8 @@ export function usePause(): Pause {
     ];
     return () => subscriptions.forEach((subscription) => subscription?.remove());
   }, [pause]);
+
+  useContextLoss(pause);
 
   return { isPaused, isPausedOnUI, pause, resume };
 }

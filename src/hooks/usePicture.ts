@@ -6,11 +6,11 @@ import { scheduleOnUI } from 'react-native-worklets';
 
 const BLANK = createPicture(() => undefined);
 /** CanvasKit frees nothing by itself. A phone collects a picture once no thread is drawing it. */
-const FREES_BY_HAND = Platform.OS === 'web';
+const MUST_DISPOSE = Platform.OS === 'web';
 
 interface PictureSlot {
   readonly picture: SharedValue<SkPicture>;
-  /** A worklet. It takes over the picture, and frees it when it is replaced. */
+  /** A worklet. Shows a picture, and frees the one that it replaces. */
   readonly show: (next: SkPicture) => void;
 }
 
@@ -22,13 +22,13 @@ export function usePicture(): PictureSlot {
       'worklet';
       const last = picture.get();
       picture.set(next);
-      if (FREES_BY_HAND && last !== BLANK) last.dispose();
+      if (MUST_DISPOSE && last !== BLANK) last.dispose();
     },
     [picture],
   );
 
   useEffect(() => {
-    if (FREES_BY_HAND) return () => scheduleOnUI(show, BLANK);
+    if (MUST_DISPOSE) return () => scheduleOnUI(show, BLANK);
   }, [show]);
 
   return { picture, show };

@@ -1,48 +1,70 @@
-import { createContext, use, useEffect, useMemo, useState } from 'react';
+import pTimeout from 'p-timeout';
+import { createContext, use, useCallback, useEffect, useMemo, useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import { ASSET_PATIENCE_MS } from '@/constants/launch';
+import { ASSET_TIMEOUT_MS } from '@/constants/launch';
+import type { Catalog } from '@/models/catalog';
 import { BUNDLED_CATALOG } from '@/modules/catalog/bundledCatalog';
 import { loadCatalog } from '@/modules/catalog/catalog';
 import { loadArt } from '@/modules/render/art';
+import type { Art } from '@/modules/render/kit';
 import { buildStage, type Stage } from '@/modules/render/stage';
-import { withTimeLimit } from '@/modules/time/withTimeLimit';
 
-interface Sky {
-  readonly status: 'loading' | 'ready' | 'failed';
-  /** For worklets only. It is built once the status is ready. */
+import { useGuardedWorklet } from './useGuardedWorklet';
+
+type LoadFailure = 'catalogFailed' | 'graphicsFailed';
+
+interface SkyResources {
+  readonly status: 'loading' | 'ready' | LoadFailure;
+  /** For worklets only. It is null until the status is `ready`. */
   readonly stage: SharedValue<Stage | null>;
 }
 
-export const SkyContext = createContext<Sky | null>(null);
+export const SkyContext = createContext<SkyResources | null>(null);
 
-/** Sends the catalog to the UI runtime, once. A file that is merely late still makes it ready. */
-export function useLoadedSky(): Sky {
+async function loadBundledCatalog(): Promise<Catalog> {
+  const result = await loadCatalog(BUNDLED_CATALOG);
+  if ('error' in result) throw result.error;
+  return result.catalog;
+}
+
+/** Loads the catalog, images and fonts, and builds the stage from them on the UI runtime, once. */
+export function useLoadedSky(): SkyResources {
   const stage = useSharedValue<Stage | null>(null);
-  const [status, setStatus] = useState<Sky['status']>('loading');
+  const [status, setStatus] = useState<SkyResources['status']>('loading');
+
+  const build = useCallback(
+    (catalog: Catalog, art: Art) => {
+      'worklet';
+      stage.set(buildStage(catalog, art));
+      scheduleOnRN(setStatus, 'ready');
+    },
+    [stage],
+  );
+  const guardedBuild = useGuardedWorklet(build);
 
   useEffect(() => {
-    const load = async (): Promise<void> => {
-      const [loaded, art] = await Promise.all([loadCatalog(BUNDLED_CATALOG), loadArt()]);
-      if ('error' in loaded) throw loaded.error;
-      const { catalog } = loaded;
-      scheduleOnUI(() => {
-        try {
-          stage.set(buildStage(catalog, art));
-          scheduleOnRN(setStatus, 'ready');
-        } catch {
-          scheduleOnRN(setStatus, 'failed');
-        }
+    const reportFailure = (loading: Promise<unknown>, failure: LoadFailure): void =>
+      // On Android, Skia's loader never settles after a failed read.
+      void pTimeout(loading, { milliseconds: ASSET_TIMEOUT_MS }).catch((cause) => {
+        console.error(cause);
+        setStatus((last) => (last === 'catalogFailed' ? last : failure));
       });
-    };
-    // On Android, Skia's loader never settles after a failed read.
-    withTimeLimit(ASSET_PATIENCE_MS, load()).catch(() => setStatus('failed'));
-  }, [stage]);
+    const catalog = loadBundledCatalog();
+    const art = loadArt();
+    reportFailure(catalog, 'catalogFailed');
+    reportFailure(art, 'graphicsFailed');
+    // This has no timeout, so a file that is merely late still makes the sky ready.
+    Promise.all([catalog, art]).then(
+      (files) => scheduleOnUI(guardedBuild, ...files),
+      () => undefined,
+    );
+  }, [guardedBuild]);
 
   return useMemo(() => ({ status, stage }), [status, stage]);
 }
 
-export function useSky(): Sky {
+export function useSky(): SkyResources {
   return use(SkyContext)!;
 }

@@ -1,11 +1,12 @@
 import type { SkPicture } from '@shopify/react-native-skia';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { type Size, viewportOf } from '@/models/viewport';
 import { drawStartingSky } from '@/modules/render/frame';
 
+import { useGuardedWorklet } from './useGuardedWorklet';
 import { usePicture } from './usePicture';
 import { useSky } from './useSky';
 
@@ -14,12 +15,15 @@ export function useStartingSky({ width, height }: Size): SharedValue<SkPicture> 
   const { status, stage } = useSky();
   const { picture, show } = usePicture();
 
+  const draw = useCallback(() => {
+    'worklet';
+    show(drawStartingSky(stage.get()!, viewportOf({ width, height })));
+  }, [stage, show, width, height]);
+  const guardedDraw = useGuardedWorklet(draw);
+
   useEffect(() => {
-    if (status !== 'ready') return;
-    scheduleOnUI(() => {
-      show(drawStartingSky(stage.get()!, viewportOf({ width, height })));
-    });
-  }, [status, stage, show, width, height]);
+    if (status === 'ready') scheduleOnUI(guardedDraw);
+  }, [status, guardedDraw]);
 
   return picture;
 }

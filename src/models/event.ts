@@ -1,2 +1,2 @@
-/** Something that happened in a frame, which the JavaScript thread should hear of at once. */
+/** Something that happened in a frame, which is sent to the JavaScript thread at once. */
 export type GameEvent = 'collected' | 'warpEntered';

@@ -4,6 +4,7 @@ jest.mock('expo-audio', () => {
     if (device.isBroken) throw new Error('No audio device.');
   };
   return {
+    // On Android this also resets the phone's audio mode and turns its speakerphone on.
     setAudioModeAsync: async (mode) => void (device.audioMode = mode),
     createAudioPlayer(name) {
       if (device.players[name]) throw new Error(`A second player for ${name}.`);
@@ -44,9 +45,26 @@ jest.mock('expo-audio', () => {
     },
   };
 });
-jest.mock('@assets/sounds/ambient.wav', () => 'ambient');
-jest.mock('@assets/sounds/chime.wav', () => 'chime');
-jest.mock('@assets/sounds/warp.wav', () => 'warp');
+
+for (const file of jest.requireActual('node:fs').readdirSync('assets/sounds')) {
+  jest.doMock(`@assets/sounds/${file}`, () => file.replace('.wav', ''));
+}
+
+// The app's players last as long as its process, and each test stands for a new process.
+jest.mock('@/modules/feedback/sound', () => {
+  const { createSound } = jest.requireActual('@/modules/feedback/sound');
+  const { device } = jest.requireActual('./device');
+  return {
+    createSound(openPlayers) {
+      const sound = createSound(openPlayers);
+      global.beforeEach(() => {
+        Object.assign(sound, createSound(openPlayers));
+        Object.assign(device, { players: {}, audioMode: null });
+      });
+      return sound;
+    },
+  };
+});
 
 jest.mock('expo-haptics', () => {
   const { device } = jest.requireActual('./device');

@@ -25,3 +25,13 @@ jest.mock('react-native-reanimated', () => {
     },
   };
 });
+
+// The app catches a frame's throw, which must still fail a test that did not expect it.
+jest.mock('react-error-boundary', () => {
+  const { createElement } = jest.requireActual('react');
+  const { ErrorBoundary } = jest.requireActual('react-error-boundary');
+  const { device } = jest.requireActual('./device');
+  const onError = (error) => device.caughtErrors.push(error);
+  return { ErrorBoundary: (props) => createElement(ErrorBoundary, { ...props, onError }) };
+});
+afterEach(() => expect(jest.requireActual('./device').device.caughtErrors.splice(0)).toEqual([]));

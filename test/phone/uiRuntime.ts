@@ -8,18 +8,32 @@ const inContext = (source) => runInContext(source, context);
 const copies = new WeakMap();
 const originals = new WeakMap();
 
-/** The hash of every worklet that has run. */
-export const workletsRun = new Set();
 /** Objects that the libraries let both runtimes share. */
 export const sharedWithUI = new WeakMap();
 
+/**
+ * A phone throws only when the call is made. This throws as the worklet crosses, so that it also
+ * checks the branches that no test runs. Only `scheduleOnRN` may be given a plain function.
+ */
+function checkCaptures({ __initData: { code, location }, __closure }) {
+  const names = /const\[(.*?)\]=this\.__closure/.exec(code)?.[1].split(',') ?? [];
+  names.forEach((name, index) => {
+    const value = __closure[index];
+    const isPlain = typeof value === 'function' && !value.__initData && !sharedWithUI.has(value);
+    if (value === undefined && new RegExp(`\\b${name}\\(`).test(code)) {
+      throw new Error(`A worklet in ${location} calls "${name}", which is defined after it.`);
+    }
+    if (isPlain && !code.includes(`scheduleOnRN(${name}`)) {
+      throw new Error(`A worklet in ${location} uses "${name}", which is not a worklet.`);
+    }
+  });
+}
+
 function copyWorklet(worklet) {
+  checkCaptures(worklet);
   const body = inContext(`(${worklet.__initData.code}\n)`);
   const self = {};
-  self._recur = (...args) => {
-    workletsRun.add(worklet.__workletHash);
-    return body.apply(self, args);
-  };
+  self._recur = (...args) => body.apply(self, args);
   copies.set(worklet, self._recur);
   self.__closure = toUI(worklet.__closure);
   return self._recur;

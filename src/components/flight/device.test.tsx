@@ -1,7 +1,13 @@
+import { readdirSync } from 'node:fs';
+
+import { screen } from '@testing-library/react-native';
+
 import { device } from '@test/phone/device';
 import { listeners, player } from '@test/phone/player';
 import { settle } from '@test/phone/settle';
 import { heard, isPaused, takeOff, withSmallSky } from '@test/phone/takeOff';
+
+const SOUNDS = readdirSync('assets/sounds').map((file) => file.replace('.wav', ''));
 
 const activity = () => ({
   frameCallbacks: device.frameCallbacks.size,
@@ -14,10 +20,32 @@ const AT_REST = { frameCallbacks: 0, awakeLocks: 0, audible: 0 };
 beforeEach(withSmallSky);
 
 describe('sound and haptics', () => {
-  // First in the file, because the players outlive each test.
-  test('the players are made at launch, before any flight', async () => {
+  test('each sound gets its player at launch, before any flight', async () => {
     await player.launch();
-    expect(Object.keys(device.players)).toEqual(['ambient', 'warp', 'chime']);
+    expect(Object.keys(device.players).sort()).toEqual(SOUNDS);
+  });
+
+  test("with Sound off, the phone's audio is left alone until Sound is turned on", async () => {
+    await takeOff({ soundOn: false });
+    await player.collect(1);
+    player.lift('throttle-zone');
+    for (const button of ['Pause', 'End Session', 'Home', 'Settings']) await player.tap(button);
+    expect([device.audioMode, device.players]).toEqual([null, {}]);
+
+    const lift = await player.hold(screen.getByRole('switch', { name: 'Sound' }));
+    await lift();
+    expect(Object.keys(device.players).sort()).toEqual(SOUNDS);
+  });
+
+  test('a pause stops every sound, even if one player throws', async () => {
+    await takeOff();
+    Object.values(device.players).forEach(({ play }) => play());
+    expect(activity().audible).toBe(SOUNDS.length);
+    device.players.ambient.pause = () => {
+      throw new Error('The player was released.');
+    };
+    await player.tap('Pause');
+    expect(activity()).toEqual(AT_REST);
   });
 
   test("the player's own music is left playing, and nothing plays in the background", async () => {
@@ -27,16 +55,18 @@ describe('sound and haptics', () => {
       shouldPlayInBackground: false,
       playsInSilentMode: false,
     };
-    expect(Object.values(device.players).map(({ modeWhenMade }) => modeWhenMade)).toEqual([
-      mode,
-      mode,
-      mode,
-    ]);
+    expect(Object.values(device.players).map(({ modeWhenMade }) => modeWhenMade)).toEqual(
+      SOUNDS.map(() => mode),
+    );
   });
 
-  test('the pitch and volume rise with the throttle', async () => {
+  test("the hum's pitch follows the speed, and its volume the throttle", async () => {
     await takeOff({ volume: 0.5 });
     expect(device.players.ambient).toMatchObject({ rate: 0.8, volume: 0.1, loopsWithPitch: true });
+    // Half the throttle gives a quarter of the speed.
+    player.drag('throttle-zone', 0, -100);
+    await player.fly(0.2);
+    expect(device.players.ambient).toMatchObject({ rate: 0.925, volume: 0.25 });
     player.drag('throttle-zone', 0, -200);
     await player.fly(0.2);
     expect(device.players.ambient).toMatchObject({ rate: 1.3, volume: 0.4, movesPitch: true });
@@ -130,6 +160,6 @@ describe('the battery', () => {
     }
     expect(listeners.size).toBe(listening);
     expect(activity()).toEqual({ frameCallbacks: 1, awakeLocks: 1, audible: 1 });
-    expect(Object.keys(device.players)).toHaveLength(3);
+    expect(Object.keys(device.players)).toHaveLength(SOUNDS.length);
   });
 });

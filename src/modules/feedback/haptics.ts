@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
-/** Never awaited, and silent on a device that cannot vibrate. */
-export function thump(): void {
+/** Does nothing on a device that cannot vibrate. */
+export function vibrate(): void {
   impactAsync(ImpactFeedbackStyle.Medium).catch(() => undefined);
 }

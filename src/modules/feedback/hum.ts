@@ -1,6 +1,6 @@
 import {
   AMBIENT_RATE,
-  AMBIENT_RATE_SLACK_STEPS,
+  AMBIENT_RATE_HYSTERESIS_STEPS,
   AMBIENT_RATE_STEPS,
   AMBIENT_VOLUME,
 } from '@/constants/audio';
@@ -24,7 +24,7 @@ const RATE_STEP = (AMBIENT_RATE.full - AMBIENT_RATE.idle) / AMBIENT_RATE_STEPS;
 function rateFor(speed: number, last: Hum | null): number {
   const rateAt = (share: number): number => lerp(AMBIENT_RATE.idle, AMBIENT_RATE.full, share);
   const share = speed / MAX_SPEED_PC_PER_SEC;
-  if (last && Math.abs(rateAt(share) - last.rate) < AMBIENT_RATE_SLACK_STEPS * RATE_STEP) {
+  if (last && Math.abs(rateAt(share) - last.rate) < AMBIENT_RATE_HYSTERESIS_STEPS * RATE_STEP) {
     return last.rate;
   }
   return rateAt(Math.round(share * AMBIENT_RATE_STEPS) / AMBIENT_RATE_STEPS);

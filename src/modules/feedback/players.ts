@@ -5,8 +5,12 @@ import ambientFile from '@assets/sounds/ambient.wav';
 import chimeFile from '@assets/sounds/chime.wav';
 import warpFile from '@assets/sounds/warp.wav';
 
+/** Every sound in the game. `ambient` loops, and the others are effects that play once. */
+const SOUND_FILES = { ambient: ambientFile, warp: warpFile, chime: chimeFile };
+
+export type SoundName = keyof typeof SOUND_FILES;
 type Player = Pick<AudioPlayer, 'volume' | 'play' | 'pause' | 'seekTo' | 'setPlaybackRate'>;
-export type Players = Readonly<Record<'ambient' | 'warp' | 'chime', Player>>;
+export type Players = Readonly<Record<SoundName, Player>>;
 export type OpenPlayers = (onAmbientStopped: () => void) => Promise<Players>;
 
 /** iOS would otherwise shut its audio session whenever one sound ends, and stall the next. */
@@ -32,15 +36,14 @@ export const openPlayers: OpenPlayers = async (onAmbientStopped) => {
     // Obeys the iPhone's mute switch. On Android, false would also mute vibrate mode.
     playsInSilentMode: Platform.OS !== 'ios',
   });
-  const ambient = createAudioPlayer(ambientFile, OPTIONS);
+  const players = Object.fromEntries(
+    Object.entries(SOUND_FILES).map(([name, file]) => [name, createAudioPlayer(file, OPTIONS)]),
+  ) as Record<SoundName, AudioPlayer>;
+  const { ambient } = players;
   // The rate is there to change the pitch. iOS copies both settings when looping is switched on.
   ambient.shouldCorrectPitch = false;
   ambient.setPlaybackRate(1);
   ambient.loop = true;
   watchForStops(ambient, onAmbientStopped);
-  return {
-    ambient,
-    warp: createAudioPlayer(warpFile, OPTIONS),
-    chime: createAudioPlayer(chimeFile, OPTIONS),
-  };
+  return players;
 };

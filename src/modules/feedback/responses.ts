@@ -4,11 +4,11 @@ import type { Effect } from './sound';
 
 interface Response {
   readonly effect: Effect | null;
-  readonly thumps: boolean;
+  readonly vibrates: boolean;
 }
 
 /** What the player hears and feels for each event. */
 export const RESPONSES: Readonly<Record<GameEvent, Response>> = {
-  collected: { effect: 'chime', thumps: true },
-  warpEntered: { effect: 'warp', thumps: false },
+  collected: { effect: 'chime', vibrates: true },
+  warpEntered: { effect: 'warp', vibrates: false },
 };

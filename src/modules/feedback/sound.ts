@@ -1,22 +1,29 @@
-import { EFFECT_PATIENCE_MS } from '@/constants/audio';
+import { EFFECT_TIMEOUT_MS } from '@/constants/audio';
 import { clamp } from '@/models/scalar';
 
 import { type Hum, humFor, type Mix } from './hum';
-import type { OpenPlayers, Players } from './players';
+import type { OpenPlayers, Players, SoundName } from './players';
 
-export type Effect = 'warp' | 'chime';
+export type Effect = Exclude<SoundName, 'ambient'>;
 
 /** No method throws or needs awaiting: a flight goes on whatever the audio device does. */
 export interface Sound {
   /** Opens the players ahead of need. They are kept for the life of the app. */
   prepare(): void;
-  /** Starts the ambient loop, or brings it into line with the ship. */
+  /** Starts the ambient loop, or updates its volume and pitch. */
   follow(mix: Mix): void;
   /** Does nothing while silenced, or if the device is too slow to answer. */
   play(effect: Effect): void;
   silence(): void;
-  /** Tells of the system stopping the loop, as when headphones come out. Returns the undoing. */
+  /** Subscribes to the system stopping the loop, as when headphones come out. Returns unsubscribe. */
   onInterrupted(listener: () => void): () => void;
+}
+
+/** Async, so that one player's throw does not keep the others playing. */
+async function stop(player: Players[SoundName]): Promise<void> {
+  // Both systems may restart a player when the app returns to the foreground.
+  player.volume = 0;
+  player.pause();
 }
 
 export function createSound(openPlayers: OpenPlayers): Sound {
@@ -55,27 +62,21 @@ export function createSound(openPlayers: OpenPlayers): Sound {
 
     play(effect) {
       let isLate = false;
-      const patience = setTimeout(() => (isLate = true), EFFECT_PATIENCE_MS);
+      const timer = setTimeout(() => (isLate = true), EFFECT_TIMEOUT_MS);
       withPlayers(async ({ [effect]: player }) => {
         // A native player stays at its end until it is rewound.
         if (!isLate) await player.seekTo(0);
         if (isLate || !mix) return;
         player.volume = clamp(mix.masterVolume, 0, 1);
         player.play();
-      }).finally(() => clearTimeout(patience));
+      }).finally(() => clearTimeout(timer));
     },
 
     silence() {
       mix = null;
       playing = null;
       forgetFailure();
-      for (const name of ['ambient', 'warp', 'chime'] as const) {
-        withPlayers(({ [name]: player }) => {
-          // Both systems may restart a player when the app returns to the foreground.
-          player.volume = 0;
-          player.pause();
-        });
-      }
+      withPlayers((players) => Promise.all(Object.values(players).map(stop)));
     },
 
     onInterrupted(listener) {
