@@ -9,7 +9,7 @@ import { player } from '@test/phone/player';
 import { settle } from '@test/phone/settle';
 import { takeOff, withSmallSky } from '@test/phone/takeOff';
 import { manySessions } from '@test/sessions';
-import { fail, hang } from '@test/stores';
+import { hang } from '@test/stores';
 
 const NO_STARS = 'Star data could not be loaded — reinstall the app';
 const NO_GRAPHICS = 'The graphics could not be loaded — restart the game';
@@ -58,6 +58,18 @@ describe('launching', () => {
     await settle(() => answer(loaded));
     expect(screen.queryByRole('alert')).toBeNull();
     expect(fly()).toBeEnabled();
+  });
+
+  test('with a late catalog and a failed image, blames the image once the catalog comes', async () => {
+    const stars = await BUNDLED_CATALOG.read();
+    let answer;
+    muteErrors();
+    breakImage();
+    BUNDLED_CATALOG.read.mockReturnValue(new Promise((resolve) => (answer = resolve)));
+    await player.launch();
+    await wait(10_000);
+    await settle(() => answer(stars));
+    expect(screen.getByRole('alert')).toHaveTextContent(NO_GRAPHICS);
   });
 
   test('with a store and fonts that do not answer carries on within 3 s, and tells the truth', async () => {

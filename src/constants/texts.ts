@@ -5,7 +5,7 @@ export const MESSAGES = {
   graphicsFailed: 'The graphics could not be loaded — restart the game',
   drawingFailed: 'The game could not be drawn. If trying again does not help, restart it.',
   drawingFailedInBrowser:
-    'The game could not be drawn. It needs WebGL, so check that graphics acceleration is on in your browser.',
+    'The game could not be drawn. It needs WebGL: turn on graphics acceleration in your browser, or restart the browser.',
   flightsKept: 'Your history is kept, along with any flight that was under way.',
   launchFailed: 'The game could not be loaded — reload the page',
   historyEmpty: 'No flights yet — tap Fly to start.',

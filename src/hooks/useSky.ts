@@ -29,6 +29,16 @@ async function loadBundledCatalog(): Promise<Catalog> {
   return result.catalog;
 }
 
+/** A timeout counts as a failure, since on Android Skia's loader never settles after a failed read. */
+function onFailure(loading: Promise<unknown>, report: () => void): void {
+  pTimeout(loading, { milliseconds: ASSET_TIMEOUT_MS }).catch((cause) => {
+    console.error(cause);
+    report();
+  });
+}
+
+const alreadyReported = (): void => undefined;
+
 /** Loads the catalog, images and fonts, and builds the stage from them on the UI runtime, once. */
 export function useLoadedSky(): SkyResources {
   const stage = useSharedValue<Stage | null>(null);
@@ -45,20 +55,15 @@ export function useLoadedSky(): SkyResources {
   const guardedBuild = useGuardedWorklet(build);
 
   useEffect(() => {
-    const reportFailure = (loading: Promise<unknown>, failure: LoadFailure): void =>
-      // On Android, Skia's loader never settles after a failed read.
-      void pTimeout(loading, { milliseconds: ASSET_TIMEOUT_MS }).catch((cause) => {
-        console.error(cause);
-        setStatus((last) => (last === 'catalogFailed' ? last : failure));
-      });
     const catalog = loadBundledCatalog();
     const art = loadArt();
-    reportFailure(catalog, 'catalogFailed');
-    reportFailure(art, 'graphicsFailed');
+    onFailure(catalog, () => setStatus('catalogFailed'));
+    // If both are missing, the catalog's message stays until the catalog arrives.
+    onFailure(art, () => catalog.then(() => setStatus('graphicsFailed'), alreadyReported));
     // This has no timeout, so a file that is merely late still makes the sky ready.
     Promise.all([catalog, art]).then(
       (files) => scheduleOnUI(guardedBuild, ...files),
-      () => undefined,
+      alreadyReported,
     );
   }, [guardedBuild]);
 
