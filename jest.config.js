@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   '@shopify/react-native-skia',
+  'p-timeout',
 ];
 
 module.exports = {

@@ -84,7 +84,7 @@ test.describe('a launch ends in a message when', () => {
 
   for (const [file, message] of [
     ['canvaskit.wasm', NO_GAME],
-    ['*400Regular*.ttf', 'Star data could not be loaded'],
+    ['*400Regular*.ttf', 'The graphics could not be loaded'],
   ]) {
     test(`${file} does not answer, and goes on when it does`, async ({ game, page }) => {
       let arrive;

@@ -147,14 +147,15 @@ test('a flight starts without the APIs that a browser keeps for HTTPS', async ({
   ]);
 });
 
-for (const file of ['stars-*.js', 'star-atlas.*.png']) {
+for (const [file, message] of [
+  ['stars-*.js', 'Star data could not be loaded — reinstall the app'],
+  ['star-atlas.*.png', 'The graphics could not be loaded — restart the game'],
+]) {
   test(`without ${file}, Home says so and Fly is disabled`, async ({ game, page }) => {
     await page.route(`**/${file}`, (route) => route.abort());
     await page.goto('/');
     await game.tap('Got it');
-    await expect(page.getByRole('alert')).toHaveText(
-      'Star data could not be loaded — reinstall the app',
-    );
+    await expect(page.getByRole('alert')).toHaveText(message);
     await expect(game.button('Fly')).toBeDisabled();
   });
 }

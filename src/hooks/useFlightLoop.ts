@@ -16,6 +16,7 @@ import { type Readout, readoutOf } from '@/modules/game/readout';
 import type { Game, Setup } from '@/modules/game/scene';
 import { drawScene } from '@/modules/render/frame';
 
+import { useGuardedWorklet } from './useGuardedWorklet';
 import type { Pause } from './usePause';
 import { usePicture } from './usePicture';
 import { useSky } from './useSky';
@@ -57,7 +58,6 @@ export function useFlightLoop({
         elapsedSec,
       );
       game.set(scene);
-      show(drawScene(stage.get()!, scene));
 
       const nowSec = scene.flight.stats.elapsedSec;
       flightSec.set(nowSec);
@@ -66,17 +66,20 @@ export function useFlightLoop({
         reportedAtSec.set(nowSec);
         scheduleOnRN(onReport, readoutOf(scene), events);
       }
+      // Drawn last, so that a prize is reported even if its frame fails to draw.
+      show(drawScene(stage.get()!, scene));
     },
     [stage, game, touchState, flightSec, latestSetup, reportedAtSec, show, onReport],
   );
+  const guardedFrame = useGuardedWorklet(runFrame);
 
   const onFrame = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {
       'worklet';
       // A frame queued before the app left can run on its return. The time away must not count.
-      if (!isPausedOnUI.get()) runFrame((timeSincePreviousFrame ?? 0) / 1000, false);
+      if (!isPausedOnUI.get()) guardedFrame((timeSincePreviousFrame ?? 0) / 1000, false);
     },
-    [runFrame, isPausedOnUI],
+    [guardedFrame, isPausedOnUI],
   );
   const frames = useFrameCallback(onFrame, false);
 
@@ -84,8 +87,8 @@ export function useFlightLoop({
     latestSetup.set(setup);
     frames.setActive(!isPaused);
     // One still frame sends the last readout, and redraws if the screen rotates while paused.
-    if (isPaused) scheduleOnUI(runFrame, 0, true);
-  }, [setup, isPaused, latestSetup, frames, runFrame]);
+    if (isPaused) scheduleOnUI(guardedFrame, 0, true);
+  }, [setup, isPaused, latestSetup, frames, guardedFrame]);
 
   return picture;
 }

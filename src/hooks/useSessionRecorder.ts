@@ -31,5 +31,9 @@ export function useSessionRecorder(stats: FlightStats, isPaused: boolean): () =>
   const autosave = useEffectEvent(() => void save('active'));
   useEffect(() => autosave(), [checkpoint, isWorthKeeping]);
 
+  // A drawing failure removes the screen without End Session.
+  const endOnUnmount = useEffectEvent(() => void save('completed'));
+  useEffect(() => () => endOnUnmount(), []);
+
   return () => save('completed');
 }

@@ -66,7 +66,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             </View>
           </View>
           <View style={[shared.stack, isWide && styles.half]}>
-            {status === 'failed' && <Notice>{MESSAGES.catalogFailed}</Notice>}
+            {status !== 'loading' && status !== 'ready' && <Notice>{MESSAGES[status]}</Notice>}
             <StorageNotice />
             <Button
               title="Fly"

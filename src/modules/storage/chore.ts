@@ -1,6 +1,6 @@
-import { STORE_PATIENCE_MS } from '@/constants/storage';
+import pTimeout from 'p-timeout';
 
-import { withTimeLimit } from '../time/withTimeLimit';
+import { STORE_PATIENCE_MS } from '@/constants/storage';
 
 /**
  * Work that brings the device up to date, and that is safe to repeat. Runs take turns, and all the
@@ -33,7 +33,7 @@ export class Chore {
       this.isDue = false;
       const run = this.work();
       try {
-        await withTimeLimit(STORE_PATIENCE_MS, run);
+        await pTimeout(run, { milliseconds: STORE_PATIENCE_MS });
         this.hasFailed = false;
       } catch {
         this.hasFailed = true;
