@@ -4,7 +4,7 @@ import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 
 import { NOT_TURNING, START_CAMERA } from '@/models/camera';
 import { isOnScreen, type Viewport } from '@/models/viewport';
-import { REHEARSAL } from '@/modules/game/rehearsal';
+import { WARMUP_SCENES } from '@/modules/game/shaderWarmup';
 import type { Foreground, Scene } from '@/modules/game/scene';
 import { nebulaColorAt } from '@/modules/sky/nebulaClock';
 import { lookAtSky } from '@/modules/sky/sky';
@@ -45,7 +45,7 @@ export function drawStartingSky(stage: Stage, viewport: Viewport): SkPicture {
   const { view } = lookAtSky(stage.world.starField, null, START_CAMERA, viewport, still, 0);
   const canvas = stage.recorder.beginRecording();
   // A GPU compiles each shader at its first use. Here that is hidden, and costs no flight a frame.
-  for (const scene of REHEARSAL) drawForeground(stage, canvas, scene);
+  for (const scene of WARMUP_SCENES) drawForeground(stage, canvas, scene);
   stage.drawNebula(canvas, view, nebulaColorAt(0));
   stage.drawStars(canvas);
   return stage.recorder.finishRecordingAsPicture();
