@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { fullHistory, manySessions } from '../test/sessions';
 
+import { gameOn } from './support/game';
 import { test } from './support/test';
 
 const notice = (page) => page.getByRole('alert').filter({ visible: true });
@@ -31,6 +32,58 @@ test('damaged history is kept aside and reported once, and flights are saved', a
   await expect(page.getByTestId('total-prizes')).toHaveText('1');
   await expect(notice(page)).toHaveCount(0);
   expect(await page.evaluate(() => localStorage['sessions-damaged-1'])).toBe('[{"id":');
+});
+
+for (const [how, leave] of [
+  ['a reload', (page) => page.reload()],
+  ['going Back', (page) => page.goBack()],
+  ['closing the tab', (page) => page.close({ runBeforeUnload: true })],
+]) {
+  test(`${how} saves the flight as it stood`, async ({ game, page, context }) => {
+    const observer = await context.newPage();
+    await observer.goto('/metadata.json');
+    const storedSec = () =>
+      observer.evaluate(() => JSON.parse(localStorage.sessions)[0].durationSec);
+    await game.open();
+    await game.fly();
+    await page.clock.fastForward(5000);
+    await expect.poll(storedSec).toBe(5);
+    await page.clock.fastForward(4000);
+    await expect(page.getByTestId('hud-time')).toContainText('9');
+    expect(await storedSec()).toBe(5);
+    await leave(page);
+    await expect.poll(storedSec).toBe(9);
+  });
+}
+
+test('a second tab, opened in mid-flight, loses neither flight', async ({
+  game,
+  page,
+  context,
+}) => {
+  await game.open();
+  await game.fly();
+  await page.clock.fastForward(6000);
+  await game.pause();
+  await page.clock.resume();
+
+  const otherPage = await context.newPage();
+  const other = await gameOn(otherPage);
+  await otherPage.goto('/');
+  await other.fly();
+  await page.clock.fastForward(7000);
+  await other.end();
+
+  await game.stopClock();
+  await game.tap('Resume');
+  await expect(game.button('Resume')).toBeHidden();
+  await game.run(100);
+  await page.clock.fastForward(3000);
+  await game.end();
+  expect(await game.stored('sessions')).toMatchObject([
+    { status: 'completed', durationSec: 7 },
+    { status: 'completed', durationSec: 9 },
+  ]);
 });
 
 test('a full history says so before the next flight', async ({ game, page }) => {

@@ -2,8 +2,9 @@ export const STORAGE_KEYS = { sessions: 'sessions', settings: 'settings' } as co
 /** Numbered from 1, each of these keys holds a history that could not be parsed. */
 export const DAMAGED_KEY_PREFIX = 'sessions-damaged-';
 
-/** A read or write that takes longer counts as failed, until it does answer. */
-export const STORE_PATIENCE_MS = 2000;
+/** A load or save that takes longer counts as failed, until it finishes. */
+export const STORE_TIMEOUT_MS = 2000;
+export const STORE_RETRY_MS = 5000;
 
 export const AUTOSAVE_SEC = 10;
 /** A shorter flight with no prizes is discarded. */

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 
 import { Logbook, type LogbookState } from '@/modules/storage/logbook';
 
@@ -16,6 +17,12 @@ export function useOpenedLogbook(): Launch | null {
   useEffect(() => {
     const logbook = new Logbook(AsyncStorage);
     void logbook.open().then((opened) => setLaunch({ logbook, ...opened }));
+    // Leaving is the last chance to save, and on returning another tab may have written.
+    const subscription = AppState.addEventListener('change', () => void logbook.sync());
+    return () => {
+      subscription.remove();
+      logbook.close();
+    };
   }, []);
   return launch;
 }

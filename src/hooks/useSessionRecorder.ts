@@ -1,5 +1,6 @@
 import { getRandomBytes } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 import { v4 as uuid } from 'uuid';
 
 import { AUTOSAVE_SEC } from '@/constants/storage';
@@ -12,8 +13,8 @@ import { useLogbook } from './useLogbook';
 const newId = (): string => uuid({ random: getRandomBytes(16) });
 
 /**
- * Saves the flight at its start, once it is worth keeping, every ten seconds and when paused.
- * Returns what ends it.
+ * Saves the flight at its start, once it is long enough to keep, at each prize, every ten seconds,
+ * on pausing and on leaving the app. Returns a function that ends it.
  */
 export function useSessionRecorder(stats: FlightStats, isPaused: boolean): () => Session {
   const logbook = useLogbook();
@@ -25,11 +26,18 @@ export function useSessionRecorder(stats: FlightStats, isPaused: boolean): () =>
     return session;
   };
 
-  // A pause saves at once, in case the app is about to die, and again with its last readout.
+  // A pause saves at once, and again when its last readout arrives.
   const checkpoint = isPaused ? stats : Math.floor(stats.elapsedSec / AUTOSAVE_SEC);
   const isWorthKeeping = !isTooShort({ durationSec: stats.elapsedSec, prizes: stats.prizes });
   const autosave = useEffectEvent(() => void save('active'));
-  useEffect(() => autosave(), [checkpoint, isWorthKeeping]);
+  useEffect(() => autosave(), [checkpoint, isWorthKeeping, stats.prizes]);
+
+  // Leaving also pauses, but a page that is closing never renders again, so this saves directly.
+  useEffect(() => {
+    if (isPaused) return;
+    const subscription = AppState.addEventListener('change', () => autosave());
+    return () => subscription.remove();
+  }, [isPaused]);
 
   // A drawing failure removes the screen without End Session.
   const endOnUnmount = useEffectEvent(() => void save('completed'));

@@ -1,7 +1,13 @@
+import '@test/phone/nativeLibraries';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { player } from '@test/phone/player';
-import { takeOff, withSmallSky } from '@test/phone/takeOff';
+import { listeners, player } from '@test/phone/player';
+import { settle } from '@test/phone/settle';
+import { isPaused, takeOff, withSmallSky } from '@test/phone/takeOff';
+import { manySessions } from '@test/sessions';
+import { fail } from '@test/stores';
 
 beforeEach(withSmallSky);
 
@@ -17,7 +23,7 @@ async function aimAtThePrize() {
   return seconds;
 }
 
-test('one flight of varied speed is stored, and summed up, as worked out by hand', async () => {
+test('one flight of varied speed is stored, and summed up, with the exact figures', async () => {
   jest.useFakeTimers({
     now: new Date('2031-03-04T05:06:07Z'),
     doNotFake: [
@@ -73,4 +79,54 @@ test('one flight of varied speed is stored, and summed up, as worked out by hand
   ]) {
     expect(screen.getByText(name).parent).toHaveTextContent(name + value);
   }
+});
+
+test('each prize is saved as it is collected', async () => {
+  await takeOff();
+  for (const prizes of [1, 2, 3, 4]) {
+    await player.collect(prizes);
+    expect(await player.stored()).toMatchObject([{ prizes }]);
+  }
+});
+
+test('leaving the app saves the flight before React renders again', async () => {
+  await takeOff();
+  await player.fly(9.5, 500);
+  await settle(async () => {
+    listeners.forEach(({ event, handle }) => event === 'change' && handle('background'));
+    await new Promise(setImmediate);
+    expect([isPaused(), await player.stored()]).toMatchObject([false, [{ durationSec: 9 }]]);
+  });
+});
+
+test('leaving does not bring back a paused flight that another tab has deleted', async () => {
+  await takeOff();
+  await player.fly(6, 500);
+  await player.tap('Pause');
+  AsyncStorage.items.set('sessions', '[]');
+  await player.emit('change', 'background');
+  expect(await player.stored()).toEqual([]);
+});
+
+test.each(['background', 'active'])(
+  'a failed save is retried when the app becomes %s',
+  async (state) => {
+    await player.launch({}, { faults: { write: fail } });
+    await player.tap('Fly');
+    await player.fly(6, 500);
+    await player.tap('Pause');
+    expect(screen.getByText(/will keep trying/)).toBeOnTheScreen();
+    await player.tap('End Session');
+    AsyncStorage.mend();
+    await player.emit('change', state);
+    expect(await player.stored()).toMatchObject([{ status: 'completed' }]);
+    expect(screen.queryByText(/will keep trying/)).toBeNull();
+  },
+);
+
+test('returning to the app shows what another tab has stored', async () => {
+  await player.launch();
+  AsyncStorage.items.set('sessions', JSON.stringify(manySessions(2)));
+  await player.emit('change', 'active');
+  expect(screen.getByTestId('total-prizes')).toHaveTextContent('6');
 });

@@ -8,12 +8,12 @@ import { shared } from './sharedStyles';
 import { StorageNotice } from './StorageNotice';
 
 const styles = StyleSheet.create({
-  // In large text it scrolls, and leaves the screen its room.
-  place: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
+  // With large text the notice scrolls, so that it never fills the screen.
+  container: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
   content: { paddingVertical: SPACE.s },
 });
 
-/** Goes below a page or list: in view however far that has scrolled, and moving nothing above it. */
+/** Goes below a page or list, so that it stays in view and moves nothing when it appears. */
 export function PinnedStorageNotice(): ReactElement | null {
   const notice = useStored('notice');
   return (
@@ -21,7 +21,7 @@ export function PinnedStorageNotice(): ReactElement | null {
       <ScrollView
         tabIndex={0}
         alwaysBounceVertical={false}
-        style={styles.place}
+        style={styles.container}
         contentContainerStyle={[shared.column, styles.content]}
       >
         <StorageNotice />

@@ -5,7 +5,7 @@ import { useStored } from '@/hooks/useLogbook';
 
 import { Notice } from './Notice';
 
-/** Says what is wrong with storage, and is nothing while all is well. */
+/** Says what is wrong with storage, if anything is. */
 export function StorageNotice(): ReactElement | null {
   const notice = useStored('notice');
   return notice && <Notice>{STORAGE_NOTICES[notice]}</Notice>;

@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from '@/constants/settings';
-import { active, flightsIn, launch, storing } from '@test/logbooks';
+import { active, flightsIn, launch, storing, wait } from '@test/logbooks';
 import { manySessions, sessionNumber } from '@test/sessions';
-import { fail } from '@test/stores';
+import { after, fail } from '@test/stores';
 
 jest.useFakeTimers();
 
@@ -80,8 +80,23 @@ describe('a history that cannot be parsed', () => {
     await logbook.reset();
     expect(logbook.getState().notice).toBe('resetUnfinished');
     store.mend();
-    await logbook.saveSession(third);
-    expect([logbook.getState().notice, ...store.items.keys()]).toEqual([null, 'sessions']);
+    await wait(5000);
+    expect([logbook.getState().notice, ...store.items.keys()]).toEqual([null]);
+  });
+
+  test.each([
+    ['read', 'sessions'],
+    ['read', 'sessions-damaged-2'],
+    ['write', 'sessions-damaged-2'],
+  ])('leaves no copy or notice after a reset during the %s of %s', async (access, slowKey) => {
+    const store = storing(CUT_SHORT);
+    store.items.set('sessions-damaged-1', '[{');
+    store.faults[access] = (key) => key === slowKey && after(4000)();
+    const { logbook } = await launch(store);
+    store.mend();
+    await logbook.reset();
+    await wait(2000);
+    expect([logbook.getState().notice, ...store.items.keys()]).toEqual([null]);
   });
 });
 

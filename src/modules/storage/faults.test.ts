@@ -1,12 +1,12 @@
 import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { active, flightsIn, launch, storing, wait } from '@test/logbooks';
 import { manySessions } from '@test/sessions';
-import { fail, hang } from '@test/stores';
+import { after, fail, hang } from '@test/stores';
 
 jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
 
 const [old, a, b] = manySessions(3);
-const after = (ms) => () => new Promise((resolve) => setTimeout(resolve, ms));
 const onlyFor = (wanted, fault) => (key) => key === wanted && fault();
 
 async function opened(faults = {}) {
@@ -46,6 +46,39 @@ describe.each([
     },
   );
 
+  test.each([
+    ['write', 'saveSession', a, [old, a]],
+    ['read', 'saveSession', a, [old, a]],
+    ['write', 'deleteSession', old.id, []],
+    ['write', 'reset', undefined, []],
+  ])(
+    'on each %s for a minute stores %s while the player is idle',
+    async (access, method, argument, expected) => {
+      const { store, logbook, notice } = await opened();
+      store.faults[access] = fault;
+      void logbook[method](argument);
+      await wait(60_000);
+      expect([notice(), flightsIn(store)]).toEqual([expect.stringMatching(/Unsaved/), [old]]);
+      store.mend();
+      await wait(fault === hang ? 7000 : 5000);
+      expect([notice(), flightsIn(store), jest.getTimerCount()]).toEqual([null, expected, 0]);
+    },
+  );
+
+  test.each(['sessions', 'settings'])(
+    'on reading %s at launch loads them while the player is idle',
+    async (key) => {
+      const { store, logbook } = await opened({ read: onlyFor(key, fault) });
+      store.mend();
+      await wait(5000);
+      expect(logbook.getState()).toMatchObject({
+        sessions: [old],
+        settings: { volume: 0.35 },
+        notice: null,
+      });
+    },
+  );
+
   test('on reading the history never overwrites it, and merges it once it can', async () => {
     const { store, logbook, notice } = await opened({ read: onlyFor('sessions', fault) });
     void logbook.saveSession(a);
@@ -54,7 +87,7 @@ describe.each([
     await wait(9000);
     expect([notice(), flightsIn(store)]).toEqual(['historyUnread', [old]]);
     store.mend();
-    await logbook.saveSession(active(b));
+    await wait(7000);
     expect([notice(), flightsIn(store)]).toEqual([null, [old, active(b)]]);
   });
 
@@ -86,6 +119,25 @@ describe.each([
     await wait(9000);
     expect(notice()).toBe('resetUnfinished');
   });
+});
+
+test('a failed write is retried every 5 s, until the logbook is closed', async () => {
+  const write = jest.fn(fail);
+  const { logbook } = await opened({ write });
+  await logbook.saveSession(a);
+  await wait(19_999);
+  expect(write).toHaveBeenCalledTimes(4);
+  void logbook.sync();
+  logbook.close();
+  await wait(60_000);
+  expect(write).toHaveBeenCalledTimes(5);
+});
+
+test('a read that fails when all is loaded and saved shows no notice', async () => {
+  const { store, logbook, notice } = await opened();
+  store.faults.read = fail;
+  await logbook.sync();
+  expect([notice(), logbook.getState().sessions]).toEqual([null, [old]]);
 });
 
 test('Clear all is stored on a full disk, and saving resumes', async () => {
@@ -142,7 +194,7 @@ describe('a slow store', () => {
     await wait(100);
     expect(flightsIn(store)).toEqual([old, a]);
     await wait(5000);
-    expect(write).toHaveBeenCalledTimes(3);
+    expect(write).toHaveBeenCalledTimes(2);
     expect(JSON.parse(store.items.get('settings')).volume).toBe(1);
   });
 

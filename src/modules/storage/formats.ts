@@ -5,12 +5,12 @@ import { type Settings, settingsSchema } from '@/models/settings';
 import { type History, historyText, parseHistory } from './history';
 import type { Format } from './storedValue';
 
-/** Text that is no history is handed over, and is not replaced until that has succeeded. */
+/** Text that cannot be parsed goes to `onDamage`, and is replaced only once that has succeeded. */
 export function historyFormat(onDamage: (text: string) => Promise<void>): Format<History> {
   return {
     key: STORAGE_KEYS.sessions,
-    nothing: [],
-    text: historyText,
+    empty: [],
+    stringify: historyText,
     async parse(text) {
       try {
         return parseHistory(text);
@@ -24,14 +24,13 @@ export function historyFormat(onDamage: (text: string) => Promise<void>): Format
 
 export const SETTINGS_FORMAT: Format<Settings> = {
   key: STORAGE_KEYS.settings,
-  nothing: DEFAULT_SETTINGS,
-  text: JSON.stringify,
+  empty: DEFAULT_SETTINGS,
+  stringify: JSON.stringify,
   async parse(text) {
     try {
       return settingsSchema.parse(JSON.parse(text));
     } catch {
-      // Not `nothing`, which would make this a first launch.
-      return { ...DEFAULT_SETTINGS };
+      return DEFAULT_SETTINGS;
     }
   },
 };

@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { LONG_FLIGHT_BYTES, MAX_HISTORY_BYTES } from '@/constants/storage';
 import { isTooShort, type Session, sessionSchema } from '@/models/session';
 
-/** One element of the stored array. What is not understood in it is written back as it is. */
+/** One element of the stored array. Unknown fields and invalid sessions stay in its `json`. */
 interface Entry {
   readonly json: string;
-  /** With its comma or bracket, and the letters that it gains on being completed. */
+  /** Includes the comma after it, and room for an active status to become `completed`. */
   readonly bytes: number;
   readonly session: Session | null;
 }
@@ -54,24 +54,30 @@ export function closeActive(history: History): History {
   });
 }
 
-/** Adds or updates a flight. One that has outgrown the room stays as it was last saved. */
-export function record(history: History, session: Session): History {
-  const isEnded = session.status === 'completed';
-  if (isEnded && isTooShort(session)) return without(history, new Set([session.id]));
+export const hasRoomFor = (history: History, session: Session): boolean =>
+  fits(upsert(history, session));
+
+/** Whether the history has this flight with exactly these figures. */
+export function includes(history: History, session: Session): boolean {
+  const { json } = entryOf(session);
+  return history.some((entry) => entry.json === json);
+}
+
+/** Adds or updates a flight. One that no longer fits keeps the figures of its last save. */
+export function withSession(history: History, session: Session): History {
   const updated = upsert(history, session);
   if (fits(updated)) return updated;
-  return isEnded ? closeActive(history) : history;
+  return session.status === 'completed' ? closeActive(history) : history;
 }
 
-/** Whether there is no room for the latest flight, or for one more of this player's usual size. */
-export function isFull(history: History, latest: Session | null): boolean {
+/** Whether there is no room for one more flight of this player's usual size. */
+export function isFull(history: History): boolean {
   const bytes = bytesOf(history);
   const usualBytes = Math.min((bytes - 1) / history.length, LONG_FLIGHT_BYTES);
-  if (bytes + usualBytes > MAX_HISTORY_BYTES) return true;
-  return latest !== null && !fits(upsert(history, latest));
+  return bytes + usualBytes > MAX_HISTORY_BYTES;
 }
 
-/** Newest first, and each id once. A list that is still right is returned as it is. */
+/** Newest first, and each id once. Returns `listed` itself if nothing in it has changed. */
 export function completedSessions(
   history: History,
   listed: readonly Session[],

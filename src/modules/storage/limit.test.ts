@@ -9,20 +9,41 @@ const NEARLY_FULL = FULL.slice(2);
 const flight = sessionNumber(9000);
 const outgrown = { ...flight, prizes: 40, namedStarsPassed: Array(300).fill('Sirius') };
 
-test('a full history says so from launch, loses nothing, and has room after a deletion', async () => {
+test('a full history says so from launch, loses nothing, and saves waiting flights after a deletion', async () => {
   const store = storing(FULL);
   const { logbook, notice } = await launch(store);
   expect(notice).toBe('historyFull');
   await logbook.saveSession(flight);
+  await logbook.saveSession(sessionNumber(9001));
   expect(store.items.get('sessions') === JSON.stringify(FULL)).toBe(true);
 
-  await logbook.deleteSession(FULL[0].id);
+  for (const { id } of FULL.slice(0, 3)) await logbook.deleteSession(id);
+  expect(flightsIn(store).slice(-3)).toEqual([FULL.at(-1), flight, sessionNumber(9001)]);
+  expect(logbook.getState().sessions[1]).toEqual(flight);
   expect(logbook.getState().notice).toBeNull();
-  await logbook.saveSession(sessionNumber(9001));
-  expect(flightsIn(store).at(-1)).toEqual(sessionNumber(9001));
 });
 
-test('a flight that crosses the limit midway keeps its earlier save', async () => {
+test.each(['clearSessions', 'reset'])(
+  '%s also deletes a flight that waits for room',
+  async (method) => {
+    const store = storing(FULL);
+    const { logbook } = await launch(store);
+    await logbook.saveSession(flight);
+    await logbook[method]();
+    expect(flightsIn(store)).toEqual([]);
+  },
+);
+
+test('a save does not parse the history again', async () => {
+  const { logbook } = await launch(storing(NEARLY_FULL));
+  const parse = jest.spyOn(JSON, 'parse');
+  await logbook.saveSession(active(flight));
+  await logbook.saveSession(active(flight, { prizes: 4 }));
+  expect(parse.mock.calls.length).toBe(0);
+  parse.mockRestore();
+});
+
+test('a flight that crosses the limit midway keeps its earlier save, until there is room', async () => {
   const store = storing(NEARLY_FULL);
   const { logbook } = await launch(store);
   await logbook.saveSession(active(flight));
@@ -32,6 +53,9 @@ test('a flight that crosses the limit midway keeps its earlier save', async () =
   await logbook.saveSession(outgrown);
   const { sessions, notice } = logbook.getState();
   expect([flightsIn(store).at(-1), sessions[0], notice]).toEqual([flight, flight, 'historyFull']);
+
+  for (const { id } of NEARLY_FULL.slice(0, 9)) await logbook.deleteSession(id);
+  expect([flightsIn(store).at(-1), logbook.getState().notice]).toEqual([outgrown, null]);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { lifetimeStats } from '@/models/session';
-import released from '@test/fixtures/storage-1.0.json';
+import release10 from '@test/fixtures/storage-1.0.json';
+import release11 from '@test/fixtures/storage-1.1.json';
 import { active, flightsIn, launch, storing } from '@test/logbooks';
 import { manySessions } from '@test/sessions';
 import { faultyStore } from '@test/stores';
@@ -20,11 +21,19 @@ describe('launching', () => {
     expect((await launch(store)).isFirstLaunch).toBe(false);
   });
 
-  test('opens all that release 1.0 stored', async () => {
-    const { sessions, settings, notice } = await launch(faultyStore(released));
+  test.each([
+    ['1.0', release10],
+    ['1.1', release11],
+  ])('opens all that release %s stored', async (_, released) => {
+    const store = faultyStore(released);
+    const { sessions, settings, notice } = await launch(store);
     const stored = JSON.parse(released.sessions);
     expect(sessions).toEqual([{ ...stored[1], status: 'completed' }, stored[0]]);
     expect(settings).toEqual(JSON.parse(released.settings));
+    expect(Object.fromEntries(store.items)).toEqual({
+      ...released,
+      sessions: released.sessions.replace('active', 'completed'),
+    });
     expect(notice).toBeNull();
   });
 

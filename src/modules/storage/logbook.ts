@@ -1,14 +1,14 @@
 import { DEFAULT_SETTINGS } from '@/constants/settings';
+import { STORE_RETRY_MS } from '@/constants/storage';
 import type { Session } from '@/models/session';
 import type { Settings } from '@/models/settings';
 
-import { Chore } from './chore';
-import { keepAside, removeAllAside } from './damaged';
+import { Backups } from './backups';
 import { historyFormat, SETTINGS_FORMAT } from './formats';
-import { closeActive, completedSessions, type History, isFull, record, without } from './history';
+import { closeActive, completedSessions } from './history';
 import { type Notice, noticeOf } from './notice';
-import type { Store } from './store';
-import { StoredValue } from './storedValue';
+import { StoredHistory } from './storedHistory';
+import { type Store, StoredValue } from './storedValue';
 
 export interface LogbookState {
   /** Completed flights, newest first. */
@@ -18,29 +18,24 @@ export interface LogbookState {
 }
 
 /**
- * The player's history and settings. Each change shows at once, and then stores whatever the device
- * lacks. No method rejects or hangs: the state's notice tells what has gone wrong.
+ * The player's history and settings. A change shows at once, and is retried until it is stored.
+ * No method rejects or hangs: the state's notice tells what has gone wrong.
  */
 export class Logbook {
   private state: LogbookState = { sessions: [], settings: DEFAULT_SETTINGS, notice: null };
-  private readonly history: StoredValue<History>;
+  private readonly history: StoredHistory;
   private readonly settings: StoredValue<Settings>;
-  private readonly asideRemoval: Chore;
-  private latestFlight: Session | null = null;
-  private wasDamaged = false;
-  /** Ended or deleted, so that a late autosave can't bring them back. */
-  private readonly closedIds = new Set<string>();
+  private readonly backups: Backups;
+  private latestFlightId: string | null = null;
+  private retryTimer?: ReturnType<typeof setTimeout>;
+  private shouldRetry = true;
   private readonly listeners = new Set<() => void>();
 
   constructor(store: Store) {
     const publish = (): void => this.publish();
-    const onDamage = async (text: string): Promise<void> => {
-      await keepAside(store, text);
-      this.wasDamaged = true;
-    };
-    this.history = new StoredValue(store, historyFormat(onDamage), publish);
+    this.backups = new Backups(store, publish);
     this.settings = new StoredValue(store, SETTINGS_FORMAT, publish);
-    this.asideRemoval = new Chore(() => removeAllAside(store), publish);
+    this.history = new StoredHistory(store, historyFormat(this.backups.add), publish);
   }
 
   readonly getState = (): LogbookState => this.state;
@@ -52,79 +47,75 @@ export class Logbook {
 
   /** Reads the store. Call it once, before anything else. */
   async open(): Promise<{ isFirstLaunch: boolean }> {
-    await this.commit();
-    const isFirstLaunch = this.settings.isAbsent;
-    if (isFirstLaunch) this.settings.change((defaults) => ({ ...defaults }));
     this.history.change(closeActive);
-    void this.commit();
+    await this.sync();
+    const isFirstLaunch = this.settings.saved?.text === null;
+    if (isFirstLaunch) void this.changeSettings({});
     return { isFirstLaunch };
   }
 
-  /** Adds or updates a flight. One that ends too short, or that would not fit, is left out. */
+  close(): void {
+    this.shouldRetry = false;
+    clearTimeout(this.retryTimer);
+  }
+
+  /** Loads what another tab has stored, and stores every pending change. */
+  async sync(): Promise<void> {
+    this.publish();
+    const { removal } = this.backups;
+    await Promise.all([
+      this.history.sync(),
+      this.settings.sync(),
+      removal.hasFailed && removal.request(),
+    ]);
+  }
+
   saveSession(session: Session): Promise<void> {
-    if (!this.closedIds.has(session.id)) {
-      if (session.status === 'completed') this.closedIds.add(session.id);
-      // A player who takes off again has been told.
-      if (session.id !== this.latestFlight?.id) this.wasDamaged = false;
-      this.latestFlight = session;
-      this.history.change((history) => record(history, session));
-    }
-    return this.commit();
+    // The notice of a damaged history lasts until the next flight starts.
+    if (session.id !== this.latestFlightId) this.backups.hasNew = false;
+    this.latestFlightId = session.id;
+    this.history.save(session);
+    return this.sync();
   }
 
   deleteSession(id: string): Promise<void> {
-    return this.remove(new Set([id]));
+    this.history.remove([id]);
+    return this.sync();
   }
 
-  /** Flights that could not be loaded were never shown, so they are spared. */
+  /** Spares flights that have not been loaded, since the player has not seen them. */
   clearSessions(): Promise<void> {
-    return this.remove(this.knownIds());
+    this.history.remove(this.history.ids);
+    return this.sync();
   }
 
   changeSettings(change: Partial<Settings>): Promise<void> {
     this.settings.change((settings) => ({ ...settings, ...change }));
-    return this.commit();
+    return this.sync();
   }
 
   /** Removes everything, even what could not be read. */
   async reset(): Promise<void> {
-    this.close(this.knownIds());
-    this.wasDamaged = false;
     this.history.reset();
     this.settings.reset();
-    await Promise.all([this.commit(), this.asideRemoval.request()]);
-  }
-
-  private knownIds(): Set<string> {
-    return new Set(this.history.value.flatMap(({ session }) => session?.id ?? []));
-  }
-
-  private close(ids: ReadonlySet<string>): void {
-    ids.forEach((id) => this.closedIds.add(id));
-  }
-
-  private remove(ids: ReadonlySet<string>): Promise<void> {
-    this.close(ids);
-    this.history.erase((history) => without(history, ids));
-    return this.commit();
-  }
-
-  private async commit(): Promise<void> {
-    this.publish();
-    await Promise.all([this.history.sync(), this.settings.sync(), this.asideRemoval.retry()]);
+    await Promise.all([this.backups.removeAll(), this.sync()]);
   }
 
   private publish(): void {
-    const { history, settings } = this;
+    const { history, settings, backups } = this;
+    clearTimeout(this.retryTimer);
+    if (this.shouldRetry && (history.fault || settings.fault || backups.removal.hasFailed)) {
+      this.retryTimer = setTimeout(() => void this.sync(), STORE_RETRY_MS);
+    }
     this.state = {
       sessions: completedSessions(history.value, this.state.sessions),
       settings: settings.value,
       notice: noticeOf({
         history: history.fault,
         settings: settings.fault,
-        isAsideLeft: this.asideRemoval.hasFailed,
-        wasDamaged: this.wasDamaged,
-        isFull: isFull(history.value, this.latestFlight),
+        areBackupsLeft: backups.removal.hasFailed,
+        wasDamaged: backups.hasNew,
+        isFull: history.isFull,
       }),
     };
     this.listeners.forEach((listener) => listener());

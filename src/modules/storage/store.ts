@@ -1,6 +1,0 @@
-/** The part of AsyncStorage that the app uses. */
-export interface Store {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
