@@ -93,8 +93,9 @@ describe('a history that cannot be parsed', () => {
     store.items.set('sessions-damaged-1', '[{');
     store.faults[access] = (key) => key === slowKey && after(4000)();
     const { logbook } = await launch(store);
-    store.mend();
-    await logbook.reset();
+    // The reset itself is still being written when the slow step ends.
+    store.mend().write = (key) => key === 'sessions' && after(1500)();
+    void logbook.reset();
     await wait(2000);
     expect([logbook.getState().notice, ...store.items.keys()]).toEqual([null]);
   });

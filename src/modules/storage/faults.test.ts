@@ -140,6 +140,12 @@ test('a read that fails when all is loaded and saved shows no notice', async () 
   expect([notice(), logbook.getState().sessions]).toEqual([null, [old]]);
 });
 
+test('a reset removes a history that cannot be read', async () => {
+  const { store, logbook, notice } = await opened({ read: onlyFor('sessions', fail) });
+  await logbook.reset();
+  expect([notice(), store.items.size]).toEqual([null, 0]);
+});
+
 test('Clear all is stored on a full disk, and saving resumes', async () => {
   const room = JSON.stringify([old]).length;
   const { store, logbook, notice } = await opened({

@@ -19,6 +19,14 @@ test('a flight in each tab is kept', async () => {
   expect(a.getState().sessions).toEqual([flownInB, old]);
 });
 
+test('a flight that one tab flew stays deleted by the other', async () => {
+  const { store, a, b } = await twoTabs();
+  await a.saveSession(flownInA);
+  await b.deleteSession(flownInA.id);
+  await a.sync();
+  expect([flightsIn(store), a.getState().sessions]).toEqual([[old], [old]]);
+});
+
 test.each([
   ['deleteSession', old.id, [], { volume: 0.35 }],
   ['clearSessions', undefined, [], { volume: 0.35 }],
