@@ -1,5 +1,6 @@
 import { Logbook } from '@/modules/storage/logbook';
 
+import { manySessions } from './sessions';
 import { faultyStore } from './stores';
 
 // These need Jest's fake timers.
@@ -21,4 +22,12 @@ export async function launch(store) {
   void logbook.open().then((result) => (opened = result));
   await wait(3000);
   return { logbook, isFirstLaunch: opened.isFirstLaunch, ...logbook.getState() };
+}
+
+/** Launches with these faults on a store that holds one flight and one setting. */
+export async function opened(faults = {}) {
+  const store = storing(manySessions(1), '{"volume":0.35}');
+  Object.assign(store.faults, faults);
+  const { logbook } = await launch(store);
+  return { store, logbook, notice: () => logbook.getState().notice };
 }

@@ -3,6 +3,7 @@ export function fail() {
 }
 
 export const hang = () => new Promise(() => undefined);
+export const onlyFor = (wanted, fault) => (key) => key === wanted && fault();
 export const after = (ms) => () => new Promise((resolve) => setTimeout(resolve, ms));
 
 /**

@@ -54,6 +54,7 @@ export class Logbook {
     return { isFirstLaunch };
   }
 
+  /** Stops retrying. */
   close(): void {
     this.shouldRetry = false;
     clearTimeout(this.retryTimer);
