@@ -72,6 +72,8 @@ test('acceptance 12: a flight cut off by a crash is completed with its last save
   });
 
   await game.fingers.cancel();
+  // Unlike a reload, a crash gives no chance to save.
+  await page.evaluate(() => void (Storage.prototype.setItem = () => undefined));
   await game.relaunch();
   await game.tap('History');
   await expect(rows(page)).toContainText(['10 seconds']);
