@@ -1,5 +1,5 @@
 import { getRandomBytes } from 'expo-crypto';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { v4 as uuid } from 'uuid';
 
@@ -39,9 +39,12 @@ export function useSessionRecorder(stats: FlightStats, isPaused: boolean): () =>
     return () => subscription.remove();
   }, [isPaused]);
 
+  const ended = useRef<Session>(null);
+  const end = (): Session => (ended.current ??= save('completed'));
+
   // A drawing failure removes the screen without End Session.
-  const endOnUnmount = useEffectEvent(() => void save('completed'));
+  const endOnUnmount = useEffectEvent(() => void end());
   useEffect(() => () => endOnUnmount(), []);
 
-  return () => save('completed');
+  return end;
 }
