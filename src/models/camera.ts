@@ -8,7 +8,7 @@ import {
 } from '@/constants/flight';
 
 import { type Axes, facing, type Quat } from './quat';
-import { addScaled, dot, fromEquatorial, ORIGIN, subtract, type Vec3 } from './vec3';
+import { addScaled, fromEquatorial, ORIGIN, type Vec3 } from './vec3';
 
 export interface Camera {
   readonly position: Vec3;
@@ -50,9 +50,15 @@ export function isWarp(speed: number): boolean {
 }
 
 /** Where `point` lies for a camera at `position`: x to its right, y above it and z ahead. */
-export function toCameraFrame(point: Vec3, position: Vec3, axes: Axes): Vec3 {
-  const offset = subtract(point, position);
-  return { x: dot(offset, axes.right), y: dot(offset, axes.up), z: dot(offset, axes.forward) };
+export function toCameraFrame(point: Vec3, position: Vec3, { right, up, forward }: Axes): Vec3 {
+  const x = point.x - position.x;
+  const y = point.y - position.y;
+  const z = point.z - position.z;
+  return {
+    x: x * right.x + y * right.y + z * right.z,
+    y: x * up.x + y * up.y + z * up.z,
+    z: x * forward.x + y * forward.y + z * forward.z,
+  };
 }
 
 export function fromCameraFrame(local: Vec3, position: Vec3, axes: Axes): Vec3 {

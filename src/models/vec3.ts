@@ -2,6 +2,8 @@
 
 import { clamp, RAD_PER_DEG } from './scalar';
 
+// The most used of these call no others, because on Hermes a call costs more than the arithmetic.
+
 export interface Vec3 {
   readonly x: number;
   readonly y: number;
@@ -26,12 +28,15 @@ export function dot(a: Vec3, b: Vec3): number {
   return a.x * b.x + a.y * b.y + a.z * b.z;
 }
 
-export function length(v: Vec3): number {
-  return Math.sqrt(dot(v, v));
+export function length({ x, y, z }: Vec3): number {
+  return Math.sqrt(x * x + y * y + z * z);
 }
 
 export function distance(a: Vec3, b: Vec3): number {
-  return length(subtract(a, b));
+  const x = a.x - b.x;
+  const y = a.y - b.y;
+  const z = a.z - b.z;
+  return Math.sqrt(x * x + y * y + z * z);
 }
 
 export function normalize(v: Vec3): Vec3 {

@@ -20,7 +20,7 @@ export interface Box extends Point, Size {}
 
 export interface Viewport extends Size {
   readonly centre: Point;
-  /** Points on the screen for each unit of sideways offset over depth. */
+  /** In points: something 45° off the view's axis appears this far from the centre. */
   readonly focalLength: number;
 }
 
@@ -61,7 +61,7 @@ export function boxAround({ x, y }: Point, { width, height }: Size): Box {
 }
 
 export function squareAround({ x, y }: Point, halfSide: number): Box {
-  return grown({ x, y, width: 0, height: 0 }, halfSide);
+  return { x: x - halfSide, y: y - halfSide, width: 2 * halfSide, height: 2 * halfSide };
 }
 
 export function contains(outer: Box, inner: Box): boolean {

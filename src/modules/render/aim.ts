@@ -5,30 +5,29 @@ import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import { BORESIGHT_RADIUS_PT } from '@/constants/instruments';
 import { COLORS } from '@/constants/theme';
 import { RAD_PER_DEG, smoothstep } from '@/models/scalar';
-import { type Point, squareAround } from '@/models/viewport';
+import type { Point } from '@/models/viewport';
 import type { RadarReading } from '@/modules/flight/radar';
 import type { Gem } from '@/modules/instruments/gem';
 
-import { crosshairPath, drawPathAt, fill, stroke } from './kit';
+import { crosshairPath, fill, stroke } from './kit';
 
-/** The jaws are plainly open until the ship is on course, and then snap shut into a ring. */
-const LEAST_GAP_DEG = 44;
+/** The two arcs stay this far apart until the ship is on course, and then join into a ring. */
+const MIN_GAP_DEG = 44;
 const TICKS_PT = { from: 13, to: 19 };
-const PIP_PT = 1.5;
+const CENTRE_DOT_PT = 1.5;
 const OUTLINE_ALPHA = 0.55;
 
-/** Two jaws that close steadily as the aim comes right. The prize comes in between them. */
-export function drawJaws(
+/** Two arcs around the origin that grow as the aim improves. One gap points at the prize. */
+export function drawAimArcs(
   canvas: SkCanvas,
-  centre: Point,
   radius: number,
   { dot, closeness }: RadarReading,
   paint: SkPaint,
 ): void {
   if (closeness === 0) return;
-  const sweepDeg = closeness * (180 - LEAST_GAP_DEG);
+  const sweepDeg = closeness * (180 - MIN_GAP_DEG);
   const fromDeg = Math.atan2(dot.y, dot.x) / RAD_PER_DEG + 90 - sweepDeg / 2;
-  const oval = squareAround(centre, radius);
+  const oval = { x: -radius, y: -radius, width: 2 * radius, height: 2 * radius };
   canvas.drawArc(oval, fromDeg, sweepDeg, false, paint);
   canvas.drawArc(oval, fromDeg + 180, sweepDeg, false, paint);
 }
@@ -44,15 +43,15 @@ export function boresightPainter(): BoresightPainter {
   const ticks = crosshairPath(TICKS_PT.from, TICKS_PT.to);
   const searching = stroke(COLORS.text, 1.5, 0.85);
   const locked = stroke(COLORS.text, 3);
-  const pip = fill(COLORS.text);
+  const centreDot = fill(COLORS.text);
   // These keep the boresight clear over streaks, a glare and the prize itself.
   const outline = stroke(COLORS.background, 5, OUTLINE_ALPHA);
   const lockedOutline = stroke(COLORS.background, 6);
-  const pipOutline = fill(COLORS.background, 0.8);
+  const centreDotOutline = fill(COLORS.background, 0.8);
 
   return (canvas, centre, radar, gem) => {
     if (radar.isOnCourse) {
-      // There is nothing left to aim, so the ring gives way as the gem outgrows it.
+      // There is nothing left to aim, so the ring fades as the gem outgrows it.
       const alpha = smoothstep(
         BORESIGHT_RADIUS_PT,
         0.7 * BORESIGHT_RADIUS_PT,
@@ -64,11 +63,14 @@ export function boresightPainter(): BoresightPainter {
       canvas.drawCircle(centre.x, centre.y, BORESIGHT_RADIUS_PT, locked);
       return;
     }
-    drawJaws(canvas, centre, BORESIGHT_RADIUS_PT, radar, outline);
-    drawPathAt(canvas, ticks, centre, outline);
-    drawJaws(canvas, centre, BORESIGHT_RADIUS_PT, radar, searching);
-    drawPathAt(canvas, ticks, centre, searching);
-    canvas.drawCircle(centre.x, centre.y, PIP_PT + 1, pipOutline);
-    canvas.drawCircle(centre.x, centre.y, PIP_PT, pip);
+    canvas.save();
+    canvas.translate(centre.x, centre.y);
+    drawAimArcs(canvas, BORESIGHT_RADIUS_PT, radar, outline);
+    canvas.drawPath(ticks, outline);
+    drawAimArcs(canvas, BORESIGHT_RADIUS_PT, radar, searching);
+    canvas.drawPath(ticks, searching);
+    canvas.drawCircle(0, 0, CENTRE_DOT_PT + 1, centreDotOutline);
+    canvas.drawCircle(0, 0, CENTRE_DOT_PT, centreDot);
+    canvas.restore();
   };
 }

@@ -19,17 +19,27 @@ export type LabelPainter = (canvas: SkCanvas, labels: readonly Label[]) => void;
 /** A ring on each named star, and a line from there to its name. */
 export function labelPainter({ regular }: Art): LabelPainter {
   const font = smallFont(regular);
-  const [ink, backing] = [fill(COLORS.text), fill(COLORS.background)];
+  const [text, backing] = [fill(COLORS.text), fill(COLORS.background)];
   const [line, outline] = [stroke(COLORS.text, 1), stroke(COLORS.background, 3)];
+  let paintAlpha = NaN;
 
-  const drawTie = (canvas: SkCanvas, { star, box, alpha }: Label): void => {
+  /** Most labels are at full strength, so the paints seldom need to change. */
+  const setAlpha = (alpha: number): void => {
+    if (alpha === paintAlpha) return;
+    paintAlpha = alpha;
+    outline.setAlphaf(OUTLINE_ALPHA * alpha);
+    line.setAlphaf(LINE_ALPHA * alpha);
+    backing.setAlphaf(BACKING_ALPHA * alpha);
+    text.setAlphaf(alpha);
+  };
+
+  const drawTieLine = (canvas: SkCanvas, { star, box, alpha }: Label): void => {
     const endX = clamp(star.x, box.x + 1, box.x + box.width - 1);
     const endY = clamp(star.y, box.y + 1, box.y + box.height - 1);
     const toRing = STAR_MARK_PT / Math.max(STAR_MARK_PT, Math.hypot(endX - star.x, endY - star.y));
     const startX = star.x + (endX - star.x) * toRing;
     const startY = star.y + (endY - star.y) * toRing;
-    outline.setAlphaf(OUTLINE_ALPHA * alpha);
-    line.setAlphaf(LINE_ALPHA * alpha);
+    setAlpha(alpha);
     for (const paint of [outline, line]) {
       canvas.drawCircle(star.x, star.y, STAR_MARK_PT, paint);
       canvas.drawLine(startX, startY, endX, endY, paint);
@@ -38,12 +48,11 @@ export function labelPainter({ regular }: Art): LabelPainter {
 
   return (canvas, labels) => {
     // Every line first, so that none crosses a name.
-    for (const label of labels) drawTie(canvas, label);
+    for (const label of labels) drawTieLine(canvas, label);
     for (const { name, box, alpha } of labels) {
-      backing.setAlphaf(BACKING_ALPHA * alpha);
-      ink.setAlphaf(alpha);
+      setAlpha(alpha);
       drawPanel(canvas, box, backing);
-      drawCentredText(canvas, name, box, ink, font);
+      drawCentredText(canvas, name, box, text, font);
     }
   };
 }

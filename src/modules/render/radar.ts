@@ -7,10 +7,10 @@ import { centreMarkOf, type RadarBand } from '@/modules/flight/radar';
 import type { Flight } from '@/modules/flight/step';
 import type { Layout } from '@/modules/instruments/layout';
 
-import { drawJaws } from './aim';
-import { drawPathAt, drawTurned, fill, path, stroke } from './kit';
+import { drawAimArcs } from './aim';
+import { drawTurned, fill, path, stroke } from './kit';
 
-const CENTRE = { x: 0, y: 0 };
+const ORIGIN = { x: 0, y: 0 };
 const CENTRE_MARK_WIDTH_PT = 1;
 const CLOSED_RING_PT = 10;
 /** Each band has a shape, for players who cannot tell its colour. */
@@ -20,7 +20,7 @@ const DOT_SHAPES: Record<RadarBand, string> = {
   near: 'M-5.5 0A5.5 5.5 0 1 0 5.5 0A5.5 5.5 0 1 0 -5.5 0Z',
 };
 /** How far the second pulse ring trails the first, as a share of the radius. */
-const ECHO_LAG = 0.2;
+const SECOND_PULSE_LAG = 0.2;
 
 interface BandStyle {
   readonly shape: SkPath;
@@ -64,35 +64,33 @@ export function radarPainter(): RadarPainter {
   };
 
   return (canvas, layout, { radar, pulsePhase }, motion) => {
-    const { radarCentre, radarRadius: rim } = layout;
+    const { radarCentre, radarRadius: radius } = layout;
     const { dot, isBehind, isOnCourse } = radar;
     const { shape, solid, hollow, pulse } = bands[radar.band];
-    const at = { x: dot.x * rim, y: dot.y * rim };
     canvas.save();
     canvas.translate(radarCentre.x, radarCentre.y);
-
     canvas.drawCircle(0, 0, layout.radar.width / 2, backing);
-    canvas.drawCircle(0, 0, rim, grid);
-    canvas.drawLine(-rim, 0, rim, 0, grid);
-    canvas.drawLine(0, -rim, 0, rim, grid);
-    if (isOnCourse) canvas.drawCircle(0, 0, rim, closed);
-    else drawJaws(canvas, CENTRE, rim, radar, closing);
+    canvas.drawCircle(0, 0, radius, grid);
+    canvas.drawLine(-radius, 0, radius, 0, grid);
+    canvas.drawLine(0, -radius, 0, radius, grid);
+    if (isOnCourse) canvas.drawCircle(0, 0, radius, closed);
+    else drawAimArcs(canvas, radius, radar, closing);
     // The rings fade in as well as out, so that a small one is never taken for a mark.
     const pulseAlpha = (0.3 + 0.4 * motion) * Math.sin(Math.PI * pulsePhase) ** 2;
-    drawPulse(canvas, pulse, pulsePhase * rim, pulseAlpha);
-    drawPulse(canvas, pulse, (pulsePhase - ECHO_LAG) * rim, pulseAlpha / 2);
+    drawPulse(canvas, pulse, pulsePhase * radius, pulseAlpha);
+    drawPulse(canvas, pulse, (pulsePhase - SECOND_PULSE_LAG) * radius, pulseAlpha / 2);
 
-    drawPathAt(canvas, shape, at, outline);
-    drawPathAt(canvas, shape, at, isBehind ? hollow : solid);
-    if (isBehind) drawTurned(canvas, chevron, at, Math.atan2(dot.y, dot.x), hollow);
-    if (isOnCourse) canvas.drawCircle(at.x, at.y, CLOSED_RING_PT, closed);
-    else
-      canvas.drawCircle(
-        0,
-        0,
-        Math.max(0.25, centreMarkOf(radar) * rim - CENTRE_MARK_WIDTH_PT / 2),
-        centreMark,
-      );
+    canvas.translate(dot.x * radius, dot.y * radius);
+    canvas.drawPath(shape, outline);
+    canvas.drawPath(shape, isBehind ? hollow : solid);
+    if (isBehind) drawTurned(canvas, chevron, ORIGIN, Math.atan2(dot.y, dot.x), hollow);
+    if (isOnCourse) {
+      canvas.drawCircle(0, 0, CLOSED_RING_PT, closed);
+    } else {
+      const markPt = Math.max(0.25, centreMarkOf(radar) * radius - CENTRE_MARK_WIDTH_PT / 2);
+      canvas.translate(-dot.x * radius, -dot.y * radius);
+      canvas.drawCircle(0, 0, markPt, centreMark);
+    }
     canvas.restore();
   };
 }

@@ -1,26 +1,18 @@
 'worklet';
 
-import {
-  BlendMode,
-  type SkCanvas,
-  Skia,
-  type SkPaint,
-  type SkPath,
-  TileMode,
-} from '@shopify/react-native-skia';
+import { BlendMode, type SkCanvas, Skia, type SkPaint, TileMode } from '@shopify/react-native-skia';
 
 import { COLORS, GOLD_SHADES } from '@/constants/theme';
 import { mixColors } from '@/models/color';
 import type { Point } from '@/models/viewport';
 
-import { drawTransformed, fill } from './kit';
+import { fill } from './kit';
 
-// What the gem and its shards are both made of.
+// The paints that the gem and its burst share.
 
 const SHADES = 24;
-export const UNIT_TRIANGLE = 'M0 0H1L0 1Z';
 
-/** From deep shade to a glint. */
+/** Darkest first. */
 export function goldShades(): SkPaint[] {
   const { shade, plain, glint } = GOLD_SHADES;
   return Array.from({ length: SHADES }, (_, index) => {
@@ -33,19 +25,6 @@ export function goldShades(): SkPaint[] {
 /** `light` is from 0 to 1. */
 export function shadeOf(shades: readonly SkPaint[], light: number): SkPaint {
   return shades[Math.round(light * (SHADES - 1))]!;
-}
-
-/** Stretches the unit triangle over three corners, which needs no new path. */
-export function drawFacet(
-  canvas: SkCanvas,
-  triangle: SkPath,
-  a: Point,
-  b: Point,
-  c: Point,
-  paint: SkPaint,
-): void {
-  const matrix = [b.x - a.x, c.x - a.x, a.x, b.y - a.y, c.y - a.y, a.y, 0, 0, 1];
-  drawTransformed(canvas, triangle, matrix, paint);
 }
 
 type Glow = (canvas: SkCanvas, at: Point, radius: number, alpha: number) => void;
