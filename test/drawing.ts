@@ -26,11 +26,13 @@ export const setupWith = (settings = {}, motion = 1) => ({
   motion,
 });
 
-/** Draws on black, with real Skia, and gives the pixels. */
-export function rasterise({ width, height }, draw) {
+/** Draws on black with real Skia, at `density` pixels a point. `at` reads a colour, in points. */
+export function rasterise(size, draw, density = 1) {
+  const [width, height] = [size.width * density, size.height * density];
   const surface = Skia.Surface.Make(width, height);
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color('black'));
+  canvas.scale(density, density);
   draw(canvas);
   const snapshot = surface.makeImageSnapshot();
   const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
@@ -39,7 +41,7 @@ export function rasterise({ width, height }, draw) {
   snapshot.dispose();
   surface.dispose();
   const at = (x, y) => {
-    const index = 4 * (Math.floor(y) * width + Math.floor(x));
+    const index = 4 * (Math.floor(y * density) * width + Math.floor(x * density));
     return [...bytes.subarray(index, index + 3)];
   };
   const totalLight = bytes.reduce((sum, value, index) => (index % 4 === 3 ? sum : sum + value), 0);

@@ -16,15 +16,17 @@ interface Shard {
   readonly spinRad: number;
 }
 
-/** It lives on the screen, since the ship would outrun a burst left in space. */
+/** It is in screen coordinates, since the ship would outrun a burst left in space. */
 export interface Burst {
   readonly origin: Point;
   /** The gem's half-height as it broke. */
   readonly sizePt: number;
+  /** 1, or less with Reduce Motion. */
+  readonly motion: number;
   readonly shards: readonly Shard[];
 }
 
-/** Breaks the gem where it was last drawn. `motion` is 1, or less with Reduce Motion. */
+/** Breaks the gem where it was last drawn. */
 export function burstOf(gem: Gem | null, viewport: Viewport, seed: number, motion: number): Burst {
   const { width, height, centre, focalLength } = viewport;
   const random = seededRandom(seed);
@@ -56,5 +58,5 @@ export function burstOf(gem: Gem | null, viewport: Viewport, seed: number, motio
       spinRad: motion * within(BURST.spinRad, random),
     };
   });
-  return { origin, sizePt, shards };
+  return { origin, sizePt, motion, shards };
 }

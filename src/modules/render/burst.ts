@@ -5,28 +5,29 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { BURST_SEC } from '@/constants/prize';
 import type { Burst } from '@/modules/instruments/burst';
 
-import { goldGlow, goldShades, shadeOf } from './gemPaints';
+import { glowPainter, goldShades, shadeOf } from './gemPaints';
 import { drawTransformed, path } from './kit';
 
-/** The gem's own glow, in half-heights, and the share of the burst over which it dies. */
-const AFTERGLOW = { radius: 1.9, share: 0.35 };
+/** The flash's first radius, in the gem's half-heights, and the share of the burst that it lasts. */
+const FLASH = { radius: 1.7, share: 0.35 };
+const FLASH_COLORS = ['#ffe680ff', '#ffc933f0', '#ffab0f80', '#ff94001e', '#ff880000'];
 /** How many times a shard turns over for each turn that it spins. */
 const TUMBLE = 1.7;
 
 export type BurstPainter = (canvas: SkCanvas, burst: Burst, ageSec: number) => void;
 
 export function burstPainter(): BurstPainter {
-  const glow = goldGlow();
+  const flash = glowPainter(FLASH_COLORS);
   const shades = goldShades();
   const triangle = path('M1 0L-.6 1L-.2 -1Z');
 
-  return (canvas, { origin, sizePt, shards }, ageSec) => {
+  return (canvas, { origin, sizePt, motion, shards }, ageSec) => {
     const progress = ageSec / BURST_SEC;
     const travel = 1 - (1 - progress) ** 3;
     const scale = (1 - 0.5 * travel) * (1 - progress ** 3);
-    if (progress < AFTERGLOW.share) {
-      glow(canvas, origin, AFTERGLOW.radius * sizePt, 1 - progress / AFTERGLOW.share);
-    }
+    // The flash shrinks instead of fading, because dim gold looks brown.
+    const flashPt = motion * FLASH.radius * sizePt * (1 - (progress / FLASH.share) ** 2);
+    if (flashPt > 0) flash(canvas, origin, flashPt);
     for (const shard of shards) {
       const { from, to } = shard;
       const x = from.x + (to.x - from.x) * travel;

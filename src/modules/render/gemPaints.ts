@@ -1,8 +1,8 @@
 'worklet';
 
-import { BlendMode, type SkCanvas, Skia, type SkPaint, TileMode } from '@shopify/react-native-skia';
+import { type SkCanvas, Skia, type SkPaint, TileMode } from '@shopify/react-native-skia';
 
-import { COLORS, GOLD_SHADES } from '@/constants/theme';
+import { GOLD_SHADES } from '@/constants/theme';
 import { mixColors } from '@/models/color';
 import type { Point } from '@/models/viewport';
 
@@ -27,18 +27,19 @@ export function shadeOf(shades: readonly SkPaint[], light: number): SkPaint {
   return shades[Math.round(light * (SHADES - 1))]!;
 }
 
-type Glow = (canvas: SkCanvas, at: Point, radius: number, alpha: number) => void;
+type Glow = (canvas: SkCanvas, at: Point, radius: number) => void;
 
-/** Light that fades from its middle to nothing at its radius. */
-export function goldGlow(): Glow {
-  const colors = ['b0', '48', '14', '00'].map((alpha) => Skia.Color(COLORS.gold + alpha));
-  const stops = [0, 0.35, 0.65, 1];
+/**
+ * A radial gradient through evenly spaced colours, the last of them transparent. It covers the sky
+ * instead of adding to it, so that it is the same gold on every nebula.
+ */
+export function glowPainter(cssColors: readonly string[]): Glow {
+  const colors = cssColors.map((color) => Skia.Color(color));
+  const stops = colors.map((_, at) => at / (colors.length - 1));
   const paint = Skia.Paint();
-  paint.setBlendMode(BlendMode.Plus);
   paint.setShader(Skia.Shader.MakeRadialGradient({ x: 0, y: 0 }, 1, colors, stops, TileMode.Clamp));
 
-  return (canvas, { x, y }, radius, alpha) => {
-    paint.setAlphaf(alpha);
+  return (canvas, { x, y }, radius) => {
     canvas.save();
     canvas.concat([radius, 0, x, 0, radius, y, 0, 0, 1]);
     canvas.drawCircle(0, 0, 1, paint);

@@ -17,7 +17,7 @@ import { LABEL_CHARACTER_PT, LABEL_FONT_PT } from '@/constants/labels';
 import { CORNER_RADIUS_PT } from '@/constants/theme';
 import type { Box, Point } from '@/models/viewport';
 
-// Makers of the Skia objects that each painter builds once and reuses every frame.
+// Drawing helpers. A painter makes its paints, paths and fonts once, and reuses them every frame.
 
 /** The bundled images and fonts, decoded. */
 export interface Art {
@@ -71,7 +71,7 @@ export function drawPathAt(canvas: SkCanvas, shape: SkPath, at: Point, paint: Sk
   canvas.restore();
 }
 
-/** The same, through a 3×3 matrix, so that a shape that changes needs no new path. */
+/** Draws through a 3×3 matrix, so that a shape that changes needs no new path. */
 export function drawTransformed(
   canvas: SkCanvas,
   shape: SkPath,
@@ -84,7 +84,7 @@ export function drawTransformed(
   canvas.restore();
 }
 
-/** Turned clockwise. */
+/** Draws the shape at `at`, rotated clockwise. */
 export function drawTurned(
   canvas: SkCanvas,
   shape: SkPath,

@@ -3,9 +3,10 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { COLORS } from '@/constants/theme';
+import { RAD_PER_DEG } from '@/models/scalar';
 import type { Pointer } from '@/modules/instruments/pointer';
 
-import { drawTurned, fill, path, stroke } from './kit';
+import { fill, path, stroke } from './kit';
 
 const OUTLINE_ALPHA = 0.7;
 
@@ -19,7 +20,11 @@ export function pointerPainter(): PointerPainter {
   return (canvas, { at, angleRad, alpha }) => {
     outline.setAlphaf(OUTLINE_ALPHA * alpha);
     gold.setAlphaf(alpha);
-    drawTurned(canvas, arrow, at, angleRad, outline);
-    drawTurned(canvas, arrow, at, angleRad, gold);
+    canvas.save();
+    canvas.translate(at.x, at.y);
+    canvas.rotate(angleRad / RAD_PER_DEG, 0, 0);
+    canvas.drawPath(arrow, outline);
+    canvas.drawPath(arrow, gold);
+    canvas.restore();
   };
 }

@@ -6,8 +6,8 @@ import { COLORS } from '@/constants/theme';
 import { FULL_TURN_RAD, smoothstep } from '@/models/scalar';
 import type { Gem } from '@/modules/instruments/gem';
 
-import { goldGlow, goldShades, shadeOf } from './gemPaints';
-import { drawTransformed, fill, path, stroke } from './kit';
+import { glowPainter, goldShades, shadeOf } from './gemPaints';
+import { drawTransformed, path, stroke } from './kit';
 
 // The gem is two six-sided pyramids, base to base. Its measures are in half-heights.
 const SIDES = 6;
@@ -23,10 +23,12 @@ const BOUNDS = { x: -1, y: -1, width: 2, height: 2 };
 /** The light comes from the left. */
 const LIGHT_RAD = -0.55;
 
-/** From afar the glow is what is seen, so it has a least size. */
-const GLOW = { leastPt: 17, halfHeights: 1.5 };
+/** A distant gem is seen mostly by its glow, so the glow has a minimum size. */
+const GLOW = { minPt: 17, halfHeights: 1.5 };
+/** Darker than the facets, so that the gem stands out in front of a star's glare. */
+const GLOW_COLORS = ['#8f5600f0', '#a86a00c0', '#d48e0858', '#ffab1014', '#ffab1000'];
 const RING = { widthPt: 1.5, fadesFromPt: 60, goneAtPt: 170 };
-/** Nothing of it shows farther than this from its middle. */
+/** Nothing of the gem is drawn farther than this from its middle. */
 export const GEM_REACH_PT = RING.goneAtPt;
 const SPARKLE = 'M0 -1L.05 -.05L1 0L.05 .05L0 1L-.05 .05L-1 0L-.05 -.05Z';
 const ARRIVAL_SPARKLE_PT = 64;
@@ -76,8 +78,7 @@ function recordPoses(shades: readonly SkPaint[]): Pose[] {
 export type PrizePainter = (canvas: SkCanvas, gem: Gem, flightSec: number, motion: number) => void;
 
 export function prizePainter(): PrizePainter {
-  const glow = goldGlow();
-  const shadow = fill(COLORS.background, 0.55);
+  const glow = glowPainter(GLOW_COLORS);
   const ring = stroke(COLORS.gold, RING.widthPt);
   const sparkle = path(SPARKLE);
   const shades = goldShades();
@@ -88,10 +89,7 @@ export function prizePainter(): PrizePainter {
     drawTransformed(canvas, sparkle, [size, 0, x, 0, size, y, 0, 0, 1], sparkleLight);
 
   return (canvas, { at, halfHeightPt, ringPt, arrival }, flightSec, motion) => {
-    const glowPt = GLOW.leastPt + GLOW.halfHeights * halfHeightPt;
-    // A star's glare behind it would otherwise swallow the gold.
-    canvas.drawCircle(at.x, at.y, 1.15 * halfHeightPt, shadow);
-    glow(canvas, at, glowPt, 1);
+    glow(canvas, at, GLOW.minPt + GLOW.halfHeights * halfHeightPt);
     if (arrival < 1) {
       const flare = Math.sin(Math.PI * Math.sqrt(arrival));
       drawSparkle(canvas, at.x, at.y, motion * flare * ARRIVAL_SPARKLE_PT);
