@@ -1,11 +1,11 @@
 export const LABEL_RANGE_PC = 15;
 export const MAX_LABELS = 8;
 export const LABEL_FADE_SEC = 0.2;
-/** A label that has to move closes on its new place at this rate, and never faster than this. */
+/** A label eases toward its new place at the rate `perSec`, up to a top speed. */
 export const LABEL_GLIDE = { perSec: 9, maxPtPerSec: 600 } as const;
-/** A label needs this much more room to take a place than to keep it, so it never dithers. */
+/** A label needs this much more space to take a place than to keep it, so that it does not jitter. */
 export const LABEL_SLACK_PT = 4;
-/** It fades out over the last points before its star is hidden. */
+/** A label fades out over this distance before its star is hidden. */
 export const LABEL_EDGE_FADE_PT = 6;
 
 export const LABEL_FONT_PT = 12;

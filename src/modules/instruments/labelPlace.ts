@@ -1,9 +1,10 @@
 'worklet';
 
-import { LABEL_GAPS_PT, LABEL_GLIDE, LABEL_SLACK_PT, STAR_MARK_PT } from '@/constants/labels';
-import { type ClearView, isInPlainView } from '@/models/clearView';
-import { lerp } from '@/models/scalar';
-import { type Box, boxAround, grown, type Point, pointsApart, type Size } from '@/models/viewport';
+import { LABEL_GAPS_PT, LABEL_GLIDE, LABEL_SLACK_PT } from '@/constants/labels';
+import { clamp, lerp } from '@/models/scalar';
+import { type Box, type Point, pointsApart, type Size } from '@/models/viewport';
+
+import { type Obstacle, obstacleCost } from './labelObstacles';
 
 /** Corners first, where the line from the star shows best. */
 const SIDES = [
@@ -19,16 +20,9 @@ const SIDES = [
 const PLACES = LABEL_GAPS_PT.flatMap((gapPt) =>
   SIDES.map(([across, down]) => ({ across, down, gapPt })),
 );
-/** What a point of gliding costs, beside a point of gap or a square point of overlap. */
+const MAX_GAP_PT = Math.max(...LABEL_GAPS_PT);
+/** A place costs 1 for each point of gap from its star, and this for each point of gliding there. */
 const GLIDE_COST = 0.5;
-
-/** What it costs for the line to run through something else that it could be taken to name. */
-const CROSSING_COST = 100;
-
-interface Room extends Omit<ClearView, 'viewport'> {
-  /** The marked stars and the gem. */
-  readonly sights: readonly Point[];
-}
 
 /** From a star to the middle of its label. */
 export function offsetOf(place: number, { width, height }: Size): Point {
@@ -36,46 +30,58 @@ export function offsetOf(place: number, { width, height }: Size): Point {
   return { x: across * (gapPt + width / 2), y: down * (gapPt + height / 2) };
 }
 
-function sharedArea(a: Box, b: Box): number {
-  const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
-  if (width <= 0) return 0;
-  return width * Math.max(0, Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y));
+/** A label slides along the edge of `area`, so that it is never cut off. */
+export function labelBox(star: Point, offset: Point, { width, height }: Size, area: Box): Box {
+  const x = clamp(star.x + offset.x - width / 2, area.x, area.x + area.width - width);
+  const y = clamp(star.y + offset.y - height / 2, area.y, area.y + area.height - height);
+  return { x, y, width, height };
 }
 
-function crosses(place: number, star: Point, sight: Point): boolean {
-  const { across, down, gapPt } = PLACES[place]!;
-  const [x, y, stretch] = [sight.x - star.x, sight.y - star.y, Math.hypot(across, down)];
-  const alongPt = (x * across + y * down) / stretch;
-  const asidePt = Math.abs(x * down - y * across) / stretch;
-  return alongPt > 1 && alongPt < gapPt * stretch && asidePt < STAR_MARK_PT + LABEL_SLACK_PT;
-}
+/**
+ * A label keeps its current place while that is free, and otherwise takes the cheapest. Returns null
+ * if panels block every place, as they can for a star in a narrow gap.
+ */
+export function choosePlace(
+  star: Point,
+  size: Size,
+  area: Box,
+  obstacles: readonly Obstacle[],
+  current: number | null,
+): number | null {
+  const costAt = (offset: Point, others: readonly Obstacle[], isNewPlace: boolean): number => {
+    const box = labelBox(star, offset, size, area);
+    const slidePt = Math.round(Math.abs(box.x + box.width / 2 - star.x - offset.x));
+    return slidePt * box.height + obstacleCost(star, box, others, isNewPlace);
+  };
+  const from = current === null ? null : offsetOf(current, size);
+  if (from && costAt(from, obstacles, false) === 0) return current;
 
-/** A label keeps its place while that is free. Otherwise it takes the nearest that is freest. */
-export function choosePlace(star: Point, size: Size, room: Room, held: number | null): number {
-  const boxAt = ({ x, y }: Point): Box => boxAround({ x: star.x + x, y: star.y + y }, size);
-  const from = held === null ? null : offsetOf(held, size);
-  if (from && isInPlainView(boxAt(from), room)) return held!;
-
-  let [best, leastCost] = [0, Infinity];
-  for (let place = 0; place < PLACES.length && PLACES[place]!.gapPt < leastCost; place++) {
+  const reachPt = MAX_GAP_PT + size.height + LABEL_SLACK_PT;
+  const inReach = obstacles.filter(
+    ({ top, bottom }) => top < star.y + reachPt && bottom > star.y - reachPt,
+  );
+  let best = null;
+  let bestCost = Infinity;
+  // The current place comes first, since its cost rules out most of the others early.
+  for (let step = 0; step < PLACES.length; step++) {
+    const place = ((current ?? 0) + step) % PLACES.length;
+    let cost: number = PLACES[place]!.gapPt;
+    if (cost >= bestCost) continue;
     const offset = offsetOf(place, size);
-    const box = grown(boxAt(offset), LABEL_SLACK_PT);
-    let cost = PLACES[place]!.gapPt + (from ? GLIDE_COST * pointsApart(from, offset) : 0);
-    cost += Math.round(box.width * box.height - sharedArea(box, room.area));
-    for (const sight of room.sights) if (crosses(place, star, sight)) cost += CROSSING_COST;
-    for (const obstacle of room.obstacles) {
-      if (cost >= leastCost) break;
-      cost += sharedArea(box, obstacle);
-    }
-    if (cost < leastCost) [best, leastCost] = [place, cost];
+    if (from) cost += GLIDE_COST * pointsApart(from, offset);
+    if (cost >= bestCost) continue;
+    cost += costAt(offset, inReach, true);
+    if (cost >= bestCost) continue;
+    best = place;
+    bestCost = cost;
   }
   return best;
 }
 
 export function glide(from: Point, to: Point, elapsedSec: number): Point {
-  const leftPt = pointsApart(from, to);
-  if (leftPt === 0) return to;
+  const remainingPt = pointsApart(from, to);
+  if (remainingPt === 0) return to;
   const eased = 1 - Math.exp(-LABEL_GLIDE.perSec * elapsedSec);
-  const share = Math.min(eased, (LABEL_GLIDE.maxPtPerSec * elapsedSec) / leftPt);
+  const share = Math.min(eased, (LABEL_GLIDE.maxPtPerSec * elapsedSec) / remainingPt);
   return { x: lerp(from.x, to.x, share), y: lerp(from.y, to.y, share) };
 }

@@ -1,14 +1,19 @@
 import { START_CAMERA } from '@/models/camera';
+import { facing, fromRotationVector, turn } from '@/models/quat';
 import { seededRandom } from '@/models/random';
-import { clamp } from '@/models/scalar';
-import { contains, overlaps, pointsApart, squareAround } from '@/models/viewport';
+import { clamp, lerp } from '@/models/scalar';
+import { normalize } from '@/models/vec3';
+import { contains, grown, overlaps, pointsApart, squareAround } from '@/models/viewport';
 import { moveCamera } from '@/modules/flight/motion';
+import { startGame } from '@/modules/game/advance';
 import { realCatalog } from '@bench/catalog';
 import { randomPose } from '@bench/poses';
-import { LANDSCAPE, PORTRAIT } from '@bench/screens';
-import { controlsAt } from '@bench/thumbs';
+import { LANDSCAPE, layoutFor, PORTRAIT } from '@bench/screens';
+import { controlsAt, thumbsAt } from '@bench/thumbs';
+import { setupWith } from '@test/drawing';
 import { eyeOf } from '@test/eye';
-import { fromStart } from '@test/flying';
+import { flightToward, fromStart, seenFrom } from '@test/flying';
+import { gameWith, namedStar, play } from '@test/playing';
 
 import { NO_LABELS, placeLabels } from './labels';
 
@@ -41,6 +46,94 @@ test('a label needs its star within 15 pc, in front, on the screen and not hidde
     star('Dead ahead', { z: 10 }),
   ];
   expect(names(place(stars, { covers: [PORTRAIT.cuePill] }))).toEqual(['Dead ahead', 'Near']);
+});
+
+test('in a flight, a star loses its label while the cue hides it', () => {
+  const { cuePill, viewport } = setupWith().layout;
+  const aboveRad = Math.atan(
+    (viewport.centre.y - cuePill.y - cuePill.height / 2) / viewport.focalLength,
+  );
+  const orientation = turn(
+    facing(normalize(namedStar('Vega'))),
+    fromRotationVector({ x: -aboveRad, y: 0, z: 0 }),
+  );
+  const camera = { ...START_CAMERA, orientation };
+  const [offCourse, onCourse] = [{ x: 9, z: 60 }, { z: 60 }].map((prize) => {
+    const [{ scene }] = play(gameWith(flightToward(seenFrom(camera, prize), camera)), 1 / 60);
+    return names(scene.instruments.labels);
+  });
+  expect(offCourse).toContain('Vega');
+  expect(onCourse).not.toContain('Vega');
+});
+
+describe.each([
+  [320, 568],
+  [568, 320],
+  [360, 640],
+  [375, 667],
+  [390, 844],
+])('at %d×%d, with either hint', (width, height) => {
+  const layouts = [true, false].map((steer) =>
+    layoutFor({ width, height }, { hints: { steer, throttle: !steer } }),
+  );
+
+  /** The names of the labels that lie on one of `boxes`, or whose tie line runs through one. */
+  const coveredBy = (boxes, { shown }) =>
+    names({
+      shown: shown.filter(({ star: { x, y }, box }) => {
+        const [endX, endY] = [
+          clamp(x, box.x, box.x + box.width),
+          clamp(y, box.y, box.y + box.height),
+        ];
+        const line = Array.from({ length: 50 }, (_, at) => ({
+          x: lerp(x, endX, at / 50),
+          y: lerp(y, endY, at / 50),
+        }))
+          .filter((at) => pointsApart(at, { x, y }) > 12)
+          .map((at) => squareAround(at, 0));
+        return [grown(box, -0.01), ...line].some((part) =>
+          boxes.some((other) => overlaps(part, other)),
+        );
+      }),
+    });
+
+  test('no label or tie line in the opening view is under a panel, the gem or the knob', () => {
+    for (const layout of layouts) {
+      for (let seed = 1; seed <= 8; seed++) {
+        const frames = play(startGame(seed), 1, thumbsAt(0), { ...setupWith(), layout });
+        const { labels, gem } = frames.at(-1).scene.instruments;
+        expect(labels.shown.length).toBeGreaterThan(1);
+        const { x, y, width: across, height: down } = layout.gauge;
+        const knob = squareAround({ x: x + across - 11, y: y + down - 8 }, 8);
+        expect(
+          coveredBy([...layout.panels, knob, squareAround(gem.at, gem.ringPt)], labels),
+        ).toEqual([]);
+      }
+    }
+  });
+
+  test('none is under a panel in any other view from the Sun', () => {
+    const random = seededRandom(width);
+    const covered = layouts.flatMap((layout) =>
+      Array.from({ length: 200 }, () =>
+        coveredBy(
+          layout.panels,
+          place(realCatalog.namedStars, { from: randomPose(random, 0), layout }),
+        ),
+      ),
+    );
+    expect(covered.flat()).toEqual([]);
+  });
+});
+
+test('a label moves when a panel comes over its tie line', () => {
+  const stars = [star('Keid', { y: 2, z: 10 })];
+  const last = place(stars);
+  const [{ star: at, place: before }] = last.shown;
+  const placeWith = (x, y) =>
+    place(stars, { last, covers: [squareAround({ x: at.x + x, y: at.y + y }, 2)] }).shown[0].place;
+  expect(placeWith(11, 11)).not.toBe(before);
+  expect(placeWith(14, 7)).toBe(before);
 });
 
 test('the eight nearest are shown, nearest first, and a star off the screen takes no place', () => {

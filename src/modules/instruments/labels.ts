@@ -1,6 +1,5 @@
 'worklet';
 
-import { BORESIGHT_RADIUS_PT } from '@/constants/instruments';
 import {
   LABEL_CHARACTER_PT,
   LABEL_EDGE_FADE_PT,
@@ -9,22 +8,19 @@ import {
   LABEL_PADDING_PT,
   LABEL_RANGE_PC,
   MAX_LABELS,
-  STAR_MARK_PT,
 } from '@/constants/labels';
-import { GEM } from '@/constants/prize';
 import { toCameraFrame } from '@/models/camera';
 import type { Eye } from '@/models/eye';
 import { clamp } from '@/models/scalar';
 import { type NamedStar, starsWithin } from '@/models/star';
 import { dot } from '@/models/vec3';
-import { type Box, type Point, project, type Size, squareAround } from '@/models/viewport';
+import { type Box, isOnScreen, type Point, project } from '@/models/viewport';
 
 import { clearanceOf } from './clearance';
-import type { Gem } from './gem';
-import { choosePlace, glide, offsetOf } from './labelPlace';
-import type { Layout } from './layout';
+import { boxObstacle, type LabelContext, obstaclesFor, TOUCH_COST } from './labelObstacles';
+import { choosePlace, glide, labelBox, offsetOf } from './labelPlace';
 
-/** A new label is faint rather than unseen, since in warp its star is gone in 0.3 s. */
+/** A new label starts partly visible, since in warp its star is gone in 0.3 s. */
 const FIRST_ALPHA = 0.4;
 
 export interface Label {
@@ -32,8 +28,9 @@ export interface Label {
   readonly star: Point;
   readonly box: Box;
   readonly alpha: number;
-  /** The place beside its star that it is gliding to, and where it is now from that star. */
+  /** Which of the places around its star it is gliding to. */
   readonly place: number;
+  /** From its star to where its middle is now. */
   readonly offset: Point;
   readonly shownSec: number;
 }
@@ -46,86 +43,59 @@ export interface Labels {
 
 export const NO_LABELS: Labels = { shown: [], hidden: [] };
 
-/** What labels keep off. The covers are the panels that come and go. */
-export interface Surrounds {
-  readonly layout: Layout;
-  readonly covers: readonly Box[];
-  readonly gem: Gem | null;
-}
-
-interface Sighting {
+interface VisibleStar {
   readonly name: string;
   readonly at: Point;
   readonly distanceSq: number;
   readonly clearancePt: number;
 }
 
-function nearestInView(near: readonly NamedStar[], eye: Eye, around: Surrounds): Sighting[] {
-  const sightings: Sighting[] = [];
+function nearestInView(near: readonly NamedStar[], eye: Eye, context: LabelContext): VisibleStar[] {
+  const visible: VisibleStar[] = [];
   for (const star of near) {
     const local = toCameraFrame(star, eye.position, eye.axes);
-    const at = project(local, eye.viewport);
-    const clearancePt = at ? clearanceOf(at, around.layout, around.covers) : 0;
-    if (at && clearancePt > 0) {
-      sightings.push({ name: star.name, at, distanceSq: dot(local, local), clearancePt });
+    const at = local.z > 0 && project(local, eye.viewport);
+    if (!at || !isOnScreen(at, eye.viewport, 0)) continue;
+    const clearancePt = clearanceOf(at, context.layout, context.covers);
+    if (clearancePt > 0) {
+      visible.push({ name: star.name, at, distanceSq: dot(local, local), clearancePt });
     }
   }
-  return sightings.sort((a, b) => a.distanceSq - b.distanceSq).slice(0, MAX_LABELS);
+  return visible.sort((a, b) => a.distanceSq - b.distanceSq).slice(0, MAX_LABELS);
 }
 
-function obstaclesFor(sightings: readonly Sighting[], { layout, covers, gem }: Surrounds): Box[] {
-  return [
-    ...sightings.map(({ at }) => squareAround(at, STAR_MARK_PT)),
-    squareAround(layout.viewport.centre, BORESIGHT_RADIUS_PT),
-    ...(gem ? [squareAround(gem.at, gem.halfHeightPt + GEM.labelGapPt)] : []),
-    ...covers,
-    ...layout.panels,
-    layout.gauge,
-    layout.radar,
-  ];
-}
-
-/** Slides along the screen's sides, so that it is never cut. */
-function boxAt(star: Point, offset: Point, { width, height }: Size, area: Box): Box {
-  const x = clamp(star.x + offset.x - width / 2, area.x, area.x + area.width - width);
-  const y = clamp(star.y + offset.y - height / 2, area.y, area.y + area.height - height);
-  return { x, y, width, height };
-}
-
-/** Nearest first. */
+/** Labels the stars that are in range and in view, nearest first. */
 export function placeLabels(
   stars: readonly NamedStar[],
   eye: Eye,
-  around: Surrounds,
+  context: LabelContext,
   previous: Labels,
   elapsedSec: number,
 ): Labels {
   const near = starsWithin(stars, eye.position, LABEL_RANGE_PC);
   if (near.length === 0) return NO_LABELS;
-  const sightings = nearestInView(near, eye, around);
-  const known = [...previous.shown, ...previous.hidden];
-  const { area } = around.layout.clearView;
-  const sights = (around.gem ? [...sightings, around.gem] : sightings).map(({ at }) => at);
-  const room = {
-    area,
-    sights,
-    obstacles: sightings.length > 0 ? obstaclesFor(sightings, around) : [],
-  };
+  const visible = nearestInView(near, eye, context);
+  const known = previous.shown.concat(previous.hidden);
+  const { area } = context.layout.clearView;
+  const obstacles = visible.length > 0 ? obstaclesFor(visible, context) : [];
+  const shown: Label[] = [];
 
-  const shown = sightings.map(({ name, at, clearancePt }): Label => {
+  visible.forEach(({ name, at, clearancePt }) => {
     const last = known.find((label) => label.name === name);
     const width = name.length * LABEL_CHARACTER_PT + 2 * LABEL_PADDING_PT;
     const size = { width, height: LABEL_HEIGHT_PT };
-    const place = choosePlace(at, size, room, last?.place ?? null);
+    const place = choosePlace(at, size, area, obstacles, last?.place ?? null);
+    if (place === null) return;
     const goal = offsetOf(place, size);
-    room.obstacles.push(boxAt(at, goal, size, area));
+    obstacles.push(boxObstacle(labelBox(at, goal, size, area), TOUCH_COST.clutter));
 
     const offset =
       last && previous.shown.includes(last) ? glide(last.offset, goal, elapsedSec) : goal;
     const shownSec = last ? last.shownSec + elapsedSec : 0;
     const fadedIn = clamp(shownSec / LABEL_FADE_SEC, FIRST_ALPHA, 1);
     const alpha = fadedIn * Math.min(1, clearancePt / LABEL_EDGE_FADE_PT);
-    return { name, star: at, box: boxAt(at, offset, size, area), alpha, place, offset, shownSec };
+    const box = labelBox(at, offset, size, area);
+    shown.push({ name, star: at, box, alpha, place, offset, shownSec });
   });
 
   const isHidden = ({ name }: Label): boolean =>
