@@ -33,7 +33,7 @@ export function fieldOf({ packedStars }, capacity = MAX_SPRITES) {
   return field;
 }
 
-/** One look at the sky, and where on the screen each of its sprites lands. */
+/** Fills the field's batch for this camera, and gives each sprite's place on the screen. */
 export function look(field, camera, conditions = {}) {
   const { size = PHONE, turn = NOT_TURNING, motion = 1, exposureMag = 0 } = conditions;
   const { view } = lookAtSky(field, { exposureMag }, camera, viewportOf(size), { turn, motion }, 0);

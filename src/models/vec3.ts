@@ -47,10 +47,12 @@ export function normalize(v: Vec3): Vec3 {
 export function distanceSqToSegment(point: Vec3, start: Vec3, end: Vec3): number {
   const path = subtract(end, start);
   const offset = subtract(point, start);
-  const pathSq = dot(path, path);
+  const pathSq = path.x * path.x + path.y * path.y + path.z * path.z;
   const along = pathSq === 0 ? 0 : clamp(dot(offset, path) / pathSq, 0, 1);
-  const miss = addScaled(offset, path, -along);
-  return dot(miss, miss);
+  const x = offset.x - path.x * along;
+  const y = offset.y - path.y * along;
+  const z = offset.z - path.z * along;
+  return x * x + y * y + z * z;
 }
 
 /** The unit vector toward a place in the sky. */

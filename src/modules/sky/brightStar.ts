@@ -51,12 +51,12 @@ export function addBrightStar<Rect>(
   const insideY = centreY - (y < 0 ? -y : y);
   const insidePt = (insideX < insideY ? insideX : insideY) + EDGE_MARGIN_PT;
   if (insidePt < 0) return slot;
-  const roomPt = 2 * EDGE_MARGIN_PT + EDGE_GROWTH * insidePt;
+  const maxSizePt = 2 * EDGE_MARGIN_PT + EDGE_GROWTH * insidePt;
   const sizes = GLOWING_SIZES[(Math.sqrt(faintness) * GLOWING_STEPS) | 0]!;
   let corePt = hasStreak ? sizes.streakCorePt : sizes.corePt;
   let { glowPt } = sizes;
-  if (corePt > roomPt) corePt = roomPt;
-  if (glowPt > roomPt) glowPt = roomPt;
+  if (corePt > maxSizePt) corePt = maxSizePt;
+  if (glowPt > maxSizePt) glowPt = maxSizePt;
 
   let next = slot;
   if (corePt > 0) {

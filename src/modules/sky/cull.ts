@@ -26,7 +26,7 @@ export function cullLeaves<Rect>(index: Cell<Rect>, view: SkyView, leaves: Cell<
   const { x: bottomX, y: bottomY, z: bottomZ } = extentAcross(down, axes.forward, bottom);
   const reachGain = Math.sqrt(view.response.limit / FAINTNESS_LIMIT);
 
-  // Declared once, for the reason that the star pass gives.
+  // Declared outside the loop, which is faster in Expo Go.
   let halfX, halfY, halfZ, dx, dy, dz, depth, x, y, range;
   let count = 0;
   let cell: Cell<Rect> | null = index;

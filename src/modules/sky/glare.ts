@@ -37,7 +37,7 @@ const RAYS = GLARE_RAYS.flatMap(({ count, firstDeg, from, fullPt }) =>
     return { from, fullPt, cos: Math.cos(angle), sin: Math.sin(angle) };
   }),
 );
-const MOST_PARTS = GLARE_ROUNDS.length + RAYS.length;
+const MAX_PARTS = GLARE_ROUNDS.length + RAYS.length;
 /** No part reaches farther from its star than this, times the glare's strength. */
 const REACH_PT = Math.max(
   ...GLARE_ROUNDS.map(({ fullPt }) => fullPt / 2),
@@ -99,9 +99,9 @@ export function addGlares<Rect>(
   const { centre, focalLength } = viewport;
   const isCalm = motion < 1;
   const zoom = ((isCalm ? CALM_GLARE : 1) * focalLength) / GLARE_FOCAL_LENGTH_PT;
-  const leastSq = ((speed * GLARE_LEAST_SEC) / motion) ** 2;
+  const minDistanceSq = ((speed * GLARE_LEAST_SEC) / motion) ** 2;
   // At least half of the batch is left for the stars themselves.
-  const lastSlot = batch.pool.length / 2 - MOST_PARTS;
+  const lastSlot = batch.pool.length / 2 - MAX_PARTS;
 
   let slot = 0;
   for (const star of stars) {
@@ -109,7 +109,7 @@ export function addGlares<Rect>(
     const dy = star.y - position.y;
     const dz = star.z - position.z;
     const depth = dx * forward.x + dy * forward.y + dz * forward.z;
-    const faintness = (dx * dx + dy * dy + dz * dz + leastSq) * star.dimness;
+    const faintness = (dx * dx + dy * dy + dz * dz + minDistanceSq) * star.dimness;
     if (depth <= 0 || faintness >= GLARE_FAINTNESS || slot > lastSlot) continue;
 
     const x = (dx * across.x + dy * across.y + dz * across.z) / depth;

@@ -18,7 +18,7 @@ const REACH_GAIN = Math.sqrt(GLARE_FAINTNESS / FAINTNESS_LIMIT);
 function search<Rect>(index: Cell<Rect>, { x, y, z }: Vec3): IndexedStar<Rect>[] {
   const { abs, max, sqrt } = Math;
   const found: IndexedStar<Rect>[] = [];
-  // Declared once, for the reason that the star pass gives.
+  // Declared outside the loop, which is faster in Expo Go.
   let dx, dy, dz, range, star;
   let cell: Cell<Rect> | null = index;
   while (cell !== null) {

@@ -7,13 +7,14 @@ import { smoothstep } from '@/models/scalar';
 const CYCLE = Object.values(NEBULA_COLORS);
 
 export function nebulaColorAt(flightSec: number): Rgb {
-  const turn = Math.floor(flightSec / NEBULA_COLOR_SEC);
+  const step = Math.floor(flightSec / NEBULA_COLOR_SEC);
   const blend = smoothstep(
     NEBULA_COLOR_SEC - NEBULA_BLEND_SEC,
     NEBULA_COLOR_SEC,
-    flightSec - turn * NEBULA_COLOR_SEC,
+    flightSec - step * NEBULA_COLOR_SEC,
   );
-  const [from, to] = [CYCLE[turn % CYCLE.length]!, CYCLE[(turn + 1) % CYCLE.length]!];
+  const from = CYCLE[step % CYCLE.length]!;
+  const to = CYCLE[(step + 1) % CYCLE.length]!;
   // A straight line from teal to crimson runs through grey, so every blend bends toward blue.
   const via: Rgb = [Math.min(from[0], to[0]), Math.min(from[1], to[1]), Math.max(from[2], to[2])];
   return mixColors(mixColors(from, via, blend), mixColors(via, to, blend), blend);

@@ -14,13 +14,13 @@ import type { SpriteBatch } from './spriteBatch';
 import type { Cell } from './starIndex';
 import { starPass } from './starPass';
 
-/** The indexed stars, and the sprites of the last look at them. */
+/** The indexed stars, and the sprites that were last made from them. */
 export interface StarField<Rect = unknown> {
   readonly index: Cell<Rect>;
   readonly batch: SpriteBatch<Rect>;
 }
 
-/** What one look at the stars hands to the next. */
+/** The sky's state, carried from one frame to the next. */
 export interface Sky {
   readonly view: SkyView;
   readonly exposureMag: number;
@@ -28,11 +28,11 @@ export interface Sky {
 }
 
 /** A pass that overflows is run again with a limit that is brighter by at least this. */
-const LEAST_RETREAT_MAG = 0.05;
+const MIN_RETRY_STEP_MAG = 0.05;
 
 /**
- * The crowd limit is measured so that one pass fits. Should it not, as in a tiny window or with
- * another catalog, the faintest stars give way until one does.
+ * The crowd limit is measured so that the stars fit the batch. If they do not, as in a tiny window,
+ * the faintest are dropped until they do.
  */
 function fillBatch(
   { index, batch }: StarField,
@@ -44,7 +44,7 @@ function fillBatch(
   let { response } = view;
   let fitted = starPass(index, view, batch, firstSlot);
   while (fitted < 1) {
-    const limitMag = magnitudeOf(response.limit * fitted) - LEAST_RETREAT_MAG;
+    const limitMag = magnitudeOf(response.limit * fitted) - MIN_RETRY_STEP_MAG;
     response = responseOf(exposureMag, limitMag);
     fitted = starPass(index, { ...view, response }, batch, firstSlot);
   }
@@ -65,7 +65,7 @@ export function lookAtSky(
   const limitMag = crowdLimitMag(length(camera.position), viewport);
   const view = skyViewOf(camera, viewport, { turn, motion, exposureMag, limitMag });
   const near = nearStarsAt(index, camera.position, last?.near);
-  // Home draws from the same batch, so it is the batch that remembers, and not `last`.
+  // Home draws from the same batch, so `last` cannot tell what the batch holds.
   if (!batch.view || !isSameStillView(view, batch.view)) fillBatch(field, view, near, exposureMag);
   return { view, near, exposureMag: adaptExposure(exposureMag, batch.starCount, turn, elapsedSec) };
 }

@@ -57,7 +57,7 @@ export function skyViewOf(
     motion,
     streakPt,
     curvature: { yaw: turn.yaw * secPerPc, pitch: turn.pitch * secPerPc },
-    // A streak runs ahead of its star, so only where stars come in can one reach from off screen.
+    // A streak runs ahead of its star, so only the edges that the ship turns toward need a margin.
     edges: {
       left: -halfWidth - (turn.yaw < 0 ? streakPt : 0),
       right: halfWidth + (turn.yaw > 0 ? streakPt : 0),

@@ -57,7 +57,7 @@ export function starPass<Rect>(
   const pitchStretch = view.curvature.pitch / focalLength;
 
   // Declared once: Expo Go evaluates worklets unoptimised, and gives each block's locals a heap cell.
-  let dx, dy, dz, depth, x, y, faintness, squared, corePt, cell, nearest, mostDimness;
+  let dx, dy, dz, depth, x, y, faintness, squared, corePt, cell, nearest, maxDimness;
   let stretch, flowX, flowY, flow, length, runX, runY, trail, streak, cos, sin;
   let star: IndexedStar<Rect> | null;
 
@@ -73,8 +73,8 @@ export function starPass<Rect>(
     dz = cell.z - eyeZ;
     nearest = sqrt(dx * dx + dy * dy + dz * dz) - cell.radius;
     // A dimmer star would not show even at the leaf's nearest point.
-    mostDimness = nearest > 0 ? limit / (nearest * nearest) : Infinity;
-    for (star = cell.stars; star !== null && star.dimness < mostDimness; star = star.next) {
+    maxDimness = nearest > 0 ? limit / (nearest * nearest) : Infinity;
+    for (star = cell.stars; star !== null && star.dimness < maxDimness; star = star.next) {
       dx = star.x - eyeX;
       dy = star.y - eyeY;
       dz = star.z - eyeZ;

@@ -1,4 +1,4 @@
-// The sizes of swollen stars, as tables that spare the star pass a logarithm for each.
+// The sizes of stars that are larger than a dot, as tables, so the star pass needs no logarithm.
 
 import { GLOW_MAG, SWELL_MAG } from '@/constants/sky';
 import { DOT } from '@/constants/sprites';
