@@ -5,7 +5,7 @@ import { type Box, type Point, pointsApart } from '@/models/viewport';
 import type { Layout } from './layout';
 
 /** Negative inside the box. */
-export function pointsOutside({ x, y }: Point, box: Box): number {
+function pointsOutside({ x, y }: Point, box: Box): number {
   return Math.max(box.x - x, x - box.x - box.width, box.y - y, y - box.y - box.height);
 }
 

@@ -52,9 +52,13 @@ interface VisibleStar {
 
 function nearestInView(near: readonly NamedStar[], eye: Eye, context: LabelContext): VisibleStar[] {
   const visible: VisibleStar[] = [];
+  const { x, y, z } = eye.axes.forward;
+  const shipDepth = dot(eye.position, eye.axes.forward);
   for (const star of near) {
+    // Half of them are behind the ship, and are skipped without a call.
+    if (star.x * x + star.y * y + star.z * z <= shipDepth) continue;
     const local = toCameraFrame(star, eye.position, eye.axes);
-    const at = local.z > 0 && project(local, eye.viewport);
+    const at = project(local, eye.viewport);
     if (!at || !isOnScreen(at, eye.viewport, 0)) continue;
     const clearancePt = clearanceOf(at, context.layout, context.covers);
     if (clearancePt > 0) {
