@@ -1,9 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { SkPicture } from '@shopify/react-native-skia';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
+import { WARMUP_FRAME_MS } from '@/constants/launch';
 import { type Size, viewportOf } from '@/models/viewport';
+import { WARMUP_FRAMES } from '@/modules/game/shaderWarmup';
 import { drawStartingSky } from '@/modules/render/frame';
 
 import { useGuardedWorklet } from './useGuardedWorklet';
@@ -15,10 +18,19 @@ export function useStartingSky({ width, height }: Size): SharedValue<SkPicture> 
   const { status, stage } = useSky();
   const { picture, show } = usePicture();
 
+  // On a first launch How to Play covers Home, whose canvas then draws nothing.
+  const isShowing = useIsFocused() && status === 'ready';
+  const [warmup, setWarmup] = useState(WARMUP_FRAMES.busy);
+  useEffect(() => {
+    if (!isShowing) return;
+    const timer = setTimeout(() => setWarmup(WARMUP_FRAMES.sparse), WARMUP_FRAME_MS);
+    return () => clearTimeout(timer);
+  }, [isShowing]);
+
   const draw = useCallback(() => {
     'worklet';
-    show(drawStartingSky(stage.get()!, viewportOf({ width, height })));
-  }, [stage, show, width, height]);
+    show(drawStartingSky(stage.get()!, viewportOf({ width, height }), warmup));
+  }, [stage, show, width, height, warmup]);
   const guardedDraw = useGuardedWorklet(draw);
 
   useEffect(() => {

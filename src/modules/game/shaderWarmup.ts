@@ -16,22 +16,24 @@ const layout = layOut({
   hints: { steer: false, throttle: false },
 });
 const { viewport } = layout;
-/** Between pixels, since Skia picks other shaders for marks that line up with them. */
-const at = { x: viewport.centre.x + 0.3, y: viewport.centre.y + 0.7 };
 const flight = startFlight(0);
-const label = {
-  name: 'Vega',
-  star: at,
-  box: { x: at.x + 14, y: at.y + 14, width: 36.8, height: 18 },
-  offset: at,
-  place: 0,
-  shownSec: 0,
+
+const SPARSE_SCENE: Foreground = {
+  flight: { ...flight, radar: { ...flight.radar, isOnCourse: true } },
+  instruments: NO_INSTRUMENTS,
+  thumbs: { stick: null, throttle: 0, isThrottleHeld: false },
+  setup: { layout, settings: DEFAULT_SETTINGS, motion: 1 },
 };
 
-function everythingAt(band: RadarBand, halfHeightPt: number, alpha: number): Foreground {
+/** Skia picks a shader by a mark's size and place, so `arrival` varies both from scene to scene. */
+function busyScene(band: RadarBand, arrival: number, alpha: number): Foreground {
+  // Just under 256, rounding makes some circles into ellipses, which have shaders of their own.
+  const at = { x: 250 + arrival, y: 60 + arrival };
   const isOnCourse = band === 'near';
   const radar = { ...flight.radar, band, isOnCourse, isBehind: alpha < 1, closeness: 0.5 };
-  const gem = { at, halfHeightPt, ringPt: 1.2 * halfHeightPt, arrival: 0.25 };
+  const gem = { at, halfHeightPt: 30 * arrival, ringPt: 36 * arrival, arrival };
+  const box = { x: at.x + 14, y: at.y + 14, width: 36.8, height: 18 };
+  const label = { name: 'Vega', star: at, box, offset: at, place: 0, shownSec: 0, alpha };
   return {
     flight: { ...flight, radar, pulsePhase: 0.5, sinceCollectionSec: 0.1 },
     instruments: {
@@ -39,17 +41,26 @@ function everythingAt(band: RadarBand, halfHeightPt: number, alpha: number): For
       gem,
       pointer: { at, angleRad: 1, alpha },
       burst: burstOf(gem, viewport, 0, 1),
-      labels: { shown: [{ ...label, alpha }], hidden: [] },
+      labels: { shown: [label], hidden: [] },
       cue: { kind: CUES[1], box: layout.cuePill },
     },
-    thumbs: { stick: { origin: at, offset: { x: 9, y: 9 } }, throttle: 0.5, isThrottleHeld: true },
-    setup: { layout, settings: DEFAULT_SETTINGS, motion: 1 },
+    thumbs: { stick: { origin: at, offset: { x: -9, y: 9 } }, throttle: 0.5, isThrottleHeld: true },
+    setup: SPARSE_SCENE.setup,
   };
 }
 
-/** Between them, these need every shader that a flight does. */
-export const WARMUP_SCENES: readonly Foreground[] = [0.5, 1].flatMap((alpha) => [
-  everythingAt('far', 2, alpha),
-  everythingAt('closer', 8, alpha),
-  everythingAt('near', 20, alpha),
-]);
+/**
+ * The scenes of two frames that together need every shader that a flight does. It takes two, since
+ * Skia tessellates a frame's paths in one way when they are many, and in another when they are few.
+ */
+export const WARMUP_FRAMES = {
+  busy: [
+    busyScene('far', 0.25, 0.5),
+    busyScene('closer', 0.4, 0.5),
+    busyScene('near', 0.5, 0.5),
+    busyScene('far', 0.1, 1),
+    busyScene('closer', 0.6, 1),
+    busyScene('near', 0.7, 1),
+  ],
+  sparse: [SPARSE_SCENE],
+};

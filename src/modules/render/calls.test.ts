@@ -1,3 +1,4 @@
+import { WARMUP_FRAMES } from '@/modules/game/shaderWarmup';
 import { PORTRAIT } from '@bench/screens';
 import { thumbsAt } from '@bench/thumbs';
 import { callsOf, setupWith } from '@test/drawing';
@@ -28,7 +29,9 @@ test('Reduce Motion reaches the gem and the radar', () => {
 });
 
 test("on Home, the sky covers the shaders' warm-up", () => {
-  const calls = recordedOn(stage, (on) => drawStartingSky(on, PORTRAIT.viewport));
+  const calls = recordedOn(stage, (on) =>
+    drawStartingSky(on, PORTRAIT.viewport, WARMUP_FRAMES.busy),
+  );
   const drawn = calls.map(({ name }) => name).filter((name) => name.startsWith('draw'));
   expect(drawn).toContain('drawText');
   expect(drawn.slice(-2)).toEqual(['drawPaint', 'drawAtlas']);

@@ -98,7 +98,7 @@ describe('images', () => {
 
 test('Orion is the right way round, with Betelgeuse red-orange and Rigel blue-white', () => {
   const { viewport } = setupWith().layout;
-  const sky = pixelsOf(drawStartingSky(stage, viewport));
+  const sky = pixelsOf(drawStartingSky(stage, viewport, []));
   const [betelgeuse, rigel] = ['Betelgeuse', 'Rigel'].map((name) =>
     project(
       toCameraFrame(namedStar(name), START_CAMERA.position, axesOf(START_CAMERA.orientation)),

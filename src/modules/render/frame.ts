@@ -4,7 +4,6 @@ import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 
 import { NOT_TURNING, START_CAMERA } from '@/models/camera';
 import { isOnScreen, type Viewport } from '@/models/viewport';
-import { WARMUP_SCENES } from '@/modules/game/shaderWarmup';
 import type { Foreground, Scene } from '@/modules/game/scene';
 import { nebulaColorAt } from '@/modules/sky/nebulaClock';
 import { lookAtSky } from '@/modules/sky/sky';
@@ -39,13 +38,17 @@ export function drawScene(stage: Stage, scene: Scene): SkPicture {
   return stage.recorder.finishRecordingAsPicture();
 }
 
-/** The sky that every flight starts with. Nothing else shows. */
-export function drawStartingSky(stage: Stage, viewport: Viewport): SkPicture {
+/** The sky that every flight starts with. It covers the `warmup` scenes. */
+export function drawStartingSky(
+  stage: Stage,
+  viewport: Viewport,
+  warmup: readonly Foreground[],
+): SkPicture {
   const still = { turn: NOT_TURNING, motion: 1 };
   const { view } = lookAtSky(stage.world.starField, null, START_CAMERA, viewport, still, 0);
   const canvas = stage.recorder.beginRecording();
-  // A GPU compiles each shader at its first use. Here that is hidden, and costs no flight a frame.
-  for (const scene of WARMUP_SCENES) drawForeground(stage, canvas, scene);
+  // A GPU compiles each shader at its first use. Doing that here saves a stall in flight.
+  for (const scene of warmup) drawForeground(stage, canvas, scene);
   stage.drawNebula(canvas, view, nebulaColorAt(0));
   stage.drawStars(canvas);
   return stage.recorder.finishRecordingAsPicture();
