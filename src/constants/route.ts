@@ -9,9 +9,9 @@ export const FIRST_PRIZE = {
 export const PACE = {
   reactionSec: 0.62,
   /** The mean turn rate, as a share of the player's peak. */
-  meanTurnShare: 0.58,
-  /** The peaks that the route allows for: those of a 40 pt and a 60 pt drag. */
-  turnRadPerSec: { min: 0.48, max: 0.72 },
+  meanTurnShare: 0.56,
+  /** The peaks that the route allows for: those of drags of about 40 and 60 pt. */
+  turnRadPerSec: { min: 0.48, max: 0.75 },
   /** The ship flies on for about this long before a turn takes hold. */
   turnDelaySec: 0.42,
   /** How fast the peaks are forgotten. */
@@ -38,31 +38,31 @@ export const PLAN = {
   width: 10,
   /** From each prize it tries this many hard turns, and legs aimed at this many named stars. */
   hardTurns: 14,
-  aimedLegs: 8,
+  aimedLegs: 12,
 } as const;
 
 /** The points that a leg gains for each named star that it passes for the first time. */
 export const STAR_POINTS = {
   plain: 26,
-  bright: 40,
+  bright: 43,
   brightMag: 2.5,
   /** Each flight scales a star's points within this range, so that flights seek different stars. */
   preference: { min: 0.7, max: 1.3 },
 } as const;
 
 /** The route flies loops through the Sun. Faster flight needs wider ones. */
-export const LOOP_RADIUS = { atRestPc: 85, growthSec: 1 } as const;
+export const LOOP_RADIUS = { atRestPc: 85, growthSec: 1.1 } as const;
 
 /** The points that a leg loses. */
 export const COST = {
   /** For turning the same way as the last leg. */
-  sameTurn: { points: 19, withinDeg: 47 },
+  sameTurn: { points: 16, withinDeg: 47 },
   /** For ending more than this many loop radii from the Sun. */
-  farFromSun: { radii: 2.1, perPc: 1.5 },
+  farFromSun: { radii: 2.15, perPc: 1.3 },
   /** For ending with a view of a point that lies far above or below the Milky Way's plane. */
-  offDisc: { aheadPc: 220, freePc: 128, perPc: 0.5 },
+  offDisc: { aheadPc: 200, freePc: 125, perPc: 0.33 },
   /** For how far a loop from the leg's end would miss the Sun, and for the turn still to make. */
-  turnHome: { perPcMissed: 1.3, perRad: 48 },
+  turnHome: { perPcMissed: 1.3, perRad: 62 },
 } as const;
 
 export const GALACTIC_POLE_DEG = { rightAscension: 192.86, declination: 27.13 } as const;

@@ -28,7 +28,7 @@ test.each([
   ['sideways', LANDSCAPE],
 ])('held %s, a tour is legal, varied, in plain view and rich in named stars', (_, layout) => {
   const habits = { speed: 15, longestDragPt: 60 };
-  const tours = SEEDS.map((seed) => flyTour(seed, humanTrial(habits, seed, layout), 20));
+  const tours = SEEDS.map((seed) => flyTour(seed, humanTrial(habits, seed, layout)));
   const summary = summarise(tours);
   const starLists = tours.map(({ chases }) => starsMet(chases.at(-1).flight).map(({ id }) => id));
   expect(summary).toMatchObject({ legal: 100, inPlainView: 100, firstPass: 100 });
