@@ -4,7 +4,6 @@ import { type Cue, THIN_SKY_NOTICE } from '@/constants/cues';
 import { CUE_PILL, PILL, PILL_LINE_PT } from '@/constants/instruments';
 import { BURST_SEC } from '@/constants/prize';
 import type { Eye } from '@/models/eye';
-import type { NamedStar } from '@/models/star';
 import { length } from '@/models/vec3';
 import type { Box } from '@/models/viewport';
 import { cueShown } from '@/modules/flight/radar';

@@ -9,6 +9,7 @@ import {
   HINT,
   PAUSE_BUTTON_PT,
   PILL,
+  POINTER,
   RADAR_BACKING_MARGIN_PT,
   THUMBS_TOP,
 } from '@/constants/instruments';
@@ -20,6 +21,7 @@ import {
   type Box,
   boxAround,
   grown,
+  overlaps,
   type Point,
   type Size,
   squareAround,
@@ -114,7 +116,7 @@ export function layOut(facts: ScreenFacts): Layout {
   const { figures, pause, gauge, radar } = anchored;
 
   // Each other part takes the free place nearest to its own, the most needed first.
-  const taken = [middle, figures, pause, gauge, radar];
+  const taken = [grown(middle, -GAP_PT), figures, pause, gauge, radar];
   const place = (wanted: Box, within: Box): Box | null => {
     const box = freePlaceNear(wanted, within, taken);
     if (box) taken.push(box);
@@ -132,7 +134,7 @@ export function layOut(facts: ScreenFacts): Layout {
   const topRowBottom = Math.max(figures.y + figures.height, distancePill.y + PILL.height);
   const belowCaption = topRowBottom + CAPTION_SIZES[0].height + 2 * GAP_PT;
   const cueY = Math.max(CUE_HEIGHT * height, isWide ? 0 : belowCaption + CUE_PILL.height / 2);
-  const aboveMiddle = middle.y - GAP_PT - CUE_PILL.height / 2;
+  const aboveMiddle = middle.y - CUE_PILL.height / 2;
   const cuePill = placePill(centre.x, Math.min(cueY, aboveMiddle), CUE_PILL);
   const caption = CAPTION_SIZES.reduce<Box | null>((found, size) => {
     const x = isWide ? area.x : centre.x - size.width / 2;
@@ -149,7 +151,9 @@ export function layOut(facts: ScreenFacts): Layout {
   const throttleHint = facts.hints.throttle ? throttlePlace! : null;
 
   const panels = [figures, pause, distancePill, steerHint, throttleHint].filter((box) => !!box);
-  const instruments = [...panels, gauge, radar];
+  const obstacles = [...panels, gauge, radar, caption].filter((box) => !!box);
+  // The pointer passes outside the cue, unless the caption leaves it no gap.
+  const isCueInTheWay = caption && overlaps(grown(caption, 2 * POINTER.halfPt), cuePill);
   return {
     viewport,
     middle,
@@ -160,11 +164,7 @@ export function layOut(facts: ScreenFacts): Layout {
     steerHint,
     throttleHint,
     panels,
-    clearView: {
-      viewport,
-      area: safeArea,
-      obstacles: caption ? [...instruments, caption] : instruments,
-    },
-    rim: rimOf(centre, safeArea, instruments),
+    clearView: { viewport, area: safeArea, obstacles },
+    rim: rimOf(centre, safeArea, isCueInTheWay ? [...obstacles, cuePill] : obstacles),
   };
 }

@@ -50,11 +50,11 @@ test('wherever the prize is, the gem or a whole pointer is on the screen', () =>
 });
 
 test.each([PORTRAIT, LANDSCAPE, SPLIT])(
-  'it glides round the view, clear of every instrument',
+  'it glides round the view, clear of the instruments and the caption',
   (layout) => {
     const clear = {
       ...layout.clearView,
-      obstacles: [...layout.panels, layout.gauge, layout.radar],
+      obstacles: [...layout.panels, layout.gauge, layout.radar, layout.caption],
     };
     const track = Array.from({ length: 721 }, (_, step) => {
       const angle = (step * Math.PI) / 360;

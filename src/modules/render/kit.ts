@@ -64,13 +64,6 @@ export function smallFont(typeface: SkTypeface): SkFont {
   return font;
 }
 
-export function drawPathAt(canvas: SkCanvas, shape: SkPath, at: Point, paint: SkPaint): void {
-  canvas.save();
-  canvas.translate(at.x, at.y);
-  canvas.drawPath(shape, paint);
-  canvas.restore();
-}
-
 /** Draws through a 3×3 matrix, so that a shape that changes needs no new path. */
 export function drawTransformed(
   canvas: SkCanvas,

@@ -10,16 +10,7 @@ import { type RadarBand, type RadarReading, wholeParsecs } from '@/modules/fligh
 import type { Instruments } from '@/modules/instruments/instruments';
 import type { Layout } from '@/modules/instruments/layout';
 
-import {
-  type Art,
-  drawCentredText,
-  drawPanel,
-  drawPathAt,
-  fill,
-  path,
-  smallFont,
-  stroke,
-} from './kit';
+import { type Art, drawCentredText, drawPanel, fill, path, smallFont, stroke } from './kit';
 
 /** Signal bars at the left of the distance: one when far, and three when near. */
 const BARS = ['M11 17V14', 'M17 17V10.5', 'M23 17V7'];
@@ -73,9 +64,12 @@ export function pillsPainter({ semibold }: Art): PillsPainter {
   return (canvas, { distancePill }, radar, { cue, thinSkyNotice }) => {
     const { lit, paint } = signals[radar.band];
     drawPanel(canvas, distancePill, backing);
-    drawPathAt(canvas, allBars, distancePill, unlit);
-    drawPathAt(canvas, lit, distancePill, paint);
     const { x, y, width, height } = distancePill;
+    canvas.save();
+    canvas.translate(x, y);
+    canvas.drawPath(allBars, unlit);
+    canvas.drawPath(lit, paint);
+    canvas.restore();
     const figure = { x: x + BARS_WIDTH_PT, y, width: width - BARS_WIDTH_PT, height };
     drawCentredText(canvas, `${wholeParsecs(radar)} pc`, figure, light, font);
 

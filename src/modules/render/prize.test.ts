@@ -6,13 +6,14 @@ import { gemIn } from '@/modules/instruments/gem';
 import { PHONE, PORTRAIT } from '@bench/screens';
 import { callsOf, rasterise } from '@test/drawing';
 import { eyeOf } from '@test/eye';
-import { fromStart } from '@test/flying';
+import { flightToward, fromStart } from '@test/flying';
 
 import { burstPainter } from './burst';
 import { prizePainter } from './prize';
 
 const range = (count) => Array.from({ length: count }, (_, index) => index);
-const gemAt = (z) => gemIn(eyeOf(), fromStart({ z }), 9);
+const gemAt = (z) =>
+  gemIn(eyeOf(), { ...flightToward(fromStart({ z })), stats: { elapsedSec: 9 } }, 1);
 const drawPrize = prizePainter();
 const drawn = (z, flightSec = 0, motion = 1) =>
   rasterise(PHONE, (canvas) => drawPrize(canvas, gemAt(z), flightSec, motion));
