@@ -13,8 +13,8 @@ test('acceptance 7 and 10: two thumbs collect three prizes, which outlast a rela
   await game.open();
   await game.fly();
   await game.collect(3);
-  expect(await game.felt('chime')).toHaveLength(3);
-  expect(await game.felt('vibration')).toHaveLength(3);
+  expect(await game.feedbackLog('chime')).toHaveLength(3);
+  expect(await game.feedbackLog('vibration')).toHaveLength(3);
   await game.end();
   await expect(page.getByText('Prizes3', { exact: true }).last()).toBeVisible();
 
@@ -46,7 +46,7 @@ test('acceptance 5: full throttle brings the badge, streaks and one warp sound',
   await expect(page.getByTestId('hud-warp')).toHaveText('WARP');
   expect(await game.countPixels(isStarlight, OPEN_SKY)).toBeGreaterThan(1.5 * asPoints);
   await game.run(1500);
-  expect(await game.felt('warp')).toHaveLength(1);
+  expect(await game.feedbackLog('warp')).toHaveLength(1);
 });
 
 test('the game can be played in landscape, with Reduce Motion on', async ({ game, page }) => {

@@ -31,7 +31,9 @@ for (const [off, on, name] of [
   test(`with ${name} off, a collection has its ${on} and no ${off}`, async ({ game }) => {
     await flyAfter(game, () => toggle(game, name));
     await game.collect(1);
-    expect([(await game.felt(off)).length, (await game.felt(on)).length]).toEqual([0, 1]);
+    expect([(await game.feedbackLog(off)).length, (await game.feedbackLog(on)).length]).toEqual([
+      0, 1,
+    ]);
   });
 }
 
@@ -61,7 +63,7 @@ test('the sliders set the volume and the rate of turn', async ({ game, page }) =
     await slide(game, page, 'Steering sensitivity', 0.33, 1);
     await expect(page.getByText(/^(50%|2\.0×)$/)).toHaveCount(2);
   });
-  expect(await game.felt('ambient')).toMatchObject([{ volume: expect.closeTo(0.1) }]);
+  expect(await game.feedbackLog('ambient')).toMatchObject([{ volume: expect.closeTo(0.1) }]);
   const before = await game.radar();
   await game.steer(50, 0);
   await game.run(1000);

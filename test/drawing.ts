@@ -13,17 +13,17 @@ const typeface = (weight) =>
   );
 
 /** The real images and fonts, read from disk since Jest has no asset loader. */
-export const art = {
+export const graphics = {
   atlas: image('star-atlas'),
   nebula: image('nebula'),
   regular: typeface('400Regular'),
   semibold: typeface('600SemiBold'),
 };
 
-export const setupWith = (settings = {}, motion = 1) => ({
+export const setupWith = (settings = {}, motionScale = 1) => ({
   layout: layoutFor(),
   settings: { ...DEFAULT_SETTINGS, ...settings },
-  motion,
+  motionScale,
 });
 
 /** Draws on black with real Skia, at `density` pixels a point. `at` reads a colour, in points. */

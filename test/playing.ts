@@ -1,11 +1,11 @@
 import { advance, startGame } from '@/modules/game/advance';
-import { buildStage } from '@/modules/render/stage';
+import { buildRenderer } from '@/modules/render/renderer';
 import { realCatalog } from '@bench/catalog';
 import { thumbsAt } from '@bench/thumbs';
 
-import { art, setupWith } from './drawing';
+import { graphics, setupWith } from './drawing';
 
-export const stage = buildStage(realCatalog, art);
+export const renderer = buildRenderer(realCatalog, graphics);
 export const namedStar = (wanted) => realCatalog.namedStars.find(({ name }) => name === wanted);
 
 /** A game at this point of a flight, whose prize has long since arrived. */
@@ -18,7 +18,7 @@ export const gameWith = (flight) => ({
 export function play(start, seconds, thumbs = thumbsAt(0), setup = setupWith(), hertz = 60) {
   let game = start;
   return Array.from({ length: Math.round(seconds * hertz) }, () => {
-    const frame = advance(stage.world, game, thumbs, setup, 1 / hertz);
+    const frame = advance(renderer.world, game, thumbs, setup, 1 / hertz);
     game = frame.scene;
     return frame;
   });

@@ -1,7 +1,7 @@
 import { MAX_SPRITES } from '@/constants/sky';
 import { NOT_TURNING } from '@/models/camera';
 import { viewportOf } from '@/models/viewport';
-import { lookAtSky } from '@/modules/sky/sky';
+import { updateSky } from '@/modules/sky/sky';
 import { createBatch } from '@/modules/sky/spriteBatch';
 import { buildSprites } from '@/modules/sky/sprites';
 import { buildStarIndex } from '@/modules/sky/starIndex';
@@ -35,8 +35,15 @@ export function fieldOf({ packedStars }, capacity = MAX_SPRITES) {
 
 /** Fills the field's batch for this camera, and gives each sprite's place on the screen. */
 export function look(field, camera, conditions = {}) {
-  const { size = PHONE, turn = NOT_TURNING, motion = 1, exposureMag = 0 } = conditions;
-  const { view } = lookAtSky(field, { exposureMag }, camera, viewportOf(size), { turn, motion }, 0);
+  const { size = PHONE, turn = NOT_TURNING, motionScale = 1, exposureMag = 0 } = conditions;
+  const { view } = updateSky(
+    field,
+    { exposureMag },
+    camera,
+    viewportOf(size),
+    { turn, motionScale },
+    0,
+  );
   const drawn = field.batch.rects.map((rect, slot) => {
     const { cos, sin, x, y } = field.batch.transforms[slot];
     const [u, v] = [rect.width === rect.height ? rect.width / 2 : 0, rect.height / 2];

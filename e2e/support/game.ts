@@ -89,8 +89,8 @@ export async function gameOn(page) {
     },
 
     /** Every sound started and every vibration since the page loaded. */
-    felt: (name) =>
-      page.evaluate((wanted) => window.felt.filter((entry) => entry.name === wanted), name),
+    feedbackLog: (name) =>
+      page.evaluate((wanted) => window.feedbackLog.filter((entry) => entry.name === wanted), name),
   };
   return Object.assign(game, pilotOf(game, page));
 }

@@ -4,13 +4,13 @@ import { gameOn } from './game';
 
 /** Records each sound that starts, and each vibration. */
 function recordFeedback() {
-  window.felt = [];
+  window.feedbackLog = [];
   const { play } = HTMLMediaElement.prototype;
   HTMLMediaElement.prototype.play = function () {
-    window.felt.push({ name: /sounds\/(\w+)/.exec(this.src)[1], volume: this.volume });
+    window.feedbackLog.push({ name: /sounds\/(\w+)/.exec(this.src)[1], volume: this.volume });
     return play.call(this);
   };
-  navigator.vibrate = () => window.felt.push({ name: 'vibration' }) > 0;
+  navigator.vibrate = () => window.feedbackLog.push({ name: 'vibration' }) > 0;
 }
 
 /**

@@ -7,9 +7,9 @@ import { format, resolveConfig } from 'prettier';
 import { EXPOSURE, FAINT_LIMIT_MAG, MAX_SPRITES } from '@/constants/sky';
 import { seededRandom } from '@/models/random';
 import { type Size, viewportOf } from '@/models/viewport';
-import { breadthOf } from '@/modules/sky/crowding';
+import { skyCoverageOf } from '@/modules/sky/crowding';
 import { addGlares } from '@/modules/sky/glare';
-import { nearStarsAt } from '@/modules/sky/nearStars';
+import { glareCandidatesAt } from '@/modules/sky/glareCandidates';
 import { skyViewOf } from '@/modules/sky/skyView';
 import { createBatch } from '@/modules/sky/spriteBatch';
 import { buildSprites } from '@/modules/sky/sprites';
@@ -49,9 +49,9 @@ function affordableMag(distancePc: number, screen: Size): number {
   let limitMag = FAINT_LIMIT_MAG + exposureMag;
   for (let trial = 0; trial < VIEWS_PER_DISTANCE; trial++) {
     const { camera, turn } = crowdedFlight(random, distancePc);
-    const near = nearStarsAt(index, camera.position, undefined);
+    const near = glareCandidatesAt(index, camera.position, undefined);
     const fits = (): boolean => {
-      const view = skyViewOf(camera, viewport, { turn, exposureMag, limitMag, motion: 1 });
+      const view = skyViewOf(camera, viewport, { turn, exposureMag, limitMag, motionScale: 1 });
       return starPass(index, view, batch, addGlares(batch, near.stars, view)) === 1;
     };
     while (!fits()) limitMag -= STEP_MAG;
@@ -71,14 +71,14 @@ function limitsFor(screen: Size): number[] {
 
 async function build(): Promise<void> {
   const rows = SCREENS.map((screen) => ({
-    breadth: Number(breadthOf(screen).toFixed(3)),
+    skyCoverage: Number(skyCoverageOf(screen).toFixed(3)),
     mags: limitsFor(screen),
   }));
   const source = `// Written by \`npm run build:crowding\`. Run it after a change to the sprites.
 
     export const CROWD_DISTANCES_PC = ${JSON.stringify(DISTANCES_PC)};
 
-    /** For screens of each breadth, the faintest magnitude drawn at each distance from the Sun. */
+    /** For each screen's sky coverage, the faintest magnitude drawn at each distance from the Sun. */
     export const CROWD_LIMITS = ${JSON.stringify(rows)};`;
   writeFileSync(FILE, await format(source, { ...(await resolveConfig(FILE)), filepath: FILE }));
   console.log(`Wrote ${FILE}`);

@@ -4,7 +4,8 @@ import { createNoise3D } from 'simplex-noise';
 import { NEBULA_MAP_TEXELS } from '@/constants/nebula';
 import { seededRandom } from '@/models/random';
 import { smoothstep } from '@/models/scalar';
-import { addScaled, normalize, type Vec3 } from '@/models/vec3';
+import { addScaled, type Vec3 } from '@/models/vec3';
+import { normalize } from '@bench/poses';
 
 import { blankImage, paint } from './png';
 

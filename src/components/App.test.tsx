@@ -3,8 +3,8 @@ import '@test/phone/nativeLibraries';
 import { screen } from '@testing-library/react-native';
 import * as font from 'expo-font';
 
-import { BUNDLED_CATALOG } from '@/modules/catalog/bundledCatalog';
-import * as art from '@/modules/render/art';
+import { BUNDLED_CATALOG } from '@/modules/catalog/catalog';
+import * as graphics from '@/modules/render/graphics';
 import { player } from '@test/phone/player';
 import { settle } from '@test/phone/settle';
 import { takeOff, withSmallSky } from '@test/phone/takeOff';
@@ -27,8 +27,9 @@ describe('launching', () => {
 
   const breakCatalog = () =>
     jest.replaceProperty(BUNDLED_CATALOG, 'counts', { stars: 10, named: 3 });
-  const breakImage = () => jest.spyOn(art, 'loadArt').mockRejectedValue(new Error('Not a PNG.'));
-  const hangImage = () => jest.spyOn(art, 'loadArt').mockImplementation(hang);
+  const breakImage = () =>
+    jest.spyOn(graphics, 'loadGraphics').mockRejectedValue(new Error('Not a PNG.'));
+  const hangImage = () => jest.spyOn(graphics, 'loadGraphics').mockImplementation(hang);
   const hangCatalog = () => BUNDLED_CATALOG.read.mockImplementation(hang);
 
   test.each([
@@ -48,10 +49,12 @@ describe('launching', () => {
   });
 
   test('with an image that does not answer says so, and flies if it comes after all', async () => {
-    const loaded = await art.loadArt();
+    const loaded = await graphics.loadGraphics();
     let answer;
     muteErrors();
-    jest.spyOn(art, 'loadArt').mockReturnValue(new Promise((resolve) => (answer = resolve)));
+    jest
+      .spyOn(graphics, 'loadGraphics')
+      .mockReturnValue(new Promise((resolve) => (answer = resolve)));
     await player.launch();
     await wait(10_000);
     expect(screen.getByText(NO_GRAPHICS)).toBeOnTheScreen();

@@ -9,7 +9,7 @@ import { COLORS } from '@/constants/theme';
 import { usePreparedSound } from '@/hooks/useFeedback';
 import { LogbookContext, useOpenedLogbook, useStored } from '@/hooks/useLogbook';
 import { useMenuFonts } from '@/hooks/useMenuFonts';
-import { SkyContext, useLoadedSky } from '@/hooks/useSky';
+import { RendererContext, useLoadedRenderer } from '@/hooks/useRenderer';
 
 import { DrawingFailure } from './DrawingFailure';
 import { Navigator } from './Navigator';
@@ -17,8 +17,8 @@ import { Navigator } from './Navigator';
 const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: COLORS.background } });
 
 /** Sits inside the error boundary, so that Try Again loads the sky afresh. */
-function SkyProvider({ children }: PropsWithChildren): ReactElement {
-  return <SkyContext value={useLoadedSky()}>{children}</SkyContext>;
+function RendererProvider({ children }: PropsWithChildren): ReactElement {
+  return <RendererContext value={useLoadedRenderer()}>{children}</RendererContext>;
 }
 
 /** A component of its own, so that a change of settings renders nothing else. */
@@ -37,14 +37,14 @@ export function App(): ReactElement {
       <StatusBar style="light" />
       <SafeAreaProvider>
         <ErrorBoundary FallbackComponent={DrawingFailure} onReset={() => setRetried(true)}>
-          <SkyProvider>
+          <RendererProvider>
             {launch && areFontsSettled && (
               <LogbookContext value={launch.logbook}>
                 <SoundPreloader />
                 <Navigator isFirstLaunch={launch.isFirstLaunch && !hasRetried} />
               </LogbookContext>
             )}
-          </SkyProvider>
+          </RendererProvider>
         </ErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>

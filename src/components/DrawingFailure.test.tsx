@@ -18,7 +18,9 @@ function mockExport(path, name) {
   sharedWithUI.set(wrapper, wrapper);
   return { ...actual, [name]: wrapper };
 }
-jest.mock('@/modules/render/stage', () => mockExport('@/modules/render/stage', 'buildStage'));
+jest.mock('@/modules/render/renderer', () =>
+  mockExport('@/modules/render/renderer', 'buildRenderer'),
+);
 jest.mock('@/modules/render/frame', () => ({
   ...mockExport('@/modules/render/frame', 'drawScene'),
   drawStartingSky: mockExport('@/modules/render/frame', 'drawStartingSky').drawStartingSky,
@@ -48,7 +50,7 @@ beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
 });
 
-test.each(['buildStage', 'drawStartingSky'])(
+test.each(['buildRenderer', 'drawStartingSky'])(
   'a throw in %s ends in a message, and Try Again reaches Home',
   async (name) => {
     mockFaults[name] = () => true;

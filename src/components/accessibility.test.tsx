@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { BUNDLED_CATALOG } from '@/modules/catalog/bundledCatalog';
+import { BUNDLED_CATALOG } from '@/modules/catalog/catalog';
 import { player } from '@test/phone/player';
 import { takeOff, withSmallSky } from '@test/phone/takeOff';
 

@@ -21,7 +21,7 @@ export const WARP_BADGE = 'WARP';
 
 export const THIN_SKY_NOTICE = {
   lines: ['FEW STARS HERE', 'PRIZES LEAD HOME'],
-  /** From the Sun. */
+  /** It shows when the ship is this far from the Sun. */
   beyondPc: 340,
   width: 126,
 } as const;

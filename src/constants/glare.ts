@@ -1,18 +1,18 @@
 /** The light around a star that is close. Sizes are in points on a screen of this focal length. */
 export const GLARE_FOCAL_LENGTH_PT = 422;
 
-/** A glare starts at the first magnitude, and stops growing at the second. */
+/** The magnitudes at which a glare appears, and at which it stops growing. */
 export const GLARE_MAG = { start: 0, full: -22 } as const;
-/** Strength runs from 0 to 1 between those, as this power, so that an ordinary pass pays too. */
+/** The exponent of a glare's growth. Being under 1, it makes even an ordinary pass show. */
 export const GLARE_CURVE = 0.8;
 
-/** A star counts as no nearer than the ship flies in this time, so a fast pass is no flash. */
-export const GLARE_LEAST_SEC = 0.04;
-/** With Reduce Motion a glare is this much the size. */
-export const CALM_GLARE = 0.6;
+/** A glare stops growing when its star is this much flying time away, so a fast pass never flashes. */
+export const GLARE_MIN_SEC = 0.04;
+/** Scales a glare when Reduce Motion is on. */
+export const REDUCED_GLARE_SCALE = 0.6;
 
-/** Each part appears at a strength, and grows evenly from nothing to its full size. */
-export const GLARE_ROUNDS = [
+/** Each layer appears when the glare's strength reaches `from`, and grows evenly to `fullPt`. */
+export const GLARE_LAYERS = [
   { sprite: 'halo', from: 0, fullPt: 720, swirl: 0 },
   { sprite: 'corona', from: 0.16, fullPt: 520, swirl: 0.35 },
   { sprite: 'corona', from: 0.45, fullPt: 330, swirl: -0.5 },
@@ -27,4 +27,4 @@ export const GLARE_RAYS = [
 ] as const;
 
 /** The stars that may glare are looked up again each time that the ship has flown this far. */
-export const NEAR_SEARCH_PC = 4;
+export const GLARE_SEARCH_PC = 4;

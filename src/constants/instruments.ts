@@ -5,7 +5,7 @@ export const GAP_PT = 6;
 export const CLEAR_MIDDLE = 1 / 4;
 /** Thumbs and the hands behind them cover the screen from this far down. */
 export const THUMBS_TOP = 0.55;
-/** How far down the cue stands, where it is seen without looking away from the aim point. */
+/** The cue's place, as a share of the screen's height. It can be read there while aiming. */
 export const CUE_HEIGHT = 0.28;
 
 export const RADAR_BACKING_MARGIN_PT = 7;
@@ -16,7 +16,7 @@ export const PILL = { width: 88, height: 24 } as const;
 export const PILL_LINE_PT = 14;
 export const CUE_PILL = { width: 76, height: PILL.height + PILL_LINE_PT } as const;
 /** The throttle's track is at the right of a column that also holds the word WARP. */
-export const GAUGE = { width: 56, leastHeight: 64, trackWidth: 6, knobRadius: 8 } as const;
+export const GAUGE = { width: 56, minHeight: 64, trackWidth: 6, knobRadius: 8 } as const;
 export const HINT = { width: 88, height: 88 } as const;
 /** The room for a caption: the first of these that fits. */
 export const CAPTION_SIZES = [
@@ -25,10 +25,10 @@ export const CAPTION_SIZES = [
 ] as const;
 
 export const POINTER = {
-  /** Half the square that holds it. */
+  /** Half the side of the pointer's bounding square. */
   halfPt: 13,
-  /** The directions for which the layout measures the edge of the clear view. */
+  /** How many directions the pointer's track is measured in. */
   rays: 120,
-  /** How fast that edge may step in or out, so that the pointer glides around an instrument. */
+  /** The most that the track moves in or out from one ray to the next, so that it has no jumps. */
   maxStepPt: 22,
 } as const;

@@ -6,7 +6,7 @@ export const NEBULA_COLORS = {
   magenta: [112, 20, 104],
 } as const;
 
-/** Each colour's time, which ends with its blend into the next. */
+/** How long each colour lasts, including its blend into the next. */
 export const NEBULA_COLOR_SEC = 7;
 export const NEBULA_BLEND_SEC = 4;
 

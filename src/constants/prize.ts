@@ -4,7 +4,7 @@ export const COLLECT_PC = 1.5;
 export const RESPAWN_PC = 300;
 
 export const GEM = {
-  /** The half-height that it nears as the ship reaches it, in focal lengths. */
+  /** The limit of the gem's half-height on the screen, in focal lengths. */
   largest: 0.17,
   /** A prize that will be hit within this distance and time is drawn easing onto the ship's path. */
   easesIn: { pc: 14, sec: 4 },
@@ -18,10 +18,10 @@ export const GEM = {
 export const BURST_PARTICLES = 16;
 export const BURST_SEC = 0.8;
 export const BURST = {
-  /** The least half-height of the gem that breaks, and how far its shards fly, in focal lengths. */
-  leastSize: 0.1,
+  /** In focal lengths: the breaking gem's minimum half-height, and how far its shards fly. */
+  minSize: 0.1,
   spread: 0.42,
-  /** Each shard's share of that way, and of the gem's half-height. */
+  /** A shard's flight as a share of `spread`, and its size as a share of the gem's half-height. */
   reach: { min: 0.45, max: 1 },
   shardSize: { min: 0.22, max: 0.5 },
   spinRad: { min: -7, max: 7 },

@@ -4,12 +4,12 @@ export const RADAR_NEAR_PC = 15;
 export const PULSE_PC_PER_SEC = 50;
 export const MIN_PULSE_SEC = 0.25;
 
-/** "On course" shows below the first miss distance, and goes at the second, before a real miss. */
+/** How near to the prize a straight path must pass for "on course" to appear, and to stay. */
 export const ON_COURSE_ENTER_PC = 1.2;
 export const ON_COURSE_LEAVE_PC = 1.4;
 
-/** The jaws start to close this far outside the aim that is on course. */
-export const JAWS_OPEN_DEG = 15;
+/** The aim arcs start to close when the ship is this far from being on course. */
+export const AIM_ARCS_OPEN_DEG = 15;
 
 /** "Slow down and turn" comes on when all of `on` hold, and stays until one of `off` does. */
 export const MISS_CUE = {
@@ -23,5 +23,5 @@ export const TOO_SLOW_PC_PER_SEC = 4;
 
 /** On a screen with room for it. */
 export const RADAR_RADIUS_PT = 72;
-/** The radar grows from this radius over these screen heights. Any larger, it would hide low prizes. */
+/** A full-size radar would hide low prizes on a short screen. It shrinks between these heights. */
 export const SMALL_RADAR = { radiusPt: 38, heightPt: { min: 400, max: 560 } } as const;

@@ -1,4 +1,4 @@
-/** To the right and a little up: in plain view either way round, clear of Orion, and red. */
+/** To the right and a little up: in plain view either way up, clear of Orion, and red on the radar. */
 export const FIRST_PRIZE = {
   offCentreDeg: { min: 11.5, max: 14 },
   bearingDeg: { min: 8, max: 22 },
@@ -20,7 +20,7 @@ export const PACE = {
 } as const;
 
 export const LEG = {
-  /** A leg's least length is an even draw from the spawn range, to this power, so most are short. */
+  /** The exponent that skews each leg's minimum length toward the short end of the spawn range. */
   shortBias: 4,
   /** Under the passing distance, since no pilot flies exactly the planned line. */
   corridorPc: 4.6,

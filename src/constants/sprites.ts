@@ -5,7 +5,7 @@ export const TINTS = 12;
 /** A faint star: one size, in steps of brightness. */
 export const DOT = { levels: 32, texels: 16, sizePt: 5.2 } as const;
 
-/** The sides of the sprites that are scaled: a bright star's first two, and a near star's rest. */
+/** The sizes of the round sprites. A bright star uses `core` and `glow`, and a glare adds the others. */
 export const ROUND_TEXELS = { core: 48, glow: 96, halo: 112, corona: 126, disc: 80 } as const;
 
 /** A transform cannot stretch a sprite, so streaks and rays come in a range of lengths. */

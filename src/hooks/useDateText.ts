@@ -2,7 +2,7 @@ import { useCalendars } from 'expo-localization';
 
 import { dateText } from '@/models/format';
 
-/** A browser reports no clock setting, only the habit of its language. */
+/** A browser does not report the clock setting, so its language's default is used. */
 const languageUses24Hours = (): boolean =>
   !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
 

@@ -2,9 +2,8 @@ import { useCallback, useEffect } from 'react';
 
 import type { GameEvent } from '@/models/event';
 import type { Settings } from '@/models/settings';
-import { vibrate } from '@/modules/feedback/haptics';
+import { vibrate, FEEDBACK_BY_EVENT } from '@/modules/feedback/eventFeedback';
 import { openPlayers } from '@/modules/feedback/players';
-import { RESPONSES } from '@/modules/feedback/responses';
 import { createSound } from '@/modules/feedback/sound';
 import type { Readout } from '@/modules/game/readout';
 
@@ -42,7 +41,7 @@ export function useFeedback(
   return useCallback(
     (events) => {
       for (const event of events) {
-        const { effect, vibrates } = RESPONSES[event];
+        const { effect, vibrates } = FEEDBACK_BY_EVENT[event];
         if (effect) sound.play(effect);
         if (vibrates && hapticsOn) vibrate();
       }

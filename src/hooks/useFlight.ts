@@ -2,9 +2,9 @@ import type { SkPicture } from '@shopify/react-native-skia';
 import { useCallback, useMemo, useState } from 'react';
 import { type SharedValue, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
-import { CALM_MOTION } from '@/constants/sky';
+import { REDUCED_MOTION_SCALE } from '@/constants/sky';
 import type { GameEvent } from '@/models/event';
-import { drawSeed } from '@/models/random';
+import { nextSeed } from '@/models/random';
 import type { Size } from '@/models/viewport';
 import { startGame } from '@/modules/game/advance';
 import { FIRST_HINT, nextHint } from '@/modules/game/hint';
@@ -28,11 +28,11 @@ interface FlightView {
 }
 
 /** One flight, from a fresh seed: its controls, frames, sound and readout. */
-export function useFlight(pausing: Pause, hudSize: Size): FlightView {
+export function useFlight(pauseControl: Pause, hudSize: Size): FlightView {
   const settings = useStored('settings');
   const { size, insets } = useSteadyScreen();
-  const motion = useReducedMotion() ? CALM_MOTION : 1;
-  const [start] = useState(() => startGame(drawSeed(Math.random)));
+  const motionScale = useReducedMotion() ? REDUCED_MOTION_SCALE : 1;
+  const [start] = useState(() => startGame(nextSeed(Math.random)));
   const [readout, setReadout] = useState(() => readoutOf(start));
   const [hint, setHint] = useState(FIRST_HINT);
 
@@ -40,14 +40,14 @@ export function useFlight(pausing: Pause, hudSize: Size): FlightView {
   const throttle = !settings.tutorialSeen && hint.shown === 'throttle';
   const setup = useMemo(
     () => ({
-      layout: layOut({ size, insets, figures: hudSize, hints: { steer, throttle } }),
+      layout: layOut({ size, insets, hud: hudSize, hints: { steer, throttle } }),
       settings,
-      motion,
+      motionScale,
     }),
-    [size, insets, hudSize, steer, throttle, settings, motion],
+    [size, insets, hudSize, steer, throttle, settings, motionScale],
   );
 
-  const playFeedback = useFeedback(readout, settings, pausing);
+  const playFeedback = useFeedback(readout, settings, pauseControl);
   const onReport = useCallback(
     (next: Readout, events: readonly GameEvent[]) => {
       playFeedback(events);
@@ -58,8 +58,8 @@ export function useFlight(pausing: Pause, hudSize: Size): FlightView {
   );
 
   const flightSec = useSharedValue(0);
-  const { touchState, gestures } = useThumbs(pausing, size, flightSec);
-  useDesktopControls(touchState, pausing, size);
-  const picture = useFlightLoop({ start, setup, touchState, flightSec, pausing, onReport });
+  const { touchState, gestures } = useThumbs(pauseControl, size, flightSec);
+  useDesktopControls(touchState, pauseControl, size);
+  const picture = useFlightLoop({ start, setup, touchState, flightSec, pauseControl, onReport });
   return { picture, gestures, readout, setup };
 }

@@ -19,7 +19,7 @@ import { drawScene } from '@/modules/render/frame';
 import { useGuardedWorklet } from './useGuardedWorklet';
 import type { Pause } from './usePause';
 import { usePicture } from './usePicture';
-import { useSky } from './useSky';
+import { useRenderer } from './useRenderer';
 
 interface FlightLoop {
   readonly start: Game;
@@ -27,7 +27,7 @@ interface FlightLoop {
   readonly touchState: SharedValue<TouchState>;
   /** Each frame sets it to the time flown. */
   readonly flightSec: SharedValue<number>;
-  readonly pausing: Pause;
+  readonly pauseControl: Pause;
   /** Called ten times a second, at once for an event, and on pausing. It must be stable. */
   readonly onReport: (readout: Readout, events: readonly GameEvent[]) => void;
 }
@@ -38,10 +38,10 @@ export function useFlightLoop({
   setup,
   touchState,
   flightSec,
-  pausing: { isPaused, isPausedOnUI },
+  pauseControl: { isPaused, isPausedOnUI },
   onReport,
 }: FlightLoop): SharedValue<SkPicture> {
-  const { stage } = useSky();
+  const { renderer } = useRenderer();
   const { picture, show } = usePicture();
   const game = useSharedValue(start);
   const latestSetup = useSharedValue(setup);
@@ -51,7 +51,7 @@ export function useFlightLoop({
     (elapsedSec: number, mustReport: boolean) => {
       'worklet';
       const { scene, events } = advance(
-        stage.get()!.world,
+        renderer.get()!.world,
         game.get(),
         thumbsOf(touchState.get()),
         latestSetup.get(),
@@ -67,9 +67,9 @@ export function useFlightLoop({
         scheduleOnRN(onReport, readoutOf(scene), events);
       }
       // Drawn last, so that a prize is reported even if its frame fails to draw.
-      show(drawScene(stage.get()!, scene));
+      show(drawScene(renderer.get()!, scene));
     },
-    [stage, game, touchState, flightSec, latestSetup, reportedAtSec, show, onReport],
+    [renderer, game, touchState, flightSec, latestSetup, reportedAtSec, show, onReport],
   );
   const guardedFrame = useGuardedWorklet(runFrame);
 

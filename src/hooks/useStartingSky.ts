@@ -11,11 +11,11 @@ import { drawStartingSky } from '@/modules/render/frame';
 
 import { useGuardedWorklet } from './useGuardedWorklet';
 import { usePicture } from './usePicture';
-import { useSky } from './useSky';
+import { useRenderer } from './useRenderer';
 
 /** A still picture, blank until the catalog is loaded. */
 export function useStartingSky({ width, height }: Size): SharedValue<SkPicture> {
-  const { status, stage } = useSky();
+  const { status, renderer } = useRenderer();
   const { picture, show } = usePicture();
 
   // On a first launch How to Play covers Home, whose canvas then draws nothing.
@@ -29,8 +29,8 @@ export function useStartingSky({ width, height }: Size): SharedValue<SkPicture> 
 
   const draw = useCallback(() => {
     'worklet';
-    show(drawStartingSky(stage.get()!, viewportOf({ width, height }), warmup));
-  }, [stage, show, width, height, warmup]);
+    show(drawStartingSky(renderer.get()!, viewportOf({ width, height }), warmup));
+  }, [renderer, show, width, height, warmup]);
   const guardedDraw = useGuardedWorklet(draw);
 
   useEffect(() => {

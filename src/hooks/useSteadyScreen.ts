@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ScreenFacts } from '@/modules/instruments/layout';
+import type { LayoutInput } from '@/modules/instruments/layout';
 
-type Screen = Pick<ScreenFacts, 'size' | 'insets'>;
+type Screen = Pick<LayoutInput, 'size' | 'insets'>;
 
 const SIDES = ['top', 'right', 'bottom', 'left'] as const;
 

@@ -16,13 +16,13 @@ export function seededRandom(seed: number): Random {
   };
 }
 
-export function within(
+export function randomIn(
   { min, max }: Readonly<Record<'min' | 'max', number>>,
   random: Random,
 ): number {
   return lerp(min, max, random());
 }
 
-export function drawSeed(random: Random): number {
+export function nextSeed(random: Random): number {
   return Math.floor(random() * 0x100000000);
 }

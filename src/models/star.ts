@@ -29,7 +29,7 @@ export function starsWithin(
 ): NamedStar[] {
   const radiusSq = radiusPc * radiusPc;
   const found: NamedStar[] = [];
-  // This runs every frame, so the distance is worked out inline, with no allocation.
+  // This runs in flight, so the distance is worked out inline, with no allocation.
   for (const star of stars) {
     const dx = star.x - x;
     if (dx * dx > radiusSq) continue;

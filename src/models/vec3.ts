@@ -39,10 +39,6 @@ export function distance(a: Vec3, b: Vec3): number {
   return Math.sqrt(x * x + y * y + z * z);
 }
 
-export function normalize(v: Vec3): Vec3 {
-  return scale(v, 1 / length(v));
-}
-
 /** The squared distance from `point` to the nearest point of the segment. */
 export function distanceSqToSegment(point: Vec3, start: Vec3, end: Vec3): number {
   const path = subtract(end, start);

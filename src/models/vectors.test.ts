@@ -1,11 +1,12 @@
 import { assert, property } from 'fast-check';
 import { quat, vec3 } from 'gl-matrix';
 
+import { normalize } from '@bench/poses';
 import { orientation, vector } from '@test/arbitraries';
 
 import { fromCameraFrame, START_CAMERA, toCameraFrame } from './camera';
 import { axesOf, facing, fromRotationVector, turn } from './quat';
-import { addScaled, distance, distanceSqToSegment, dot, length, normalize, subtract } from './vec3';
+import { addScaled, distance, distanceSqToSegment, dot, length, subtract } from './vec3';
 
 const list = (value) => Object.values(value);
 const expectClose = (ours, theirs) =>
@@ -50,8 +51,11 @@ test('facing a direction looks along it, level and with north up', () => {
 test("a point returns from the camera's frame unchanged", () => {
   const axes = axesOf(START_CAMERA.orientation);
   assert(
-    property(vector(100), vector(100), (point, eye) => {
-      expectClose(fromCameraFrame(toCameraFrame(point, eye, axes), eye, axes), list(point));
+    property(vector(100), vector(100), (point, viewpoint) => {
+      expectClose(
+        fromCameraFrame(toCameraFrame(point, viewpoint, axes), viewpoint, axes),
+        list(point),
+      );
     }),
   );
 });

@@ -40,7 +40,7 @@ export function project(local: Vec3, { centre, focalLength }: Viewport): Point |
   return { x: centre.x + local.x * zoom, y: centre.y - local.y * zoom };
 }
 
-export function pointsApart(a: Point, b: Point): number {
+export function screenDistance(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
 }
 
@@ -48,7 +48,7 @@ export function isOnScreen({ x, y }: Point, { width, height }: Size, inset: numb
   return x >= inset && x <= width - inset && y >= inset && y <= height - inset;
 }
 
-export function grown({ x, y, width, height }: Box, by: number): Box {
+export function inflate({ x, y, width, height }: Box, by: number): Box {
   return { x: x - by, y: y - by, width: width + 2 * by, height: height + 2 * by };
 }
 

@@ -11,7 +11,7 @@ jest.mock('expo-font', () => ({ __esModule: true, loadAsync: async () => undefin
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('../stores').faultyStore(),
 );
-jest.mock('@/modules/render/art', () => ({
+jest.mock('@/modules/render/graphics', () => ({
   __esModule: true,
-  loadArt: async () => jest.requireActual('../drawing').art,
+  loadGraphics: async () => jest.requireActual('../drawing').graphics,
 }));

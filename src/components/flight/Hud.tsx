@@ -9,11 +9,11 @@ import { isNewBest } from '@/models/achievements';
 import type { Size } from '@/models/viewport';
 import type { Layout } from '@/modules/instruments/layout';
 
-import { Figure } from '../ui/Figure';
 import { shared } from '../ui/sharedStyles';
+import { Stat } from '../ui/Stat';
 import { Text } from '../ui/Text';
 
-import { Pinned } from './Pinned';
+import { CanvasOverlay } from './CanvasOverlay';
 import { Pulse } from './Pulse';
 
 /** Room for "100%" and "99s", so that the panel holds still. */
@@ -21,7 +21,7 @@ const MIN_WIDTH_PT = { speed: 50, time: 38 };
 
 const styles = StyleSheet.create({
   room: { alignItems: 'flex-start', height: 'auto' },
-  figures: {
+  hud: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     maxWidth: '100%',
@@ -44,14 +44,14 @@ interface Props {
   readonly isWarp: boolean;
   readonly prizes: number;
   readonly seconds: number;
-  readonly motion: number;
+  readonly motionScale: number;
   readonly onResize: (size: Size) => void;
 }
 
 /** Its props are already rounded, so it renders only when a figure on the screen changes. */
 export const Hud = memo(function Hud(props: Props): ReactElement {
-  const { layout, speedPercent, isWarp, prizes, seconds, motion, onResize } = props;
-  const { figures, pause } = layout;
+  const { layout, speedPercent, isWarp, prizes, seconds, motionScale, onResize } = props;
+  const { hud, pause } = layout;
   const { fontScale } = useWindowDimensions();
   const warpBadge = isWarp && (
     <Text variant="caption" testID="hud-warp" style={styles.warp}>
@@ -66,9 +66,9 @@ export const Hud = memo(function Hud(props: Props): ReactElement {
     </Text>
   );
   return (
-    <Pinned box={{ ...figures, width: pause.x - 2 * GAP_PT - figures.x }} style={styles.room}>
+    <CanvasOverlay box={{ ...hud, width: pause.x - 2 * GAP_PT - hud.x }} style={styles.room}>
       <View
-        style={[shared.backed, styles.figures]}
+        style={[shared.darkBacking, styles.hud]}
         onLayout={({
           nativeEvent: {
             layout: { width, height },
@@ -76,15 +76,15 @@ export const Hud = memo(function Hud(props: Props): ReactElement {
         }) => onResize({ width, height })}
       >
         <View style={{ minWidth: MIN_WIDTH_PT.speed * fontScale }}>
-          <Figure caption="Speed" badge={warpBadge} value={`${speedPercent}%`} testID="hud-speed" />
+          <Stat caption="Speed" badge={warpBadge} value={`${speedPercent}%`} testID="hud-speed" />
         </View>
-        <Pulse count={prizes} motion={motion}>
-          <Figure caption="Prizes" badge={bestBadge} value={prizes} testID="hud-prizes" />
+        <Pulse count={prizes} motionScale={motionScale}>
+          <Stat caption="Prizes" badge={bestBadge} value={prizes} testID="hud-prizes" />
         </Pulse>
         <View style={{ minWidth: MIN_WIDTH_PT.time * fontScale }}>
-          <Figure caption="Time" value={`${seconds}s`} testID="hud-time" />
+          <Stat caption="Time" value={`${seconds}s`} testID="hud-time" />
         </View>
       </View>
-    </Pinned>
+    </CanvasOverlay>
   );
 });

@@ -8,7 +8,7 @@ import { bar, Drawing } from '../ui/Drawing';
 import { shared } from '../ui/sharedStyles';
 import { GestureTouch } from '../ui/Touch';
 
-import { Pinned } from './Pinned';
+import { CanvasOverlay } from './CanvasOverlay';
 
 const ICON = [bar(-4, 0, 4, 16, COLORS.text), bar(4, 0, 4, 16, COLORS.text)];
 
@@ -24,16 +24,16 @@ interface Props {
 
 export const PauseButton = memo(function PauseButton({ box, onPress }: Props): ReactElement {
   return (
-    <Pinned box={box} style={styles.frame}>
+    <CanvasOverlay box={box} style={styles.frame}>
       <GestureTouch
         isUnguarded
         testID="pause"
         aria-label="Pause"
         onPress={onPress}
-        style={[shared.backed, styles.button, { width: box.width, height: box.height }]}
+        style={[shared.darkBacking, styles.button, { width: box.width, height: box.height }]}
       >
         <Drawing shapes={ICON} width={16} height={16} />
       </GestureTouch>
-    </Pinned>
+    </CanvasOverlay>
   );
 });

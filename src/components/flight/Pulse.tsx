@@ -20,16 +20,16 @@ const styles = StyleSheet.create({
 
 interface Props {
   readonly count: number;
-  readonly motion: number;
+  readonly motionScale: number;
   readonly children: ReactNode;
 }
 
 /** A gold frame that grows and fades around its children each time that `count` rises. */
-export function Pulse({ count, motion, children }: Props): ReactElement {
+export function Pulse({ count, motionScale, children }: Props): ReactElement {
   const pulse = {
     animationName: {
       from: { opacity: 1, transform: [{ scale: 1 }] },
-      to: { opacity: 0, transform: [{ scale: 1 + GROWTH * motion }] },
+      to: { opacity: 0, transform: [{ scale: 1 + GROWTH * motionScale }] },
     },
     animationDuration: 1000 * BURST_SEC,
   };

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
+import { describeStar } from '@/models/describeStar';
 import type { NamedStar } from '@/models/star';
-import { starFact } from '@/models/starFact';
 import type { Box } from '@/models/viewport';
 
 import { shared } from '../ui/sharedStyles';
 import { Text } from '../ui/Text';
 
-import { Pinned } from './Pinned';
+import { CanvasOverlay } from './CanvasOverlay';
 
 /** Larger text would cover the radar's cue. */
 const MAX_TEXT_SCALE = 1.2;
@@ -32,8 +32,8 @@ export function StarCaption({ box, star, others }: Props): ReactElement {
   const color = `rgb(${star.r}, ${star.g}, ${star.b})`;
   const separator = star.name.length > MAX_ONE_LINE_NAME ? ' ' : '\n';
   return (
-    <Pinned box={box} style={styles.room}>
-      <View testID="star-passed" accessible style={[shared.backed, styles.panel]}>
+    <CanvasOverlay box={box} style={styles.room}>
+      <View testID="star-passed" accessible style={[shared.darkBacking, styles.panel]}>
         <Text variant="small" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.text}>
           Passed{' '}
           <Text variant="strong" style={{ color }}>
@@ -42,9 +42,9 @@ export function StarCaption({ box, star, others }: Props): ReactElement {
           {others > 0 && `${separator}and ${others} more`}
         </Text>
         <Text variant="small" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.text}>
-          {starFact(star)}
+          {describeStar(star)}
         </Text>
       </View>
-    </Pinned>
+    </CanvasOverlay>
   );
 }

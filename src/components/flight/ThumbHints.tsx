@@ -10,7 +10,7 @@ import { chevron, Drawing, ring } from '../ui/Drawing';
 import { shared } from '../ui/sharedStyles';
 import { Text } from '../ui/Text';
 
-import { Pinned } from './Pinned';
+import { CanvasOverlay } from './CanvasOverlay';
 
 const THUMB = ring(0, 0, 10, COLORS.muted, 1.5);
 const UP = chevron(0, -17, COLORS.muted);
@@ -40,8 +40,8 @@ const styles = StyleSheet.create({
 function renderHint(box: Box, hint: typeof STEER): ReactElement {
   const isMouse = hasMouse();
   return (
-    <Pinned box={box} style={styles.hint}>
-      <View style={[shared.backed, styles.panel]}>
+    <CanvasOverlay box={box} style={styles.hint}>
+      <View style={[shared.darkBacking, styles.panel]}>
         {!isMouse && <Drawing shapes={hint.shapes} width={48} height={48} />}
         <Text variant="small" style={[styles.centred, styles.bright]}>
           {isMouse ? hint.mouseText : hint.touchText}
@@ -52,7 +52,7 @@ function renderHint(box: Box, hint: typeof STEER): ReactElement {
           </Text>
         )}
       </View>
-    </Pinned>
+    </CanvasOverlay>
   );
 }
 

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { BUNDLED_CATALOG } from '@/modules/catalog/bundledCatalog';
+import { BUNDLED_CATALOG } from '@/modules/catalog/catalog';
 import { FIXTURE_SOURCE } from '@test/catalogs';
 import { device } from '@test/phone/device';
 import { player } from '@test/phone/player';
 import { takeOff, withSmallSky } from '@test/phone/takeOff';
 
-import * as figures from '../ui/Figure';
+import * as statModule from '../ui/Stat';
 
 const caption = () => screen.queryByTestId('star-passed');
 
@@ -68,9 +68,9 @@ test('the figures render when one of them changes, and not for every readout', a
   await takeOff();
   player.drag('throttle-zone', 0, -60);
   await player.fly(0.5);
-  const Figure = jest.spyOn(figures, 'Figure');
+  const Stat = jest.spyOn(statModule, 'Stat');
   await player.fly(2);
   expect(
-    Figure.mock.calls.filter(([{ caption }]) => caption === 'Time').map(([{ value }]) => value),
+    Stat.mock.calls.filter(([{ caption }]) => caption === 'Time').map(([{ value }]) => value),
   ).toEqual(['1s', '2s']);
 });

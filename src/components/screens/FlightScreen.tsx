@@ -5,13 +5,13 @@ import { useFlight } from '@/hooks/useFlight';
 import { usePause } from '@/hooks/usePause';
 import { useSessionRecorder } from '@/hooks/useSessionRecorder';
 import { isWarp } from '@/models/camera';
-import { speedPercent } from '@/models/figures';
+import { speedPercent } from '@/models/speedPercent';
 import { radarLabel } from '@/modules/flight/radarLabel';
 
+import { CanvasOverlay } from '../flight/CanvasOverlay';
 import { Hud } from '../flight/Hud';
 import { PauseButton } from '../flight/PauseButton';
 import { PauseOverlay } from '../flight/PauseOverlay';
-import { Pinned } from '../flight/Pinned';
 import { StarCaption } from '../flight/StarCaption';
 import { ThumbHints } from '../flight/ThumbHints';
 import { ThumbZones } from '../flight/ThumbZones';
@@ -21,11 +21,11 @@ import { shared } from '../ui/sharedStyles';
 import { SkyCanvas } from '../ui/SkyCanvas';
 
 export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElement {
-  const pausing = usePause();
-  const { isPaused, pause, resume } = pausing;
+  const pauseControl = usePause();
+  const { isPaused, pause, resume } = pauseControl;
   const [hudSize, setHudSize] = useState({ width: 0, height: 0 });
-  const { picture, gestures, readout, setup } = useFlight(pausing, hudSize);
-  const { layout, motion } = setup;
+  const { picture, gestures, readout, setup } = useFlight(pauseControl, hudSize);
+  const { layout, motionScale } = setup;
   const { speed, stats, caption } = readout;
   const endSession = useSessionRecorder(stats, isPaused);
 
@@ -34,7 +34,7 @@ export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElemen
       <SkyCanvas picture={picture} />
       <ThumbZones {...gestures} />
       <ThumbHints steerHint={layout.steerHint} throttleHint={layout.throttleHint} />
-      <Pinned
+      <CanvasOverlay
         box={layout.radar}
         testID="radar"
         accessible
@@ -48,7 +48,7 @@ export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElemen
         isWarp={isWarp(speed)}
         prizes={stats.prizes}
         seconds={Math.floor(stats.elapsedSec)}
-        motion={motion}
+        motionScale={motionScale}
         onResize={setHudSize}
       />
       <PauseButton box={layout.pause} onPress={pause} />

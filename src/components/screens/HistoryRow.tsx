@@ -92,7 +92,7 @@ export const HistoryRow = memo(function HistoryRow({
         }}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={ask}
-        style={[shared.ruled, { height }]}
+        style={[shared.dividedRow, { height }]}
       >
         <HistoryRowText {...session} />
       </Touch>

@@ -38,7 +38,7 @@ export const HistoryRowSizer = memo(function HistoryRowSizer({
         onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight(layout.height)}
         style={[shared.column, styles.invisible]}
       >
-        <View style={shared.ruled}>
+        <View style={shared.dividedRow}>
           <HistoryRowText startedAt={WIDEST_DATE} prizes={prizes} durationSec={durationSec} />
         </View>
       </View>

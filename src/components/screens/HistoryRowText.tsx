@@ -17,7 +17,7 @@ export function HistoryRowText({ startedAt, prizes, durationSec }: Props): React
   const dateText = useDateText();
   return (
     <>
-      <View style={shared.pair}>
+      <View style={shared.labelAndValue}>
         <Text style={shared.shrink}>{dateText(startedAt)}</Text>
         <Text variant="strong" style={styles.prizes}>
           {prizesText(prizes)}

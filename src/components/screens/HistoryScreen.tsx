@@ -49,7 +49,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
         windowSize={SCREENS_MOUNTED}
         contentContainerStyle={shared.column}
         ListEmptyComponent={
-          <Text variant="muted" style={shared.ruled}>
+          <Text variant="muted" style={shared.dividedRow}>
             {isUnread ? MESSAGES.historyUnknown : MESSAGES.historyEmpty}
           </Text>
         }

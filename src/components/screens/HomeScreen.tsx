@@ -6,18 +6,18 @@ import { CATALOG_COUNTS } from '@/constants/catalog';
 import { APP_NAME, MESSAGES } from '@/constants/texts';
 import { SPACE } from '@/constants/theme';
 import { useStored } from '@/hooks/useLogbook';
-import { useSky } from '@/hooks/useSky';
+import { useRenderer } from '@/hooks/useRenderer';
 import { useStartingSky } from '@/hooks/useStartingSky';
 import { starsEverPassed } from '@/models/achievements';
 import { lifetimeStats } from '@/models/session';
 
 import type { ScreenProps } from '../routes';
 import { Button } from '../ui/Button';
-import { Figure } from '../ui/Figure';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
 import { shared } from '../ui/sharedStyles';
 import { SkyCanvas } from '../ui/SkyCanvas';
+import { Stat } from '../ui/Stat';
 import { StorageNotice } from '../ui/StorageNotice';
 import { Text } from '../ui/Text';
 
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const size = useSafeAreaFrame();
   const picture = useStartingSky(size);
-  const { status } = useSky();
+  const { status } = useRenderer();
   const sessions = useStored('sessions');
   const totals = useMemo(() => lifetimeStats(sessions), [sessions]);
   const starCount = useMemo(() => starsEverPassed(sessions).size, [sessions]);
@@ -54,11 +54,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             <Text variant="title" role="heading">
               {APP_NAME}
             </Text>
-            <View style={[shared.pair, shared.backed, styles.totals]}>
-              <Figure caption="Prizes" value={totals.totalPrizes} testID="total-prizes" />
-              <Figure caption="Sessions" value={totals.totalSessions} testID="total-sessions" />
-              <Figure caption="Best session" value={totals.bestPrizes} testID="best-session" />
-              <Figure
+            <View style={[shared.labelAndValue, shared.darkBacking, styles.totals]}>
+              <Stat caption="Prizes" value={totals.totalPrizes} testID="total-prizes" />
+              <Stat caption="Sessions" value={totals.totalSessions} testID="total-sessions" />
+              <Stat caption="Best session" value={totals.bestPrizes} testID="best-session" />
+              <Stat
                 caption="Named stars passed"
                 value={`${starCount} of ${CATALOG_COUNTS.named}`}
                 testID="total-stars"

@@ -6,11 +6,11 @@ import { useLogbook } from '@/hooks/useLogbook';
 
 import type { ScreenProps } from '../routes';
 import { ConfirmButton } from '../ui/ConfirmButton';
-import { Fact } from '../ui/Fact';
 import { Footer } from '../ui/Footer';
 import { Page } from '../ui/Page';
 import { Screen } from '../ui/Screen';
-import { SessionFacts } from '../ui/SessionFacts';
+import { SessionStats } from '../ui/SessionStats';
+import { StatRow } from '../ui/StatRow';
 import { Text } from '../ui/Text';
 
 import { deleteQuestion } from './deleteQuestion';
@@ -30,10 +30,10 @@ export function SessionDetailScreen({
     <Screen title="Session Detail" onBack={() => navigation.goBack()}>
       <Page>
         <View>
-          <Fact name="Started" value={dateText(session.startedAt)} />
-          <Fact name="Ended" value={dateText(session.endedAt)} />
-          <Fact name="Status" value={session.status} />
-          <SessionFacts session={session} />
+          <StatRow name="Started" value={dateText(session.startedAt)} />
+          <StatRow name="Ended" value={dateText(session.endedAt)} />
+          <StatRow name="Status" value={session.status} />
+          <SessionStats session={session} />
         </View>
         <Text variant="small">ID {session.id}</Text>
       </Page>

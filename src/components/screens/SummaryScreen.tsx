@@ -14,7 +14,7 @@ import { Footer } from '../ui/Footer';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
 import { Screen } from '../ui/Screen';
-import { SessionFacts } from '../ui/SessionFacts';
+import { SessionStats } from '../ui/SessionStats';
 import { StorageNotice } from '../ui/StorageNotice';
 import { Text } from '../ui/Text';
 
@@ -34,7 +34,7 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): Re
             New best: {prizesText(session.prizes)}
           </Text>
         )}
-        <SessionFacts session={session} newStars={earlier && starsFirstPassed(session, earlier)} />
+        <SessionStats session={session} newStars={earlier && starsFirstPassed(session, earlier)} />
       </Page>
       <Footer>
         <Button title="Fly Again" tone="primary" onPress={() => navigation.replace('Flight')} />

@@ -3,9 +3,9 @@ import type { ViewStyle } from 'react-native';
 import { BURST_PARTICLES } from '@/constants/prize';
 import { RADAR_FAR_PC, RADAR_NEAR_PC } from '@/constants/radar';
 import { COLORS, RADAR_COLORS } from '@/constants/theme';
-import { WARP_PERCENT } from '@/models/figures';
 import { RAD_PER_DEG } from '@/models/scalar';
 import type { Settings } from '@/models/settings';
+import { WARP_PERCENT } from '@/models/speedPercent';
 
 import { bar, chevron, disc, ring } from '../ui/Drawing';
 

@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: COLORS.hairline,
   },
-  // It keeps its room, so that nothing moves as the end comes into view.
+  // "More below" keeps its space when hidden, so that nothing moves at the end of the page.
   invisible: { opacity: 0 },
 });
 

@@ -5,7 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, MIN_TOUCH_PT } from '@/constants/theme';
 import { tapGuard } from '@/hooks/useTaps';
 
-import type { SliderProps } from './sliderProps';
+export interface SliderProps {
+  readonly name: string;
+  readonly value: number;
+  readonly valueText: string;
+  readonly range: { readonly min: number; readonly max: number; readonly step: number };
+  readonly onChange: (value: number) => void;
+}
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

@@ -3,7 +3,7 @@ import { type MouseEvent, type ReactElement, useRef } from 'react';
 import { COLORS, MIN_TOUCH_PT } from '@/constants/theme';
 import { tapGuard } from '@/hooks/useTaps';
 
-import type { SliderProps } from './sliderProps';
+import type { SliderProps } from './Slider';
 
 const STYLE = { height: MIN_TOUCH_PT, margin: 0, accentColor: COLORS.text };
 /** A pointer that has moved this far sideways is dragging the knob. */

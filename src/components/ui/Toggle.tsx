@@ -29,7 +29,7 @@ export function Toggle({ name, isOn, onChange }: Props): ReactElement {
       aria-label={name}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
-      style={[shared.ruled, styles.row]}
+      style={[shared.dividedRow, styles.row]}
     >
       <Text style={shared.fill}>{name}</Text>
       <View style={[styles.track, isOn && styles.trackOn]}>

@@ -13,19 +13,19 @@ export const shared = StyleSheet.create({
   },
   stack: { gap: SPACE.s },
   /** A name and its value, which take a line each when large text needs it. */
-  pair: {
+  labelAndValue: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     alignItems: 'center',
     columnGap: SPACE.m,
   },
-  ruled: {
+  dividedRow: {
     paddingVertical: SPACE.s + SPACE.xs,
     borderBottomWidth: 1,
     borderColor: COLORS.hairline,
   },
   /** Keeps text readable over the sky. */
-  backed: { backgroundColor: COLORS.backing, borderRadius: CORNER_RADIUS_PT },
+  darkBacking: { backgroundColor: COLORS.backing, borderRadius: CORNER_RADIUS_PT },
   shrink: { flexShrink: 1 },
 });

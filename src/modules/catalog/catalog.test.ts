@@ -2,8 +2,7 @@ import { length } from '@/models/vec3';
 import stars from '@assets/stars.json';
 import { FIXTURE_SOURCE } from '@test/catalogs';
 
-import { BUNDLED_CATALOG } from './bundledCatalog';
-import { loadCatalog } from './catalog';
+import { BUNDLED_CATALOG, loadCatalog } from './catalog';
 
 test('acceptance 3: the bundled catalog holds 8,920 stars, 392 of them named', async () => {
   const { catalog } = await loadCatalog(BUNDLED_CATALOG);

@@ -1,3 +1,4 @@
+import { CATALOG_COUNTS } from '@/constants/catalog';
 import { type Catalog, STAR_FIELDS } from '@/models/catalog';
 import type { NamedStar, Star } from '@/models/star';
 
@@ -10,6 +11,11 @@ export interface CatalogSource {
   readonly read: () => Promise<unknown>;
   readonly counts: Counts;
 }
+
+export const BUNDLED_CATALOG: CatalogSource = {
+  read: async () => (await import('@assets/stars.json')).default,
+  counts: CATALOG_COUNTS,
+};
 
 export type CatalogResult = { readonly catalog: Catalog } | { readonly error: unknown };
 

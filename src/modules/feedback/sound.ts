@@ -1,7 +1,7 @@
 import { EFFECT_TIMEOUT_MS } from '@/constants/audio';
 import { clamp } from '@/models/scalar';
 
-import { type Hum, humFor, type Mix } from './hum';
+import { type AmbientLevels, ambientLevelsFor, type Mix } from './ambientLevels';
 import type { OpenPlayers, Players, SoundName } from './players';
 
 export type Effect = Exclude<SoundName, 'ambient'>;
@@ -30,7 +30,7 @@ export function createSound(openPlayers: OpenPlayers): Sound {
   const listeners = new Set<() => void>();
   let opening: Promise<Players> | null = null;
   let mix: Mix | null = null;
-  let playing: Hum | null = null;
+  let playing: AmbientLevels | null = null;
 
   const onAmbientStopped = (): void => {
     if (playing) listeners.forEach((listener) => listener());
@@ -52,11 +52,11 @@ export function createSound(openPlayers: OpenPlayers): Sound {
       open();
       withPlayers(({ ambient }) => {
         if (mix !== next) return;
-        const hum = humFor(next, playing);
-        if (hum.volume !== playing?.volume) ambient.volume = hum.volume;
-        if (hum.rate !== playing?.rate) ambient.setPlaybackRate(hum.rate);
+        const levels = ambientLevelsFor(next, playing);
+        if (levels.volume !== playing?.volume) ambient.volume = levels.volume;
+        if (levels.rate !== playing?.rate) ambient.setPlaybackRate(levels.rate);
         if (!playing) ambient.play();
-        playing = hum;
+        playing = levels;
       });
     },
 

@@ -6,7 +6,13 @@ import { clamp } from '@/models/scalar';
 import type { Settings } from '@/models/settings';
 import type { Point } from '@/models/viewport';
 
-import type { Thumbs } from './thumbs';
+/** The two controls, in points on the screen. */
+export interface Thumbs {
+  /** The steering thumb, while it is down. */
+  readonly stick: { readonly origin: Point; readonly offset: Point } | null;
+  readonly throttle: number;
+  readonly isThrottleHeld: boolean;
+}
 
 export type SteeringSettings = Pick<Settings, 'sensitivity' | 'invertPitch'>;
 

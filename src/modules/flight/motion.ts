@@ -6,7 +6,7 @@ import { addScaled, scale } from '@/models/vec3';
 
 import type { Controls } from './controls';
 
-/** Flies along the heading at the middle of the step, so the path holds at any frame rate. */
+/** Flies along the heading at the middle of the step, so the path is the same at any frame rate. */
 export function moveCamera(camera: Camera, controls: Controls, stepSec: number): Camera {
   const { throttle } = controls;
   const speed = speedAt(throttle);

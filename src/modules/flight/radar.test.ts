@@ -141,7 +141,7 @@ describe('the cues', () => {
     );
   });
 
-  test('under a steady 20 pt drag, the jaws close evenly for a second before "on course"', () => {
+  test('under a steady 20 pt drag, the aim arcs close evenly for a second before "on course"', () => {
     const steps = hold(
       flightToward(fromStart({ x: 25, z: 55 })),
       controlsAt(0, { x: 20, y: 0 }),
@@ -153,12 +153,12 @@ describe('the cues', () => {
         0,
         radars.findIndex(({ isOnCourse }) => isOnCourse),
       )
-      .map(({ closeness }) => closeness)
+      .map(({ aimAccuracy }) => aimAccuracy)
       .filter(Boolean);
     expect(closing.length / 60).toBeGreaterThan(1);
     closing
       .slice(1)
-      .forEach((closeness, at) => expect(closeness - closing[at]).toBeCloseTo(0.0153, 3));
+      .forEach((aimAccuracy, at) => expect(aimAccuracy - closing[at]).toBeCloseTo(0.0153, 3));
   });
 
   test.each([

@@ -2,7 +2,7 @@
 
 import { type Cue, CUES } from '@/constants/cues';
 import {
-  JAWS_OPEN_DEG,
+  AIM_ARCS_OPEN_DEG,
   MIN_PULSE_SEC,
   MISS_CUE,
   ON_COURSE_ENTER_PC,
@@ -18,7 +18,7 @@ import { clamp, RAD_PER_DEG } from '@/models/scalar';
 import { length, type Vec3 } from '@/models/vec3';
 import type { Point } from '@/models/viewport';
 
-/** Nearer than this to dead astern, rounding would choose the side. */
+/** Within this angle of straight behind, rounding errors would flip the dot from side to side. */
 const ASTERN_RAD = 1e-4;
 
 export type RadarBand = 'far' | 'closer' | 'near';
@@ -34,7 +34,7 @@ export interface RadarReading {
   /** While this holds, flying straight collects the prize. */
   readonly isOnCourse: boolean;
   /** Rises evenly from 0 to 1 over the last degrees before the ship is on course. */
-  readonly closeness: number;
+  readonly aimAccuracy: number;
   /** The ship has overshot the prize, and has not yet turned back to it. */
   readonly hasMissed: boolean;
   /** On course, but nearly stopped. */
@@ -83,7 +83,7 @@ export function readRadar(
     band: bandAt(distancePc),
     isBehind,
     isOnCourse,
-    closeness: clamp(1 - offCourseRad / (JAWS_OPEN_DEG * RAD_PER_DEG), 0, 1),
+    aimAccuracy: clamp(1 - offCourseRad / (AIM_ARCS_OPEN_DEG * RAD_PER_DEG), 0, 1),
     hasMissed:
       !isOnCourse && hasMissed(offNoseRad, distancePc, camera.speed, !!previous?.hasMissed),
     isTooSlow: isOnCourse && camera.speed < TOO_SLOW_PC_PER_SEC,
@@ -103,7 +103,7 @@ export function cueShown(radar: RadarReading): Cue | null {
   return null;
 }
 
-/** Rounded, but never to a figure that belongs to another colour. */
+/** Rounded, but never to a distance in another colour's band. */
 export function wholeParsecs({ distancePc, band }: RadarReading): number {
   const whole = Math.round(distancePc);
   if (band === 'far') return Math.max(whole, RADAR_FAR_PC + 1);

@@ -16,7 +16,7 @@ import type { Controls } from './controls';
 import { moveCamera } from './motion';
 import { type NearbyStars, nearbyStarsAt } from './nearbyStars';
 import { advancePulse, type RadarReading, readRadar } from './radar';
-import { tally } from './tally';
+import { updateStats } from './updateStats';
 
 export interface Flight {
   readonly camera: Camera;
@@ -72,7 +72,7 @@ export function stepFlight(
     distanceSqToSegment(flight.prize.position, from, camera.position) <= COLLECT_PC * COLLECT_PC;
   const nearby = nearbyStarsAt(camera.position, namedStars, flight.nearby);
   const progress = { from, camera, elapsedSec, motionSec, collected };
-  const stats = tally(flight.stats, progress, nearby.stars);
+  const stats = updateStats(flight.stats, progress, nearby.stars);
 
   const pace = nextPace(flight.pace, camera.speed, controls.turn, motionSec);
   const context = { camera, pace, namedStars, passed: stats.namedStarsPassed, clearView };

@@ -3,7 +3,7 @@
 import { THROTTLE_TRAVEL_PT } from '@/constants/flight';
 import { clamp } from '@/models/scalar';
 
-import type { Thumbs } from './thumbs';
+import type { Thumbs } from './controls';
 import { EMPTY_ZONE, forgetMoves, recentre, type Zone } from './zone';
 
 export type ZoneName = 'steerZone' | 'throttleZone';

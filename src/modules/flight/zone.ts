@@ -2,7 +2,7 @@
 
 import { FINGER_MOVING, MIN_DRAG_PT, TAKEOVER_PT } from '@/constants/flight';
 import { clamp } from '@/models/scalar';
-import { type Point, pointsApart } from '@/models/viewport';
+import { type Point, screenDistance } from '@/models/viewport';
 
 /** A finger as the touch screen reports it. Its id may be reused once it lifts. */
 export interface Touch extends Point {
@@ -46,12 +46,12 @@ function movedTo(finger: Finger, touch: Touch): Finger {
   if (finger.isStale) return fingerAt(touch);
   const hasRested = touch.timeSec - finger.checkpoint.timeSec >= FINGER_MOVING.withinSec;
   const before = hasRested ? fingerAt({ ...finger.touch, timeSec: touch.timeSec }) : finger;
-  const isMoving = pointsApart(before.checkpoint, touch) >= FINGER_MOVING.distancePt;
+  const isMoving = screenDistance(before.checkpoint, touch) >= FINGER_MOVING.distancePt;
   return { ...before, touch, checkpoint: isMoving ? touch : before.checkpoint };
 }
 
 function moveLength({ moveStart, touch }: Finger): number {
-  return pointsApart(moveStart, touch);
+  return screenDistance(moveStart, touch);
 }
 
 function activate(finger: Finger): ActiveFinger {

@@ -1,8 +1,8 @@
 import { START_CAMERA } from '@/models/camera';
 import { facing } from '@/models/quat';
-import { normalize } from '@/models/vec3';
-import { pointsApart } from '@/models/viewport';
+import { screenDistance } from '@/models/viewport';
 import { realCatalog } from '@bench/catalog';
+import { normalize } from '@bench/poses';
 import { thumbsAt } from '@bench/thumbs';
 import { setupWith } from '@test/drawing';
 import { flightToward, fromStart } from '@test/flying';
@@ -29,7 +29,7 @@ describe('a collection', () => {
   });
 
   test('differs from the last, and is calmer with Reduce Motion', () => {
-    const flown = ({ burst }) => pointsApart(burst.shards[0].from, burst.shards[0].to);
+    const flown = ({ burst }) => screenDistance(burst.shards[0].from, burst.shards[0].to);
     expect(collect(undefined, { x: 1, z: 11 }).burst.shards[0].angleRad).not.toBe(
       collect().burst.shards[0].angleRad,
     );
@@ -109,7 +109,7 @@ describe('the sky', () => {
     const camera = { ...START_CAMERA, position: fromStart({ x: 300 }) };
     const start = gameWith(flightToward(fromStart({ x: 300, z: 60 }), camera));
     const gains = play(start, 3, thumbsAt(0), undefined, 20).map(
-      ({ scene }) => scene.sky.view.response.gain,
+      ({ scene }) => scene.sky.view.exposureCurve.gain,
     );
     expect([gains[0], gains.at(-1) < 0.5]).toEqual([1, true]);
   });

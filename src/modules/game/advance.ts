@@ -2,10 +2,10 @@
 
 import type { GameEvent } from '@/models/event';
 import { controlsFrom } from '@/modules/flight/controls';
+import type { Thumbs } from '@/modules/flight/controls';
 import { startFlight, stepFlight } from '@/modules/flight/step';
-import type { Thumbs } from '@/modules/flight/thumbs';
 import { NO_INSTRUMENTS, readInstruments } from '@/modules/instruments/instruments';
-import { lookAtSky } from '@/modules/sky/sky';
+import { updateSky } from '@/modules/sky/sky';
 
 import type { Game, Scene, Setup, World } from './scene';
 
@@ -21,22 +21,22 @@ export function advance(
   setup: Setup,
   elapsedSec: number,
 ): { scene: Scene; events: readonly GameEvent[] } {
-  const { layout, settings, motion } = setup;
+  const { layout, settings, motionScale } = setup;
   const { viewport, clearView } = layout;
   const controls = controlsFrom(thumbs, settings);
   const surroundings = { namedStars, clearView };
   const { flight, events } = stepFlight(game.flight, controls, elapsedSec, surroundings);
 
-  const conditions = { turn: controls.turn, motion };
-  const sky = lookAtSky(starField, game.sky, flight.camera, viewport, conditions, elapsedSec);
+  const conditions = { turn: controls.turn, motionScale };
+  const sky = updateSky(starField, game.sky, flight.camera, viewport, conditions, elapsedSec);
   const instruments = readInstruments(game.instruments, {
     before: game.flight,
     flight,
     elapsedSec,
-    eye: sky.view,
+    viewpoint: sky.view,
     layout,
     labelsOn: settings.labelsOn,
-    motion,
+    motionScale,
   });
   return { scene: { flight, sky, instruments, thumbs, setup }, events };
 }

@@ -1,10 +1,10 @@
 import type { Settings } from '@/models/settings';
 import type { NamedStar } from '@/models/star';
+import type { Thumbs } from '@/modules/flight/controls';
 import type { Flight } from '@/modules/flight/step';
-import type { Thumbs } from '@/modules/flight/thumbs';
 import type { Instruments } from '@/modules/instruments/instruments';
 import type { Layout } from '@/modules/instruments/layout';
-import type { Sky, StarField } from '@/modules/sky/sky';
+import type { SkyState, StarField } from '@/modules/sky/sky';
 
 /** What is the same in every flight. */
 export interface World {
@@ -12,24 +12,24 @@ export interface World {
   readonly starField: StarField;
 }
 
-/** What React decides. */
+/** What React passes to the frame. */
 export interface Setup {
   readonly layout: Layout;
   readonly settings: Settings;
   /** 1, or less with Reduce Motion. */
-  readonly motion: number;
+  readonly motionScale: number;
 }
 
 /** What one frame hands to the next. */
 export interface Game {
   readonly flight: Flight;
-  readonly sky: Sky | null;
+  readonly sky: SkyState | null;
   readonly instruments: Instruments;
 }
 
 /** All that there is to draw. */
 export interface Scene extends Game {
-  readonly sky: Sky;
+  readonly sky: SkyState;
   readonly thumbs: Thumbs;
   readonly setup: Setup;
 }

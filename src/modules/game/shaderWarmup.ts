@@ -8,11 +8,11 @@ import { layOut } from '@/modules/instruments/layout';
 
 import type { Foreground } from './scene';
 
-/** No screen is smaller, so all of it is on any screen. */
+/** The smallest screen's layout, so that nothing in it falls outside the real screen. */
 const layout = layOut({
   size: { width: 320, height: 320 },
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
-  figures: { width: 0, height: 0 },
+  hud: { width: 0, height: 0 },
   hints: { steer: false, throttle: false },
 });
 const { viewport } = layout;
@@ -22,7 +22,7 @@ const SPARSE_SCENE: Foreground = {
   flight: { ...flight, radar: { ...flight.radar, isOnCourse: true } },
   instruments: NO_INSTRUMENTS,
   thumbs: { stick: null, throttle: 0, isThrottleHeld: false },
-  setup: { layout, settings: DEFAULT_SETTINGS, motion: 1 },
+  setup: { layout, settings: DEFAULT_SETTINGS, motionScale: 1 },
 };
 
 /** Skia picks a shader by a mark's size and place, so `arrival` varies both from scene to scene. */
@@ -30,7 +30,7 @@ function busyScene(band: RadarBand, arrival: number, alpha: number): Foreground 
   // Just under 256, rounding makes some circles into ellipses, which have shaders of their own.
   const at = { x: 250 + arrival, y: 60 + arrival };
   const isOnCourse = band === 'near';
-  const radar = { ...flight.radar, band, isOnCourse, isBehind: alpha < 1, closeness: 0.5 };
+  const radar = { ...flight.radar, band, isOnCourse, isBehind: alpha < 1, aimAccuracy: 0.5 };
   const gem = { at, halfHeightPt: 30 * arrival, ringPt: 36 * arrival, arrival };
   const box = { x: at.x + 14, y: at.y + 14, width: 36.8, height: 18 };
   const label = { name: 'Vega', star: at, box, offset: at, place: 0, shownSec: 0, alpha };

@@ -1,20 +1,21 @@
 import { assert, constantFrom, property } from 'fast-check';
 
-import { isOnScreen, pointsApart } from '@/models/viewport';
+import { isOnScreen, screenDistance } from '@/models/viewport';
 import { LANDSCAPE, PORTRAIT } from '@bench/screens';
 import { between, seed } from '@test/arbitraries';
 
 import { burstOf } from './burst';
 
 const gemAt = (x, y) => ({ at: { x, y }, halfHeightPt: 60 });
-const burst = (value, motion = 1) => burstOf(gemAt(210, 400), PORTRAIT.viewport, value, motion);
-const flown = ({ shards }) => shards.map(({ from, to }) => pointsApart(from, to));
+const burst = (value, motionScale = 1) =>
+  burstOf(gemAt(210, 400), PORTRAIT.viewport, value, motionScale);
+const flown = ({ shards }) => shards.map(({ from, to }) => screenDistance(from, to));
 
 test('16 shards start inside the gem, and fly outward on every side', () => {
   assert(
     property(seed, (value) => {
       const { shards } = burst(value);
-      const out = (at) => pointsApart(at, { x: 210, y: 400 });
+      const out = (at) => screenDistance(at, { x: 210, y: 400 });
       expect(shards).toHaveLength(16);
       expect(shards.filter(({ from, to }) => out(from) > 40 || out(to) < out(from) + 50)).toEqual(
         [],

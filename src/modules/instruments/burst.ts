@@ -1,7 +1,7 @@
 'worklet';
 
 import { BURST, BURST_PARTICLES } from '@/constants/prize';
-import { seededRandom, within } from '@/models/random';
+import { seededRandom, randomIn } from '@/models/random';
 import { clamp, FULL_TURN_RAD, lerp } from '@/models/scalar';
 import type { Point, Viewport } from '@/models/viewport';
 
@@ -22,15 +22,20 @@ export interface Burst {
   /** The gem's half-height as it broke. */
   readonly sizePt: number;
   /** 1, or less with Reduce Motion. */
-  readonly motion: number;
+  readonly motionScale: number;
   readonly shards: readonly Shard[];
 }
 
 /** Breaks the gem where it was last drawn. */
-export function burstOf(gem: Gem | null, viewport: Viewport, seed: number, motion: number): Burst {
+export function burstOf(
+  gem: Gem | null,
+  viewport: Viewport,
+  seed: number,
+  motionScale: number,
+): Burst {
   const { width, height, centre, focalLength } = viewport;
   const random = seededRandom(seed);
-  const sizePt = Math.max(gem?.halfHeightPt ?? 0, BURST.leastSize * focalLength);
+  const sizePt = Math.max(gem?.halfHeightPt ?? 0, BURST.minSize * focalLength);
   // A prize that was only grazed has left the screen, and breaks at the edge that it left by.
   const { x, y } = gem?.at ?? centre;
   const origin = { x: clamp(x, sizePt, width - sizePt), y: clamp(y, sizePt, height - sizePt) };
@@ -40,7 +45,7 @@ export function burstOf(gem: Gem | null, viewport: Viewport, seed: number, motio
   const shards = Array.from({ length: BURST_PARTICLES }, (_, shard): Shard => {
     const angleRad = turnRad + (FULL_TURN_RAD * (shard + random())) / BURST_PARTICLES;
     const [cos, sin] = [Math.cos(angleRad), Math.sin(angleRad)];
-    const reach = within(BURST.reach, random);
+    const reach = randomIn(BURST.reach, random);
     // They start inside the gem's outline, which is narrower than it is tall.
     const from = {
       x: origin.x + 0.4 * sizePt * reach * cos,
@@ -52,11 +57,14 @@ export function burstOf(gem: Gem | null, viewport: Viewport, seed: number, motio
     };
     return {
       from,
-      to: { x: lerp(from.x, edge.x, reach * motion), y: lerp(from.y, edge.y, reach * motion) },
-      sizePt: sizePt * within(BURST.shardSize, random),
+      to: {
+        x: lerp(from.x, edge.x, reach * motionScale),
+        y: lerp(from.y, edge.y, reach * motionScale),
+      },
+      sizePt: sizePt * randomIn(BURST.shardSize, random),
       angleRad,
-      spinRad: motion * within(BURST.spinRad, random),
+      spinRad: motionScale * randomIn(BURST.spinRad, random),
     };
   });
-  return { origin, sizePt, motion, shards };
+  return { origin, sizePt, motionScale, shards };
 }

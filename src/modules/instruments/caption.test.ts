@@ -1,6 +1,6 @@
 import { layoutFor } from '@bench/screens';
-import { eyeOf } from '@test/eye';
 import { fromStart } from '@test/flying';
+import { viewpointOf } from '@test/viewpoint';
 
 import { advanceCaption } from './caption';
 
@@ -16,8 +16,8 @@ const [vega, maia, alcyone, atlas] = [
 function shownFor(quarters, passes, speed = 0) {
   let caption = null;
   return Array.from({ length: quarters }, (_, quarter) => {
-    const eye = { ...eyeOf(), position: fromStart({ z: (speed * quarter) / 4 }) };
-    caption = advanceCaption(caption, passes[quarter] ?? [], eye, 0.25);
+    const viewpoint = { ...viewpointOf(), position: fromStart({ z: (speed * quarter) / 4 }) };
+    caption = advanceCaption(caption, passes[quarter] ?? [], viewpoint, 0.25);
     return caption && `${caption.star.name}+${caption.others}`;
   });
 }

@@ -3,9 +3,9 @@
 import { MIN_CAPTION_SEC } from '@/constants/captions';
 import { STAR_PASSED_PC } from '@/constants/flight';
 import { toCameraFrame } from '@/models/camera';
-import type { Eye } from '@/models/eye';
 import type { NamedStar } from '@/models/star';
 import { length } from '@/models/vec3';
+import type { Viewpoint } from '@/models/viewpoint';
 
 /** Names a star just passed. */
 export interface Caption {
@@ -17,14 +17,14 @@ export interface Caption {
   readonly waiting: readonly NamedStar[];
 }
 
-function isCloseAhead(star: NamedStar, { position, axes }: Eye): boolean {
+function isCloseAhead(star: NamedStar, { position, axes }: Viewpoint): boolean {
   const local = toCameraFrame(star, position, axes);
   return local.z > 0 && length(local) <= STAR_PASSED_PC;
 }
 
 /** Names the brightest of the stars still close ahead, or of them all if none is. */
-function captionFor(stars: readonly NamedStar[], eye: Eye): Caption {
-  const ahead = stars.filter((star) => isCloseAhead(star, eye));
+function captionFor(stars: readonly NamedStar[], viewpoint: Viewpoint): Caption {
+  const ahead = stars.filter((star) => isCloseAhead(star, viewpoint));
   const candidates = ahead.length > 0 ? ahead : stars;
   const star = candidates.reduce((best, other) => (other.mag < best.mag ? other : best));
   return { star, others: stars.length - 1, ageSec: 0, waiting: [] };
@@ -37,14 +37,14 @@ function captionFor(stars: readonly NamedStar[], eye: Eye): Caption {
 export function advanceCaption(
   last: Caption | null,
   passed: readonly NamedStar[],
-  eye: Eye,
+  viewpoint: Viewpoint,
   elapsedSec: number,
 ): Caption | null {
   const waiting = last ? [...last.waiting, ...passed] : passed;
   if (last) {
     const ageSec = last.ageSec + elapsedSec;
-    if (ageSec < MIN_CAPTION_SEC || isCloseAhead(last.star, eye))
+    if (ageSec < MIN_CAPTION_SEC || isCloseAhead(last.star, viewpoint))
       return { ...last, ageSec, waiting };
   }
-  return waiting.length > 0 ? captionFor(waiting, eye) : null;
+  return waiting.length > 0 ? captionFor(waiting, viewpoint) : null;
 }

@@ -1,6 +1,6 @@
 'worklet';
 
-import { type Box, type Point, pointsApart } from '@/models/viewport';
+import { type Box, type Point, screenDistance } from '@/models/viewport';
 
 import type { Layout } from './layout';
 
@@ -15,7 +15,7 @@ function pointsOutside({ x, y }: Point, box: Box): number {
  */
 export function clearanceOf(at: Point, layout: Layout, covers: readonly Box[]): number {
   const { radar, radarCentre, panels, clearView } = layout;
-  const outsideRadar = pointsApart(at, radarCentre) - radar.width / 2;
+  const outsideRadar = screenDistance(at, radarCentre) - radar.width / 2;
   let clearancePt = Math.min(outsideRadar, -pointsOutside(at, clearView.area));
   for (const box of panels) clearancePt = Math.min(clearancePt, pointsOutside(at, box));
   for (const box of covers) clearancePt = Math.min(clearancePt, pointsOutside(at, box));

@@ -1,6 +1,6 @@
 import { GAP_PT } from '@/constants/instruments';
 import { isInPlainView } from '@/models/clearView';
-import { type Box, grown, pointsApart } from '@/models/viewport';
+import { type Box, inflate, screenDistance } from '@/models/viewport';
 
 /** Rounding must not make a box that was put beside another overlap it. */
 const SLACK_PT = 0.01;
@@ -8,8 +8,8 @@ const SLACK_PT = 0.01;
 /** The place nearest to `wanted` that is inside `area` and a gap away from all that is taken. */
 export function freePlaceNear(wanted: Box, area: Box, taken: readonly Box[]): Box | null {
   const { width, height } = wanted;
-  const spaced = taken.map((box) => grown(box, GAP_PT));
-  // The nearest place is the wanted one, or touches something across or down.
+  const spaced = taken.map((box) => inflate(box, GAP_PT));
+  // On each axis, the nearest free place is either as wanted, or against an edge or another box.
   const lefts = [wanted.x, area.x, area.x + area.width - width];
   const tops = [wanted.y, area.y, area.y + area.height - height];
   for (const box of spaced) {
@@ -21,8 +21,8 @@ export function freePlaceNear(wanted: Box, area: Box, taken: readonly Box[]): Bo
   for (const x of lefts) {
     for (const y of tops) {
       const place = { x, y, width, height };
-      if (best && pointsApart(place, wanted) >= pointsApart(best, wanted)) continue;
-      if (isInPlainView(grown(place, -SLACK_PT), { area, obstacles: spaced })) best = place;
+      if (best && screenDistance(place, wanted) >= screenDistance(best, wanted)) continue;
+      if (isInPlainView(inflate(place, -SLACK_PT), { area, obstacles: spaced })) best = place;
     }
   }
   return best;

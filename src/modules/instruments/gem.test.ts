@@ -1,17 +1,17 @@
 import { assert, constantFrom, pre, property } from 'fast-check';
 
-import { pointsApart } from '@/models/viewport';
+import { screenDistance } from '@/models/viewport';
 import { LANDSCAPE, PORTRAIT } from '@bench/screens';
 import { controlsAt } from '@bench/thumbs';
 import { between, camera } from '@test/arbitraries';
-import { eyeOf } from '@test/eye';
 import { flightToward, flownFor, fromStart, hold, seenFrom } from '@test/flying';
+import { viewpointOf } from '@test/viewpoint';
 
 import { gemIn } from './gem';
 import { NO_INSTRUMENTS, readInstruments } from './instruments';
 
 const aged = (flight, sec = 9) => ({ ...flight, stats: { ...flight.stats, elapsedSec: sec } });
-const gemOf = (flight, ageSec) => gemIn(eyeOf(flight.camera), aged(flight, ageSec), 1);
+const gemOf = (flight, ageSec) => gemIn(viewpointOf(flight.camera), aged(flight, ageSec), 1);
 
 /** Every frame of holding each of the controls for its seconds, until the prize is collected. */
 function framesOf(local, moves, layout = PORTRAIT) {
@@ -19,8 +19,8 @@ function framesOf(local, moves, layout = PORTRAIT) {
   for (const [controls, seconds] of moves) {
     for (const { flight } of hold(frames.at(-1).flight, controls, seconds)) {
       const last = frames.at(-1);
-      const eye = eyeOf(flight.camera, layout);
-      const step = { before: last.flight, flight, elapsedSec: 1 / 60, eye, layout };
+      const viewpoint = viewpointOf(flight.camera, layout);
+      const step = { before: last.flight, flight, elapsedSec: 1 / 60, viewpoint, layout };
       frames.push({ flight, ...readInstruments(last, step) });
     }
   }
@@ -33,7 +33,7 @@ test("with the aim point inside the gem's ring, letting go collects", () => {
     property(camera(300), miss, miss, between(1.6, 80), (from, x, y, z) => {
       const flight = flightToward(seenFrom(from, { x, y, z }), from);
       const { at, ringPt } = gemOf(flight);
-      pre(pointsApart(at, PORTRAIT.viewport.centre) < ringPt);
+      pre(screenDistance(at, PORTRAIT.viewport.centre) < ringPt);
       expect(flownFor(flight, controlsAt(1), 1.7, { hertz: 20 }).stats.prizes).toBeGreaterThan(0);
     }),
     { numRuns: 300 },
@@ -61,11 +61,11 @@ test.each([
     ]).slice(72);
     const shares = frames.map(({ gemOffsetShare }) => gemOffsetShare);
     const releaseFrames = shares.indexOf(1) - shares.lastIndexOf(Math.min(...shares));
-    const steps = frames.slice(1).map(({ gem }, at) => pointsApart(gem.at, frames[at].gem.at));
+    const steps = frames.slice(1).map(({ gem }, at) => screenDistance(gem.at, frames[at].gem.at));
     expect(releaseFrames / 60).toBeGreaterThanOrEqual(0.3);
     expect(Math.max(...steps)).toBeLessThan(12);
     for (const { gem } of frames.filter(({ flight }) => !flight.radar.isOnCourse)) {
-      expect(pointsApart(gem.at, PORTRAIT.viewport.centre)).toBeGreaterThan(gem.ringPt);
+      expect(screenDistance(gem.at, PORTRAIT.viewport.centre)).toBeGreaterThan(gem.ringPt);
     }
   },
 );
@@ -79,11 +79,11 @@ test('on course, it comes into the middle of the view with no jump, growing all 
       (pc, side, layout) => {
         const local = { x: pc * Math.cos(side), y: pc * Math.sin(side), z: 20 };
         const gems = framesOf(local, [[controlsAt(0.55), 1.4]], layout).map(({ gem }) => gem);
-        const offCentre = gems.map(({ at }) => pointsApart(at, layout.viewport.centre));
+        const offCentre = gems.map(({ at }) => screenDistance(at, layout.viewport.centre));
         expect(Math.max(...offCentre)).toBeLessThan(390 / 6);
         expect(offCentre.at(-1)).toBeLessThan(15);
         gems.slice(1).forEach((gem, at) => {
-          expect(pointsApart(gem.at, gems[at].at)).toBeLessThan(3);
+          expect(screenDistance(gem.at, gems[at].at)).toBeLessThan(3);
           expect(gem.halfHeightPt).toBeGreaterThan(gems[at].halfHeightPt);
         });
         expect(gems.at(-1).halfHeightPt).toBeLessThan(72);

@@ -3,8 +3,8 @@
 import { COLLECT_PC, GEM } from '@/constants/prize';
 import { ON_COURSE_LEAVE_PC } from '@/constants/radar';
 import { toCameraFrame } from '@/models/camera';
-import type { Eye } from '@/models/eye';
 import { clamp, smoothstep } from '@/models/scalar';
+import type { Viewpoint } from '@/models/viewpoint';
 import { type Point, project } from '@/models/viewport';
 import type { Flight } from '@/modules/flight/step';
 
@@ -12,7 +12,7 @@ import type { Flight } from '@/modules/flight/step';
 export interface Gem {
   readonly at: Point;
   readonly halfHeightPt: number;
-  /** To its outer edge. With the aim point inside this ring, flying straight collects. */
+  /** The ring's outer radius. With the aim point inside the ring, flying straight collects. */
   readonly ringPt: number;
   /** From 0 when it spawns to 1 once it has arrived. */
   readonly arrival: number;
@@ -35,7 +35,7 @@ export function nextGemOffsetShare(last: number, before: Flight, flight: Flight)
 
 /** Null while the prize is behind. */
 export function gemIn(
-  { position, axes, viewport }: Eye,
+  { position, axes, viewport }: Viewpoint,
   { prize, radar, stats }: Flight,
   offsetShare: number,
 ): Gem | null {
@@ -46,7 +46,7 @@ export function gemIn(
   const arrival = clamp(ageSec / GEM.arrivalSec, 0, 1);
   const grown = 1 - (1 - arrival) ** 3;
   const radiusPt = (grown * ON_COURSE_LEAVE_PC * viewport.focalLength) / radar.distancePc;
-  // It fills its ring from afar, and levels off so that it never fills the screen.
+  // A distant gem fills its ring. A near one stops growing, so that it never fills the screen.
   const largestPt = GEM.largest * viewport.focalLength;
   const halfHeightPt = (radiusPt * largestPt) / (radiusPt + largestPt);
   // While the gem slides back, a full-size ring would hold the aim point and promise a hit.

@@ -3,8 +3,8 @@
 import { type Cue, THIN_SKY_NOTICE } from '@/constants/cues';
 import { CUE_PILL, PILL, PILL_LINE_PT } from '@/constants/instruments';
 import { BURST_SEC } from '@/constants/prize';
-import type { Eye } from '@/models/eye';
 import { length } from '@/models/vec3';
+import type { Viewpoint } from '@/models/viewpoint';
 import type { Box } from '@/models/viewport';
 import { cueShown } from '@/modules/flight/radar';
 import type { Flight } from '@/modules/flight/step';
@@ -44,21 +44,24 @@ export interface Step {
   readonly before: Flight;
   readonly flight: Flight;
   readonly elapsedSec: number;
-  readonly eye: Eye;
+  readonly viewpoint: Viewpoint;
   readonly layout: Layout;
   readonly labelsOn: boolean;
-  readonly motion: number;
+  readonly motionScale: number;
 }
 
-function burstAfter(last: Instruments, { before, flight, eye, motion }: Step): Burst | null {
+function burstAfter(
+  last: Instruments,
+  { before, flight, viewpoint, motionScale }: Step,
+): Burst | null {
   if (flight.stats.prizes > before.stats.prizes) {
-    return burstOf(last.gem, eye.viewport, before.prize.position.x * 1e6, motion);
+    return burstOf(last.gem, viewpoint.viewport, before.prize.position.x * 1e6, motionScale);
   }
   return flight.sinceCollectionSec < BURST_SEC ? last.burst : null;
 }
 
 function captionAfter(last: Caption | null, step: Step): Caption | null {
-  const { before, flight, labelsOn, layout, eye, elapsedSec } = step;
+  const { before, flight, labelsOn, layout, viewpoint, elapsedSec } = step;
   if (!layout.caption || !labelsOn) return null;
   const names = flight.stats.namedStarsPassed;
   const known = before.stats.namedStarsPassed.length;
@@ -66,7 +69,7 @@ function captionAfter(last: Caption | null, step: Step): Caption | null {
     names.length > known
       ? flight.nearby!.stars.filter(({ name }) => names.includes(name, known))
       : [];
-  return advanceCaption(last, passed, eye, elapsedSec);
+  return advanceCaption(last, passed, viewpoint, elapsedSec);
 }
 
 /** A pill with these lines, at the top centre of `place`. */
@@ -82,10 +85,10 @@ function thinSkyNoticeOf({ flight, layout }: Step): Box | null {
 }
 
 export function readInstruments(last: Instruments, step: Step): Instruments {
-  const { before, flight, eye, layout, labelsOn, elapsedSec } = step;
+  const { before, flight, viewpoint, layout, labelsOn, elapsedSec } = step;
   const namedStars = labelsOn ? flight.nearby!.stars : [];
   const gemOffsetShare = nextGemOffsetShare(last.gemOffsetShare, before, flight);
-  const gem = gemIn(eye, flight, gemOffsetShare);
+  const gem = gemIn(viewpoint, flight, gemOffsetShare);
   const caption = captionAfter(last.caption, step);
   const kind = cueShown(flight.radar);
   const cue = kind && { kind, box: pillIn(layout.cuePill, CUE_PILL.width, kind.lines) };
@@ -99,7 +102,7 @@ export function readInstruments(last: Instruments, step: Step): Instruments {
     gemOffsetShare,
     pointer: pointerTo(flight.radar.dot, gem, layout, overGem),
     burst: burstAfter(last, step),
-    labels: placeLabels(namedStars, eye, { layout, covers, gem }, last.labels, elapsedSec),
+    labels: placeLabels(namedStars, viewpoint, { layout, covers, gem }, last.labels, elapsedSec),
     caption,
     cue,
     thinSkyNotice,

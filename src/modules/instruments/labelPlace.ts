@@ -2,7 +2,7 @@
 
 import { LABEL_GAPS_PT, LABEL_GLIDE, LABEL_SLACK_PT } from '@/constants/labels';
 import { clamp, lerp } from '@/models/scalar';
-import { type Box, type Point, pointsApart, type Size } from '@/models/viewport';
+import { type Box, type Point, screenDistance, type Size } from '@/models/viewport';
 
 import { type Obstacle, obstacleCost } from './labelObstacles';
 
@@ -68,7 +68,7 @@ export function choosePlace(
     let cost: number = PLACES[place]!.gapPt;
     if (cost >= bestCost) continue;
     const offset = offsetOf(place, size);
-    if (from) cost += GLIDE_COST * pointsApart(from, offset);
+    if (from) cost += GLIDE_COST * screenDistance(from, offset);
     if (cost >= bestCost) continue;
     cost += costAt(offset, inReach, true);
     if (cost >= bestCost) continue;
@@ -79,7 +79,7 @@ export function choosePlace(
 }
 
 export function glide(from: Point, to: Point, elapsedSec: number): Point {
-  const remainingPt = pointsApart(from, to);
+  const remainingPt = screenDistance(from, to);
   if (remainingPt === 0) return to;
   const eased = 1 - Math.exp(-LABEL_GLIDE.perSec * elapsedSec);
   const share = Math.min(eased, (LABEL_GLIDE.maxPtPerSec * elapsedSec) / remainingPt);

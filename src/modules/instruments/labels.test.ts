@@ -2,18 +2,17 @@ import { START_CAMERA } from '@/models/camera';
 import { facing, fromRotationVector, turn } from '@/models/quat';
 import { seededRandom } from '@/models/random';
 import { clamp, lerp } from '@/models/scalar';
-import { normalize } from '@/models/vec3';
-import { contains, grown, overlaps, pointsApart, squareAround } from '@/models/viewport';
+import { contains, inflate, overlaps, screenDistance, squareAround } from '@/models/viewport';
 import { moveCamera } from '@/modules/flight/motion';
 import { startGame } from '@/modules/game/advance';
 import { realCatalog } from '@bench/catalog';
-import { randomPose } from '@bench/poses';
+import { normalize, randomPose } from '@bench/poses';
 import { LANDSCAPE, layoutFor, PORTRAIT } from '@bench/screens';
 import { controlsAt, thumbsAt } from '@bench/thumbs';
 import { setupWith } from '@test/drawing';
-import { eyeOf } from '@test/eye';
 import { flightToward, fromStart, seenFrom } from '@test/flying';
 import { gameWith, namedStar, play } from '@test/playing';
+import { viewpointOf } from '@test/viewpoint';
 
 import { NO_LABELS, placeLabels } from './labels';
 
@@ -22,7 +21,7 @@ const names = ({ shown }) => shown.map(({ name }) => name);
 
 function place(stars, { from = START_CAMERA, last = NO_LABELS, ...around } = {}) {
   const { layout = PORTRAIT, covers = [], gem = null } = around;
-  return placeLabels(stars, eyeOf(from, layout), { layout, covers, gem }, last, 1 / 60);
+  return placeLabels(stars, viewpointOf(from, layout), { layout, covers, gem }, last, 1 / 60);
 }
 
 /** The labels in each frame of turning on the spot, with this drag for each frame. */
@@ -89,9 +88,9 @@ describe.each([
           x: lerp(x, endX, at / 50),
           y: lerp(y, endY, at / 50),
         }))
-          .filter((at) => pointsApart(at, { x, y }) > 12)
+          .filter((at) => screenDistance(at, { x, y }) > 12)
           .map((at) => squareAround(at, 0));
-        return [grown(box, -0.01), ...line].some((part) =>
+        return [inflate(box, -0.01), ...line].some((part) =>
           boxes.some((other) => overlaps(part, other)),
         );
       }),
@@ -150,7 +149,10 @@ test.each([PORTRAIT, LANDSCAPE])(
     const instruments = [...layout.panels, layout.gauge];
     const { radarCentre: centre, radar } = layout;
     const touchesRadar = ({ x, y, width, height }) =>
-      pointsApart(centre, { x: clamp(centre.x, x, x + width), y: clamp(centre.y, y, y + height) }) <
+      screenDistance(centre, {
+        x: clamp(centre.x, x, x + width),
+        y: clamp(centre.y, y, y + height),
+      }) <
       radar.width / 2;
     const random = seededRandom(1);
     const touches = Array.from({ length: 1000 }, () => {
@@ -193,7 +195,7 @@ test('a label that must move glides there, at full strength', () => {
   const labels = frames.flat();
   expect(new Set(labels.map((label) => label.place)).size).toBeGreaterThan(1);
   labels.slice(1).forEach((label, at) => {
-    expect(pointsApart(label.box, labels[at].box)).toBeLessThan(20);
+    expect(screenDistance(label.box, labels[at].box)).toBeLessThan(20);
     expect(label.alpha).toBeGreaterThanOrEqual(labels[at].alpha);
   });
   expect([labels[0].alpha < 1, labels.at(-1).alpha]).toEqual([true, 1]);

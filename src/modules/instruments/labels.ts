@@ -10,10 +10,10 @@ import {
   MAX_LABELS,
 } from '@/constants/labels';
 import { toCameraFrame } from '@/models/camera';
-import type { Eye } from '@/models/eye';
 import { clamp } from '@/models/scalar';
 import { type NamedStar, starsWithin } from '@/models/star';
 import { dot } from '@/models/vec3';
+import type { Viewpoint } from '@/models/viewpoint';
 import { type Box, isOnScreen, type Point, project } from '@/models/viewport';
 
 import { clearanceOf } from './clearance';
@@ -50,16 +50,20 @@ interface VisibleStar {
   readonly clearancePt: number;
 }
 
-function nearestInView(near: readonly NamedStar[], eye: Eye, context: LabelContext): VisibleStar[] {
+function nearestInView(
+  near: readonly NamedStar[],
+  viewpoint: Viewpoint,
+  context: LabelContext,
+): VisibleStar[] {
   const visible: VisibleStar[] = [];
-  const { x, y, z } = eye.axes.forward;
-  const shipDepth = dot(eye.position, eye.axes.forward);
+  const { x, y, z } = viewpoint.axes.forward;
+  const shipDepth = dot(viewpoint.position, viewpoint.axes.forward);
   for (const star of near) {
     // Half of them are behind the ship, and are skipped without a call.
     if (star.x * x + star.y * y + star.z * z <= shipDepth) continue;
-    const local = toCameraFrame(star, eye.position, eye.axes);
-    const at = project(local, eye.viewport);
-    if (!at || !isOnScreen(at, eye.viewport, 0)) continue;
+    const local = toCameraFrame(star, viewpoint.position, viewpoint.axes);
+    const at = project(local, viewpoint.viewport);
+    if (!at || !isOnScreen(at, viewpoint.viewport, 0)) continue;
     const clearancePt = clearanceOf(at, context.layout, context.covers);
     if (clearancePt > 0) {
       visible.push({ name: star.name, at, distanceSq: dot(local, local), clearancePt });
@@ -71,14 +75,14 @@ function nearestInView(near: readonly NamedStar[], eye: Eye, context: LabelConte
 /** Labels the stars that are in range and in view, nearest first. */
 export function placeLabels(
   stars: readonly NamedStar[],
-  eye: Eye,
+  viewpoint: Viewpoint,
   context: LabelContext,
   previous: Labels,
   elapsedSec: number,
 ): Labels {
-  const near = starsWithin(stars, eye.position, LABEL_RANGE_PC);
+  const near = starsWithin(stars, viewpoint.position, LABEL_RANGE_PC);
   if (near.length === 0) return NO_LABELS;
-  const visible = nearestInView(near, eye, context);
+  const visible = nearestInView(near, viewpoint, context);
   const known = previous.shown.concat(previous.hidden);
   const { area } = context.layout.clearView;
   const obstacles = visible.length > 0 ? obstaclesFor(visible, context) : [];

@@ -5,7 +5,7 @@ import { contains, overlaps, project, squareAround } from '@/models/viewport';
 import { LANDSCAPE, layoutFor, PORTRAIT } from '@bench/screens';
 
 const upTo = (max, min = 0) => integer({ min, max });
-const ALWAYS = ['figures', 'pause', 'radar', 'gauge', 'distancePill', 'cuePill'];
+const ALWAYS = ['hud', 'pause', 'radar', 'gauge', 'distancePill', 'cuePill'];
 const PARTS = [...ALWAYS, 'caption', 'steerHint', 'throttleHint'];
 const HINTS = { steer: true, throttle: true };
 
@@ -74,9 +74,9 @@ test.each(PHONES)(
 );
 
 test('the parts make way for large text', () => {
-  const layout = layoutFor(undefined, { figures: { width: 260, height: 190 } });
+  const layout = layoutFor(undefined, { hud: { width: 260, height: 190 } });
   const others = PARTS.slice(1).filter((part) => layout[part]);
-  expect(others.filter((part) => overlaps(layout[part], layout.figures))).toEqual([]);
+  expect(others.filter((part) => overlaps(layout[part], layout.hud))).toEqual([]);
 });
 
 test('the radar has its full size upright', () => {

@@ -20,7 +20,7 @@ import { clamp, lerp, smoothstep } from '@/models/scalar';
 import {
   type Box,
   boxAround,
-  grown,
+  inflate,
   overlaps,
   type Point,
   type Size,
@@ -30,13 +30,13 @@ import {
 } from '@/models/viewport';
 
 import { freePlaceNear } from './freePlace';
-import { rimOf } from './rim';
+import { pointerTrackOf } from './pointerTrack';
 
-export interface ScreenFacts {
+export interface LayoutInput {
   readonly size: Size;
   readonly insets: Readonly<Record<'top' | 'right' | 'bottom' | 'left', number>>;
-  /** The panel of figures at the top left. It grows with the system's text size. */
-  readonly figures: Size;
+  /** The HUD's panel, at the top left. It grows with the system's text size. */
+  readonly hud: Size;
   readonly hints: { readonly steer: boolean; readonly throttle: boolean };
 }
 
@@ -45,7 +45,7 @@ export interface Layout {
   readonly viewport: Viewport;
   /** The square around the aim point, where no part goes. */
   readonly middle: Box;
-  readonly figures: Box;
+  readonly hud: Box;
   readonly pause: Box;
   readonly radar: Box;
   readonly radarCentre: Point;
@@ -59,21 +59,21 @@ export interface Layout {
   /** The panels that always hide the sky, besides the radar's disc. */
   readonly panels: readonly Box[];
   readonly clearView: ClearView;
-  /** The pointer's track. */
-  readonly rim: readonly number[];
+  /** The pointer's distance from the centre, for each direction. */
+  readonly pointerTrack: readonly number[];
 }
 
-function safeAreaOf({ size, insets: { top, right, bottom, left } }: ScreenFacts): Box {
+function safeAreaOf({ size, insets: { top, right, bottom, left } }: LayoutInput): Box {
   return { x: left, y: top, width: size.width - left - right, height: size.height - top - bottom };
 }
 
-/** The parts with places of their own: the corners, the right edge and the bottom centre. */
+/** The parts with fixed places: the corners, the right edge and the bottom centre. */
 function anchoredIn(
   area: Box,
   { centre, height }: Viewport,
   middle: Box,
-  figures: Size,
-): Pick<Layout, 'figures' | 'pause' | 'gauge' | 'radar' | 'radarCentre' | 'radarRadius'> {
+  hud: Size,
+): Pick<Layout, 'hud' | 'pause' | 'gauge' | 'radar' | 'radarCentre' | 'radarRadius'> {
   const right = area.x + area.width;
   const bottom = area.y + area.height;
   const gaugeTop = area.y + PAUSE_BUTTON_PT + GAP_PT;
@@ -86,7 +86,7 @@ function anchoredIn(
   const backingRadius = radarRadius + RADAR_BACKING_MARGIN_PT;
   const radarCentre = { x: centre.x, y: bottom - backingRadius };
   return {
-    figures: { x: area.x, y: area.y, ...figures },
+    hud: { x: area.x, y: area.y, ...hud },
     pause: {
       x: right - PAUSE_BUTTON_PT,
       y: area.y,
@@ -97,7 +97,7 @@ function anchoredIn(
       x: right - GAUGE.width,
       y: gaugeTop,
       width: GAUGE.width,
-      height: clamp(THUMBS_TOP * height - gaugeTop, GAUGE.leastHeight, fullGauge),
+      height: clamp(THUMBS_TOP * height - gaugeTop, GAUGE.minHeight, fullGauge),
     },
     radar: squareAround(radarCentre, backingRadius),
     radarCentre,
@@ -105,20 +105,20 @@ function anchoredIn(
   };
 }
 
-export function layOut(facts: ScreenFacts): Layout {
-  const viewport = viewportOf(facts.size);
+export function layOut(input: LayoutInput): Layout {
+  const viewport = viewportOf(input.size);
   const { width, height, centre } = viewport;
-  const safeArea = safeAreaOf(facts);
-  const area = grown(safeArea, -SPACE.s);
+  const safeArea = safeAreaOf(input);
+  const area = inflate(safeArea, -SPACE.s);
   const aboveThumbs = { ...area, height: THUMBS_TOP * height - area.y };
   const middle = squareAround(centre, (CLEAR_MIDDLE * Math.min(width, height)) / 2);
-  const anchored = anchoredIn(area, viewport, middle, facts.figures);
-  const { figures, pause, gauge, radar } = anchored;
+  const anchored = anchoredIn(area, viewport, middle, input.hud);
+  const { hud, pause, gauge, radar } = anchored;
 
-  // Each other part takes the free place nearest to its own, the most needed first.
-  const taken = [grown(middle, -GAP_PT), figures, pause, gauge, radar];
-  const place = (wanted: Box, within: Box): Box | null => {
-    const box = freePlaceNear(wanted, within, taken);
+  // The other parts, in order of importance, each take the free place nearest to where they belong.
+  const taken = [inflate(middle, -GAP_PT), hud, pause, gauge, radar];
+  const place = (wanted: Box, bounds: Box): Box | null => {
+    const box = freePlaceNear(wanted, bounds, taken);
     if (box) taken.push(box);
     return box;
   };
@@ -126,34 +126,34 @@ export function layOut(facts: ScreenFacts): Layout {
     const wanted = boxAround({ x, y }, size);
     return place(wanted, aboveThumbs) ?? place(wanted, area) ?? wanted;
   };
-  const besideFigures = figures.x + figures.width + GAP_PT + PILL.width / 2;
+  const besideHud = hud.x + hud.width + GAP_PT + PILL.width / 2;
   const distanceY = area.y + PAUSE_BUTTON_PT / 2;
-  const distancePill = placePill(Math.max(centre.x, besideFigures), distanceY, PILL);
+  const distancePill = placePill(Math.max(centre.x, besideHud), distanceY, PILL);
   // Upright, the caption stands above the cue, which leaves it room if it can.
   const isWide = width > height;
-  const topRowBottom = Math.max(figures.y + figures.height, distancePill.y + PILL.height);
+  const topRowBottom = Math.max(hud.y + hud.height, distancePill.y + PILL.height);
   const belowCaption = topRowBottom + CAPTION_SIZES[0].height + 2 * GAP_PT;
   const cueY = Math.max(CUE_HEIGHT * height, isWide ? 0 : belowCaption + CUE_PILL.height / 2);
   const aboveMiddle = middle.y - CUE_PILL.height / 2;
   const cuePill = placePill(centre.x, Math.min(cueY, aboveMiddle), CUE_PILL);
   const caption = CAPTION_SIZES.reduce<Box | null>((found, size) => {
     const x = isWide ? area.x : centre.x - size.width / 2;
-    return found ?? place({ x, y: figures.y + figures.height, ...size }, aboveThumbs);
+    return found ?? place({ x, y: hud.y + hud.height, ...size }, aboveThumbs);
   }, null);
 
   // Both hints keep their places, so that one does not move when the other goes.
   const [steerPlace, throttlePlace] = [0, centre.x].map((x) => {
     const half = { x: Math.max(x, area.x), y: centre.y, height: area.y + area.height - centre.y };
-    const within = { ...half, width: Math.min(x + centre.x, area.x + area.width) - half.x };
-    return place(boxAround({ x: x + width / 4, y: 0.72 * height }, HINT), within);
+    const bounds = { ...half, width: Math.min(x + centre.x, area.x + area.width) - half.x };
+    return place(boxAround({ x: x + width / 4, y: 0.72 * height }, HINT), bounds);
   });
-  const steerHint = facts.hints.steer ? steerPlace! : null;
-  const throttleHint = facts.hints.throttle ? throttlePlace! : null;
+  const steerHint = input.hints.steer ? steerPlace! : null;
+  const throttleHint = input.hints.throttle ? throttlePlace! : null;
 
-  const panels = [figures, pause, distancePill, steerHint, throttleHint].filter((box) => !!box);
+  const panels = [hud, pause, distancePill, steerHint, throttleHint].filter((box) => !!box);
   const obstacles = [...panels, gauge, radar, caption].filter((box) => !!box);
   // The pointer passes outside the cue, unless the caption leaves it no gap.
-  const isCueInTheWay = caption && overlaps(grown(caption, 2 * POINTER.halfPt), cuePill);
+  const isCueInTheWay = caption && overlaps(inflate(caption, 2 * POINTER.halfPt), cuePill);
   return {
     viewport,
     middle,
@@ -165,6 +165,10 @@ export function layOut(facts: ScreenFacts): Layout {
     throttleHint,
     panels,
     clearView: { viewport, area: safeArea, obstacles },
-    rim: rimOf(centre, safeArea, isCueInTheWay ? [...obstacles, cuePill] : obstacles),
+    pointerTrack: pointerTrackOf(
+      centre,
+      safeArea,
+      isCueInTheWay ? [...obstacles, cuePill] : obstacles,
+    ),
   };
 }

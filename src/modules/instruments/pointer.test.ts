@@ -2,11 +2,11 @@ import { assert, constantFrom, property } from 'fast-check';
 
 import { isInPlainView } from '@/models/clearView';
 import { length } from '@/models/vec3';
-import { pointsApart, squareAround } from '@/models/viewport';
+import { screenDistance, squareAround } from '@/models/viewport';
 import { LANDSCAPE, layoutFor, PORTRAIT } from '@bench/screens';
 import { vector } from '@test/arbitraries';
-import { eyeOf } from '@test/eye';
 import { flightToward, fromStart } from '@test/flying';
+import { viewpointOf } from '@test/viewpoint';
 
 import { gemIn } from './gem';
 import { pointerTo } from './pointer';
@@ -15,7 +15,7 @@ const SPLIT = layoutFor({ width: 360, height: 370 }, { hints: { steer: true, thr
 
 function seen(local, layout = PORTRAIT, covers = []) {
   const flight = flightToward(fromStart(local));
-  const gem = gemIn(eyeOf(undefined, layout), flight, 1);
+  const gem = gemIn(viewpointOf(undefined, layout), flight, 1);
   return { gem, pointer: pointerTo(flight.radar.dot, gem, layout, covers) };
 }
 
@@ -43,7 +43,7 @@ test('wherever the prize is, the gem or a whole pointer is on the screen', () =>
       const clear = { area: layout.clearView.area, obstacles: layout.panels };
       const at = pointer?.alpha === 1 ? pointer.at : gem.at;
       expect(isInPlainView(squareAround(at, 0), clear)).toBe(true);
-      expect(pointsApart(at, layout.radarCentre)).toBeGreaterThan(layout.radar.width / 2);
+      expect(screenDistance(at, layout.radarCentre)).toBeGreaterThan(layout.radar.width / 2);
     }),
     { numRuns: 500 },
   );
@@ -62,7 +62,7 @@ test.each([PORTRAIT, LANDSCAPE, SPLIT])(
     });
     expect(track.filter((at) => !isInPlainView(squareAround(at, 10), clear))).toEqual([]);
     expect(
-      Math.max(...track.slice(1).map((at, step) => pointsApart(at, track[step]))),
+      Math.max(...track.slice(1).map((at, step) => screenDistance(at, track[step]))),
     ).toBeLessThan(7);
   },
 );

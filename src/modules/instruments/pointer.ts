@@ -16,7 +16,7 @@ export interface Pointer {
   readonly alpha: number;
 }
 
-/** It fades in as the gem nears its hiding place, and is whole when the gem's middle is hidden. */
+/** Fades in as the gem nears an edge or an instrument, and is opaque once the gem's centre is hidden. */
 export function pointerTo(
   dot: Point,
   gem: Gem | null,
@@ -27,11 +27,15 @@ export function pointerTo(
   const alpha = clamp(1 - clearancePt / POINTER.halfPt, 0, 1);
   if (alpha === 0) return null;
 
-  const { rim, viewport } = layout;
+  const { pointerTrack, viewport } = layout;
   const angleRad = Math.atan2(dot.y, dot.x);
-  const ray = (angleRad / FULL_TURN_RAD + 1) * rim.length;
+  const ray = (angleRad / FULL_TURN_RAD + 1) * pointerTrack.length;
   const before = Math.floor(ray);
-  const reachPt = lerp(rim[before % rim.length]!, rim[(before + 1) % rim.length]!, ray - before);
+  const reachPt = lerp(
+    pointerTrack[before % pointerTrack.length]!,
+    pointerTrack[(before + 1) % pointerTrack.length]!,
+    ray - before,
+  );
   const x = viewport.centre.x + reachPt * Math.cos(angleRad);
   const y = viewport.centre.y + reachPt * Math.sin(angleRad);
   return { at: { x, y }, angleRad, alpha };

@@ -5,8 +5,8 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { BURST_SEC } from '@/constants/prize';
 import type { Burst } from '@/modules/instruments/burst';
 
+import { drawTransformed, path } from './drawHelpers';
 import { glowPainter, goldShades, shadeOf } from './gemPaints';
-import { drawTransformed, path } from './kit';
 
 /** The flash's first radius, in the gem's half-heights, and the share of the burst that it lasts. */
 const FLASH = { radius: 1.7, share: 0.35 };
@@ -21,12 +21,12 @@ export function burstPainter(): BurstPainter {
   const shades = goldShades();
   const triangle = path('M1 0L-.6 1L-.2 -1Z');
 
-  return (canvas, { origin, sizePt, motion, shards }, ageSec) => {
+  return (canvas, { origin, sizePt, motionScale, shards }, ageSec) => {
     const progress = ageSec / BURST_SEC;
     const travel = 1 - (1 - progress) ** 3;
     const scale = (1 - 0.5 * travel) * (1 - progress ** 3);
     // The flash shrinks instead of fading, because dim gold looks brown.
-    const flashPt = motion * FLASH.radius * sizePt * (1 - (progress / FLASH.share) ** 2);
+    const flashPt = motionScale * FLASH.radius * sizePt * (1 - (progress / FLASH.share) ** 2);
     if (flashPt > 0) flash(canvas, origin, flashPt);
     for (const shard of shards) {
       const { from, to } = shard;

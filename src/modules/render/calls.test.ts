@@ -3,7 +3,7 @@ import { PORTRAIT } from '@bench/screens';
 import { thumbsAt } from '@bench/thumbs';
 import { callsOf, setupWith } from '@test/drawing';
 import { flightToward, fromStart } from '@test/flying';
-import { gameWith, play, stage } from '@test/playing';
+import { gameWith, play, renderer } from '@test/playing';
 
 import { drawScene, drawStartingSky } from './frame';
 
@@ -15,7 +15,7 @@ const toward = (local) => gameWith(flightToward(fromStart(local)));
 
 test.each([0, 1])('all the stars go in one call, at a throttle of %d', (throttle) => {
   const [{ scene }] = play(toward({ z: 60 }), 1 / 60, thumbsAt(throttle));
-  const atlasCalls = recordedOn(stage, (on) => drawScene(on, scene)).filter(
+  const atlasCalls = recordedOn(renderer, (on) => drawScene(on, scene)).filter(
     ({ name }) => name === 'drawAtlas',
   );
   expect(atlasCalls.map(({ args }) => args[1].length > 500)).toEqual([true]);
@@ -24,12 +24,12 @@ test.each([0, 1])('all the stars go in one call, at a throttle of %d', (throttle
 test('Reduce Motion reaches the gem and the radar', () => {
   const painters = { drawPrize: jest.fn(), drawRadar: jest.fn() };
   const [{ scene }] = play(toward({ z: 60 }), 1 / 60, thumbsAt(0), setupWith({}, 0.3));
-  recordedOn({ ...stage, ...painters }, (on) => drawScene(on, scene));
+  recordedOn({ ...renderer, ...painters }, (on) => drawScene(on, scene));
   expect(Object.values(painters).map(({ mock }) => mock.calls[0].at(-1))).toEqual([0.3, 0.3]);
 });
 
 test("on Home, the sky covers the shaders' warm-up", () => {
-  const calls = recordedOn(stage, (on) =>
+  const calls = recordedOn(renderer, (on) =>
     drawStartingSky(on, PORTRAIT.viewport, WARMUP_FRAMES.busy),
   );
   const drawn = calls.map(({ name }) => name).filter((name) => name.startsWith('draw'));

@@ -3,14 +3,15 @@ import { toMatchImageSnapshot } from 'jest-image-snapshot';
 import { NEBULA_COLORS } from '@/constants/nebula';
 import { START_CAMERA, toCameraFrame } from '@/models/camera';
 import { axesOf, facing } from '@/models/quat';
-import { addScaled, normalize, scale } from '@/models/vec3';
+import { addScaled, scale } from '@/models/vec3';
 import { project } from '@/models/viewport';
 import { startGame } from '@/modules/game/advance';
+import { normalize } from '@bench/poses';
 import { layoutFor, PHONE } from '@bench/screens';
 import { thumbsAt } from '@bench/thumbs';
 import { rasterise, setupWith } from '@test/drawing';
 import { flightToward, fromStart, seenFrom } from '@test/flying';
-import { gameWith, namedStar, play, stage } from '@test/playing';
+import { gameWith, namedStar, play, renderer } from '@test/playing';
 
 import { drawScene, drawStartingSky } from './frame';
 
@@ -22,7 +23,7 @@ const toward = (local, camera) => gameWith(flightToward(fromStart(local), camera
 
 function expectImage(frames, name) {
   const { scene } = frames.at(-1);
-  const { png } = pixelsOf(drawScene(stage, scene), scene.setup.layout.viewport);
+  const { png } = pixelsOf(drawScene(renderer, scene), scene.setup.layout.viewport);
   expect(png).toMatchImageSnapshot({ customSnapshotIdentifier: name, failureThreshold: 10 });
 }
 
@@ -98,7 +99,7 @@ describe('images', () => {
 
 test('Orion is the right way round, with Betelgeuse red-orange and Rigel blue-white', () => {
   const { viewport } = setupWith().layout;
-  const sky = pixelsOf(drawStartingSky(stage, viewport, []));
+  const sky = pixelsOf(drawStartingSky(renderer, viewport, []));
   const [betelgeuse, rigel] = ['Betelgeuse', 'Rigel'].map((name) =>
     project(
       toCameraFrame(namedStar(name), START_CAMERA.position, axesOf(START_CAMERA.orientation)),

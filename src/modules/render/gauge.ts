@@ -8,16 +8,16 @@ import { LABEL_HEIGHT_PT } from '@/constants/labels';
 import { COLORS } from '@/constants/theme';
 import { WARP_THROTTLE } from '@/models/camera';
 import type { Box } from '@/models/viewport';
-import type { Thumbs } from '@/modules/flight/thumbs';
+import type { Thumbs } from '@/modules/flight/controls';
 
-import { type Art, drawCentredText, drawPanel, fill, smallFont, stroke } from './kit';
+import { type Graphics, drawCentredText, drawPanel, fill, smallFont, stroke } from './drawHelpers';
 
 const MARK_PT = 9;
 
 export type GaugePainter = (canvas: SkCanvas, gauge: Box, thumbs: Thumbs) => void;
 
 /** The throttle, with a mark where warp begins. */
-export function gaugePainter({ regular }: Art): GaugePainter {
+export function gaugePainter({ regular }: Graphics): GaugePainter {
   const font = smallFont(regular);
   const halo = fill(COLORS.text, 0.25);
   const knob = fill(COLORS.text);

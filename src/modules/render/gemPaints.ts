@@ -6,7 +6,7 @@ import { GOLD_SHADES } from '@/constants/theme';
 import { mixColors } from '@/models/color';
 import type { Point } from '@/models/viewport';
 
-import { fill } from './kit';
+import { fill } from './drawHelpers';
 
 // The paints that the gem and its burst share.
 

@@ -3,13 +3,13 @@ import { START_CAMERA } from '@/models/camera';
 import { realCatalog } from '@bench/catalog';
 import { PHONE, PORTRAIT } from '@bench/screens';
 import { thumbsAt } from '@bench/thumbs';
-import { art, callsOf, rasterise } from '@test/drawing';
+import { graphics, callsOf, rasterise } from '@test/drawing';
 import { flightToward, fromStart } from '@test/flying';
 import { gameWith, play } from '@test/playing';
 
-import { boresightPainter } from './aim';
+import { boresightPainter } from './boresight';
+import { smallFont } from './drawHelpers';
 import { gaugePainter } from './gauge';
-import { smallFont } from './kit';
 import { labelPainter } from './labels';
 import { pillsPainter } from './pills';
 import { radarPainter } from './radar';
@@ -66,7 +66,7 @@ describe('the radar', () => {
   });
 });
 
-test("the boresight's jaws close steadily, and shut only on course", () => {
+test("the boresight's aim arcs close steadily, and shut only on course", () => {
   const shareShut = (degrees) => {
     const radar = radarAt({ x: 60 * Math.tan((degrees * Math.PI) / 180), z: 60 });
     const { at } = rasterise({ width: 80, height: 80 }, (canvas) =>
@@ -96,13 +96,13 @@ test.each([
     const game = gameWith(flightToward(fromStart(local), camera));
     const [{ scene }] = play(game, 1 / 60, thumbsAt(throttle));
     const draw = (canvas) =>
-      pillsPainter(art)(canvas, PORTRAIT, scene.flight.radar, scene.instruments);
+      pillsPainter(graphics)(canvas, PORTRAIT, scene.flight.radar, scene.instruments);
     expect(textsOf(draw)).toEqual(texts);
   },
 );
 
 test("no streak shows through the gauge's WARP", () => {
-  const draw = (canvas) => gaugePainter(art)(canvas, PORTRAIT.gauge, thumbsAt(1));
+  const draw = (canvas) => gaugePainter(graphics)(canvas, PORTRAIT.gauge, thumbsAt(1));
   const [, x, y] = callsOf(draw).find(({ name }) => name === 'drawText').args;
   const [overWhite, overBlack] = [onWhite(draw), rasterise(PHONE, draw)].map(({ at }) =>
     range(290).map((pixel) => at(x + (pixel % 29), y - pixel / 29)),
@@ -117,7 +117,7 @@ describe('a label', () => {
     box: { x: 114, y: 114, width: 37, height: 18 },
     alpha: 1,
   };
-  const draw = (canvas) => labelPainter(art)(canvas, [label]);
+  const draw = (canvas) => labelPainter(graphics)(canvas, [label]);
 
   test('rings its star, and is tied to it', () => {
     const { at } = rasterise(PHONE, draw);
@@ -135,7 +135,7 @@ describe('a label', () => {
   });
 
   test('has a glyph for every letter of all 392 names', () => {
-    const font = smallFont(art.regular);
+    const font = smallFont(graphics.regular);
     expect(realCatalog.namedStars.filter(({ name }) => font.getGlyphIDs(name).includes(0))).toEqual(
       [],
     );

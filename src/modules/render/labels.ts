@@ -7,7 +7,7 @@ import { COLORS } from '@/constants/theme';
 import { clamp } from '@/models/scalar';
 import type { Label } from '@/modules/instruments/labels';
 
-import { type Art, drawCentredText, drawPanel, fill, smallFont, stroke } from './kit';
+import { type Graphics, drawCentredText, drawPanel, fill, smallFont, stroke } from './drawHelpers';
 
 /** Dark enough for a contrast of 4.5 over pure white. */
 const BACKING_ALPHA = 0.72;
@@ -17,7 +17,7 @@ const LINE_ALPHA = 0.8;
 export type LabelPainter = (canvas: SkCanvas, labels: readonly Label[]) => void;
 
 /** A ring on each named star, and a line from there to its name. */
-export function labelPainter({ regular }: Art): LabelPainter {
+export function labelPainter({ regular }: Graphics): LabelPainter {
   const font = smallFont(regular);
   const [text, backing] = [fill(COLORS.text), fill(COLORS.background)];
   const [line, outline] = [stroke(COLORS.text, 1), stroke(COLORS.background, 3)];

@@ -1,9 +1,9 @@
 import { START_CAMERA } from '@/models/camera';
 import { facing } from '@/models/quat';
-import { normalize } from '@/models/vec3';
+import { normalize } from '@bench/poses';
 import { PHONE } from '@bench/screens';
-import { art, rasterise } from '@test/drawing';
-import { eyeOf } from '@test/eye';
+import { graphics, rasterise } from '@test/drawing';
+import { viewpointOf } from '@test/viewpoint';
 
 import { nebulaPainter } from './nebula';
 
@@ -13,8 +13,8 @@ test.each([
   ['the south pole, where four folds meet', { x: 0.01, y: 0, z: -1 }],
   ['the equator', { x: 1, y: 0, z: 0 }],
 ])('the nebula has no seam at %s', (_, heading) => {
-  const view = eyeOf({ ...START_CAMERA, orientation: facing(normalize(heading)) });
-  const { at } = rasterise(PHONE, (canvas) => nebulaPainter(art)(canvas, view, [0, 0, 128]));
+  const view = viewpointOf({ ...START_CAMERA, orientation: facing(normalize(heading)) });
+  const { at } = rasterise(PHONE, (canvas) => nebulaPainter(graphics)(canvas, view, [0, 0, 128]));
   const blue = range(844).map((y) => range(390).map((x) => at(x, y)[2]));
   const steps = blue
     .slice(1)

@@ -4,9 +4,9 @@ import { FilterMode, MipmapMode, type SkCanvas, Skia, TileMode } from '@shopify/
 
 import { NEBULA_MAP_TEXELS } from '@/constants/nebula';
 import type { Rgb } from '@/models/color';
-import type { Eye } from '@/models/eye';
+import type { Viewpoint } from '@/models/viewpoint';
 
-import type { Art } from './kit';
+import type { Graphics } from './drawHelpers';
 
 const SHADER = `
 uniform shader clouds;
@@ -28,9 +28,9 @@ half4 main(float2 at) {
   return half4(color + dither / 255, 1);
 }`;
 
-export type NebulaPainter = (canvas: SkCanvas, eye: Eye, tint: Rgb) => void;
+export type NebulaPainter = (canvas: SkCanvas, viewpoint: Viewpoint, tint: Rgb) => void;
 
-export function nebulaPainter({ nebula }: Art): NebulaPainter {
+export function nebulaPainter({ nebula }: Graphics): NebulaPainter {
   const effect = Skia.RuntimeEffect.Make(SHADER)!;
   const clouds = [
     nebula.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None),

@@ -10,7 +10,15 @@ import { type RadarBand, type RadarReading, wholeParsecs } from '@/modules/fligh
 import type { Instruments } from '@/modules/instruments/instruments';
 import type { Layout } from '@/modules/instruments/layout';
 
-import { type Art, drawCentredText, drawPanel, fill, path, smallFont, stroke } from './kit';
+import {
+  type Graphics,
+  drawCentredText,
+  drawPanel,
+  fill,
+  path,
+  smallFont,
+  stroke,
+} from './drawHelpers';
 
 /** Signal bars at the left of the distance: one when far, and three when near. */
 const BARS = ['M11 17V14', 'M17 17V10.5', 'M23 17V7'];
@@ -26,7 +34,7 @@ export type PillsPainter = (
 type PillPaints = Readonly<Record<'ground' | 'ink', SkPaint>>;
 
 /** The distance, the cue and the thin-sky notice, in the same frame as the radar itself. */
-export function pillsPainter({ semibold }: Art): PillsPainter {
+export function pillsPainter({ semibold }: Graphics): PillsPainter {
   const font = smallFont(semibold);
   const backing = fill(COLORS.backing);
   const light = fill(COLORS.text);

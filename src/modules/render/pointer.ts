@@ -6,7 +6,7 @@ import { COLORS } from '@/constants/theme';
 import { RAD_PER_DEG } from '@/models/scalar';
 import type { Pointer } from '@/modules/instruments/pointer';
 
-import { fill, path, stroke } from './kit';
+import { fill, path, stroke } from './drawHelpers';
 
 const OUTLINE_ALPHA = 0.7;
 

@@ -5,18 +5,18 @@ import { burstOf } from '@/modules/instruments/burst';
 import { gemIn } from '@/modules/instruments/gem';
 import { PHONE, PORTRAIT } from '@bench/screens';
 import { callsOf, rasterise } from '@test/drawing';
-import { eyeOf } from '@test/eye';
 import { flightToward, fromStart } from '@test/flying';
+import { viewpointOf } from '@test/viewpoint';
 
 import { burstPainter } from './burst';
 import { prizePainter } from './prize';
 
 const range = (count) => Array.from({ length: count }, (_, index) => index);
 const gemAt = (z) =>
-  gemIn(eyeOf(), { ...flightToward(fromStart({ z })), stats: { elapsedSec: 9 } }, 1);
+  gemIn(viewpointOf(), { ...flightToward(fromStart({ z })), stats: { elapsedSec: 9 } }, 1);
 const drawPrize = prizePainter();
-const drawn = (z, flightSec = 0, motion = 1) =>
-  rasterise(PHONE, (canvas) => drawPrize(canvas, gemAt(z), flightSec, motion));
+const drawn = (z, flightSec = 0, motionScale = 1) =>
+  rasterise(PHONE, (canvas) => drawPrize(canvas, gemAt(z), flightSec, motionScale));
 
 /** Each pixel from the middle of the screen rightward, at 3 to the point, over a plain sky. */
 function rowOver(sky, draw) {
@@ -72,11 +72,13 @@ describe('the gem', () => {
   });
 
   test('turns and glints, and does both less with Reduce Motion', () => {
-    const callsAt = (sec, motion) => callsOf((canvas) => drawPrize(canvas, gemAt(8), sec, motion));
-    const poseAt = (sec, motion) =>
-      callsAt(sec, motion).find(({ name }) => name === 'drawPicture').args[0];
-    const glintPt = (sec, motion) =>
-      callsAt(sec, motion).find((_, at, calls) => calls[at + 1]?.name === 'drawPath')?.args[0][0];
+    const callsAt = (sec, motionScale) =>
+      callsOf((canvas) => drawPrize(canvas, gemAt(8), sec, motionScale));
+    const poseAt = (sec, motionScale) =>
+      callsAt(sec, motionScale).find(({ name }) => name === 'drawPicture').args[0];
+    const glintPt = (sec, motionScale) =>
+      callsAt(sec, motionScale).find((_, at, calls) => calls[at + 1]?.name === 'drawPath')
+        ?.args[0][0];
     expect(drawn(8, 0.2).at(180, 410)).not.toEqual(drawn(8, 0).at(180, 410));
     expect(poseAt(1, 0.3) === poseAt(0.3, 1)).toBe(true);
     expect(glintPt(0, 1)).toBeUndefined();
@@ -90,8 +92,8 @@ describe('the gem', () => {
 
 describe("the burst's flash", () => {
   const isGold = ([r, g, b]) => r > 200 && g > 0.6 * r && g < 0.92 * r && b < 0.55 * r;
-  const goldRadiusPt = (sky, ageSec, motion = 1) => {
-    const burst = { ...burstOf(gemAt(1.6), PORTRAIT.viewport, 7, motion), shards: [] };
+  const goldRadiusPt = (sky, ageSec, motionScale = 1) => {
+    const burst = { ...burstOf(gemAt(1.6), PORTRAIT.viewport, 7, motionScale), shards: [] };
     return (
       rowOver(sky, (canvas) => burstPainter()(canvas, burst, ageSec)).findIndex(
         (color) => !isGold(color),

@@ -6,8 +6,8 @@ import { COLORS } from '@/constants/theme';
 import { FULL_TURN_RAD, smoothstep } from '@/models/scalar';
 import type { Gem } from '@/modules/instruments/gem';
 
+import { drawTransformed, path, stroke } from './drawHelpers';
 import { glowPainter, goldShades, shadeOf } from './gemPaints';
-import { drawTransformed, path, stroke } from './kit';
 
 // The gem is two six-sided pyramids, base to base. Its measures are in half-heights.
 const SIDES = 6;
@@ -75,7 +75,12 @@ function recordPoses(shades: readonly SkPaint[]): Pose[] {
   });
 }
 
-export type PrizePainter = (canvas: SkCanvas, gem: Gem, flightSec: number, motion: number) => void;
+export type PrizePainter = (
+  canvas: SkCanvas,
+  gem: Gem,
+  flightSec: number,
+  motionScale: number,
+) => void;
 
 export function prizePainter(): PrizePainter {
   const glow = glowPainter(GLOW_COLORS);
@@ -88,21 +93,21 @@ export function prizePainter(): PrizePainter {
   const drawSparkle = (canvas: SkCanvas, x: number, y: number, size: number): void =>
     drawTransformed(canvas, sparkle, [size, 0, x, 0, size, y, 0, 0, 1], sparkleLight);
 
-  return (canvas, { at, halfHeightPt, ringPt, arrival }, flightSec, motion) => {
+  return (canvas, { at, halfHeightPt, ringPt, arrival }, flightSec, motionScale) => {
     glow(canvas, at, GLOW.minPt + GLOW.halfHeights * halfHeightPt);
     if (arrival < 1) {
       const flare = Math.sin(Math.PI * Math.sqrt(arrival));
-      drawSparkle(canvas, at.x, at.y, motion * flare * ARRIVAL_SPARKLE_PT);
+      drawSparkle(canvas, at.x, at.y, motionScale * flare * ARRIVAL_SPARKLE_PT);
     }
 
     const { picture, glint } =
-      poses[Math.round((POSES * motion * flightSec) / SIDE_TURN_SEC) % POSES]!;
+      poses[Math.round((POSES * motionScale * flightSec) / SIDE_TURN_SEC) % POSES]!;
     canvas.save();
     canvas.concat([halfHeightPt, 0, at.x, 0, halfHeightPt, at.y, 0, 0, 1]);
     canvas.drawPicture(picture);
     canvas.restore();
     if (glint > 0) {
-      const sizePt = motion * glint * (10 + 0.5 * halfHeightPt);
+      const sizePt = motionScale * glint * (10 + 0.5 * halfHeightPt);
       drawSparkle(canvas, at.x - 0.22 * halfHeightPt, at.y - 0.3 * halfHeightPt, sizePt);
     }
 

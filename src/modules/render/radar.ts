@@ -7,8 +7,8 @@ import { centreMarkOf, type RadarBand } from '@/modules/flight/radar';
 import type { Flight } from '@/modules/flight/step';
 import type { Layout } from '@/modules/instruments/layout';
 
-import { drawAimArcs } from './aim';
-import { drawTurned, fill, path, stroke } from './kit';
+import { drawAimArcs } from './boresight';
+import { drawRotated, fill, path, stroke } from './drawHelpers';
 
 const ORIGIN = { x: 0, y: 0 };
 const CENTRE_MARK_WIDTH_PT = 1;
@@ -43,7 +43,7 @@ export type RadarPainter = (
   canvas: SkCanvas,
   layout: Layout,
   flight: Flight,
-  motion: number,
+  motionScale: number,
 ) => void;
 
 export function radarPainter(): RadarPainter {
@@ -63,7 +63,7 @@ export function radarPainter(): RadarPainter {
     canvas.drawCircle(0, 0, radius, paint);
   };
 
-  return (canvas, layout, { radar, pulsePhase }, motion) => {
+  return (canvas, layout, { radar, pulsePhase }, motionScale) => {
     const { radarCentre, radarRadius: radius } = layout;
     const { dot, isBehind, isOnCourse } = radar;
     const { shape, solid, hollow, pulse } = bands[radar.band];
@@ -76,14 +76,14 @@ export function radarPainter(): RadarPainter {
     if (isOnCourse) canvas.drawCircle(0, 0, radius, closed);
     else drawAimArcs(canvas, radius, radar, closing);
     // The rings fade in as well as out, so that a small one is never taken for a mark.
-    const pulseAlpha = (0.3 + 0.4 * motion) * Math.sin(Math.PI * pulsePhase) ** 2;
+    const pulseAlpha = (0.3 + 0.4 * motionScale) * Math.sin(Math.PI * pulsePhase) ** 2;
     drawPulse(canvas, pulse, pulsePhase * radius, pulseAlpha);
     drawPulse(canvas, pulse, (pulsePhase - SECOND_PULSE_LAG) * radius, pulseAlpha / 2);
 
     canvas.translate(dot.x * radius, dot.y * radius);
     canvas.drawPath(shape, outline);
     canvas.drawPath(shape, isBehind ? hollow : solid);
-    if (isBehind) drawTurned(canvas, chevron, ORIGIN, Math.atan2(dot.y, dot.x), hollow);
+    if (isBehind) drawRotated(canvas, chevron, ORIGIN, Math.atan2(dot.y, dot.x), hollow);
     if (isOnCourse) {
       canvas.drawCircle(0, 0, CLOSED_RING_PT, closed);
     } else {

@@ -1,10 +1,10 @@
 import { NOT_TURNING, START_CAMERA } from '@/models/camera';
 import { viewportOf } from '@/models/viewport';
 import { crowdLimitMag } from '@/modules/sky/crowding';
-import { lookAtSky } from '@/modules/sky/sky';
+import { updateSky } from '@/modules/sky/sky';
 import { PHONE } from '@bench/screens';
 import { catalogOf } from '@test/catalogs';
-import { art, rasterise } from '@test/drawing';
+import { graphics, rasterise } from '@test/drawing';
 import { fromStart } from '@test/flying';
 
 import { buildStars } from './stars';
@@ -13,8 +13,8 @@ const SMALL = { width: 60, height: 60 };
 const range = (count) => Array.from({ length: count }, (_, index) => index);
 
 function pixelsOf(stars, size) {
-  const { field, draw } = buildStars(art, catalogOf(stars));
-  lookAtSky(field, null, START_CAMERA, viewportOf(size), { turn: NOT_TURNING, motion: 1 }, 0);
+  const { field, draw } = buildStars(graphics, catalogOf(stars));
+  updateSky(field, null, START_CAMERA, viewportOf(size), { turn: NOT_TURNING, motionScale: 1 }, 0);
   return rasterise(size, draw);
 }
 

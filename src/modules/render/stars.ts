@@ -15,15 +15,15 @@ import { createBatch } from '@/modules/sky/spriteBatch';
 import { buildSprites } from '@/modules/sky/sprites';
 import { buildStarIndex } from '@/modules/sky/starIndex';
 
-import type { Art } from './kit';
+import type { Graphics } from './drawHelpers';
 
-/** A field of Skia's own rects and transforms, and what draws the last look at it. */
+/** The star field, made with Skia's rects and transforms, and a function that draws its sprites. */
 export interface Stars {
   readonly field: StarField;
   readonly draw: (canvas: SkCanvas) => void;
 }
 
-export function buildStars({ atlas }: Art, { packedStars }: Catalog): Stars {
+export function buildStars({ atlas }: Graphics, { packedStars }: Catalog): Stars {
   const sprites = buildSprites<SkRect>(({ x, y, width, height }) =>
     Skia.XYWHRect(x, y, width, height),
   );

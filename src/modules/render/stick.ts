@@ -3,9 +3,9 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { COLORS } from '@/constants/theme';
-import type { Thumbs } from '@/modules/flight/thumbs';
+import type { Thumbs } from '@/modules/flight/controls';
 
-import { fill, stroke } from './kit';
+import { fill, stroke } from './drawHelpers';
 
 /** Wider than a thumb, which would otherwise hide them. */
 const ORIGIN_RING_PT = 34;

@@ -50,14 +50,14 @@ function startsInPlainView(leg: Leg, clearView: ClearView): boolean {
 }
 
 /** The leg on the same bearing as `wanted` that is legal, in plain view, and leaves time to turn. */
-export function fitLeg(wanted: Leg, leastPc: number, { pace, clearView }: LegLimits): Leg {
+export function fitLeg(wanted: Leg, minPc: number, { pace, clearView }: LegLimits): Leg {
   const { x, y, z } = wanted;
   const bearingRad = Math.atan2(y, x);
   let turnRad = Math.min(Math.atan2(Math.hypot(x, y), z), hardestTurnRad(pace));
   while (turnRad > 0 && !startsInPlainView(legAt(turnRad, bearingRad, 1), clearView)) {
     turnRad -= LEG.stepInDeg * RAD_PER_DEG;
   }
-  const rangePc = Math.max(length(wanted), leastPc, distanceToTurn(turnRad, pace));
+  const rangePc = Math.max(length(wanted), minPc, distanceToTurn(turnRad, pace));
   return legAt(turnRad, bearingRad, clamp(rangePc, SPAWN_RANGE_PC.min, SPAWN_RANGE_PC.max));
 }
 

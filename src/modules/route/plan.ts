@@ -2,7 +2,7 @@
 
 import { SPAWN_RANGE_PC } from '@/constants/prize';
 import { LEG, PLAN } from '@/constants/route';
-import { drawSeed, seededRandom } from '@/models/random';
+import { nextSeed, seededRandom } from '@/models/random';
 import { lerp } from '@/models/scalar';
 import type { Vec3 } from '@/models/vec3';
 
@@ -60,7 +60,7 @@ export function startPlan(pose: Pose, leg: Leg, seed: number): Plan {
 }
 
 /** The least length of the leg that lies `depth` legs after the next one. */
-export function leastLengthPc({ legCount, variation }: PlanContext, depth: number): number {
+export function minLengthPc({ legCount, variation }: PlanContext, depth: number): number {
   const draw = (variation + (legCount + depth) * GOLDEN_RATIO) % 1;
   return lerp(SPAWN_RANGE_PC.min, SPAWN_RANGE_PC.max, draw ** LEG.shortBias);
 }
@@ -83,16 +83,16 @@ export function extendPlan(plan: Plan, context: PlanContext): Plan {
   const { depth, choice } = plan;
   const random = seededRandom(plan.seed);
   const from = plan.open[0]!;
-  const leastPc = leastLengthPc(context, depth);
+  const minPc = minLengthPc(context, depth);
   const targets = starTargetsFrom(from.pose, context);
   const landmarks = landmarksFrom(from.pose);
-  const turns = plan.turns ?? hardTurns(leastPc, context, random);
-  const legHome = fitLeg(landmarks.sun, leastPc, context);
+  const turns = plan.turns ?? hardTurns(minPc, context, random);
+  const legHome = fitLeg(landmarks.sun, minPc, context);
 
   const best = plan.best.slice();
   const delayPc = turnDelayPc(context.pace);
   const loopPc = loopRadiusPc(context.pace);
-  for (const leg of turns.concat(legsPast(targets, leastPc, context, random), legHome)) {
+  for (const leg of turns.concat(legsPast(targets, minPc, context, random), legHome)) {
     const run = runOf(leg, delayPc);
     const cost = sameTurnCost(leg, from.leg) + thinSkyCost(leg, run, landmarks, loopPc);
     const score = from.score + worthAlong(run, targets) - cost;
@@ -100,7 +100,7 @@ export function extendPlan(plan: Plan, context: PlanContext): Plan {
     keepIfAmongBest(best, { from, leg, run, score, rank });
   }
 
-  const seed = drawSeed(random);
+  const seed = nextSeed(random);
   if (plan.open.length > 1) return { seed, depth, open: plan.open.slice(1), best, turns, choice };
   const open = best.map(nodeAfter);
   return { seed, depth: depth + 1, open, best: [], turns: null, choice: open[0]!.nextPrize };

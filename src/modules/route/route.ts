@@ -1,12 +1,12 @@
 'worklet';
 
 import { FIRST_PRIZE, PLAN } from '@/constants/route';
-import { drawSeed, seededRandom, within } from '@/models/random';
+import { nextSeed, seededRandom, randomIn } from '@/models/random';
 import { RAD_PER_DEG } from '@/models/scalar';
 import type { Vec3 } from '@/models/vec3';
 
 import { endOf, fitLeg, type Leg, legAt, legTo, type Pose } from './leg';
-import { extendPlan, leastLengthPc, type Plan, type PlanContext, startPlan } from './plan';
+import { extendPlan, minLengthPc, type Plan, type PlanContext, startPlan } from './plan';
 
 /** The prize being chased, and what decides those after it. */
 export interface Route extends Pick<PlanContext, 'legCount' | 'variation'> {
@@ -25,12 +25,12 @@ export interface RouteContext extends Omit<PlanContext, keyof Route> {
 export function startRoute(camera: Pose, seed: number): Route {
   const random = seededRandom(seed);
   const leg = legAt(
-    within(FIRST_PRIZE.offCentreDeg, random) * RAD_PER_DEG,
-    within(FIRST_PRIZE.bearingDeg, random) * RAD_PER_DEG,
-    within(FIRST_PRIZE.rangePc, random),
+    randomIn(FIRST_PRIZE.offCentreDeg, random) * RAD_PER_DEG,
+    randomIn(FIRST_PRIZE.bearingDeg, random) * RAD_PER_DEG,
+    randomIn(FIRST_PRIZE.rangePc, random),
   );
   const prize = endOf(leg, camera);
-  return { prize, leg, seed: drawSeed(random), variation: random(), legCount: 1, plan: null };
+  return { prize, leg, seed: nextSeed(random), variation: random(), legCount: 1, plan: null };
 }
 
 function planContextOf({ legCount, variation }: Route, context: RouteContext): PlanContext {
@@ -51,7 +51,7 @@ export function nextLeg(route: Route, context: RouteContext): Route {
   const { camera } = context;
   const planContext = planContextOf(route, context);
   const plan = route.plan ?? extendPlan(startPlan(camera, route.leg, route.seed), planContext);
-  const leg = fitLeg(legTo(plan.choice!, camera), leastLengthPc(planContext, 0), context);
+  const leg = fitLeg(legTo(plan.choice!, camera), minLengthPc(planContext, 0), context);
   const prize = endOf(leg, camera);
   return { ...route, prize, leg, seed: plan.seed, legCount: route.legCount + 1, plan: null };
 }

@@ -5,7 +5,7 @@ import { ROUND_TEXELS } from '@/constants/sprites';
 import { clamp } from '@/models/scalar';
 import type { Point } from '@/models/viewport';
 
-import { GLOW_FAINTNESS, SWELL_FAINTNESS } from './brightness';
+import { GLOW_FAINTNESS, ENLARGE_FAINTNESS } from './brightness';
 import type { SpriteBatch } from './spriteBatch';
 import type { Sprites } from './sprites';
 import { GLOWING_SIZES, GLOWING_STEPS } from './starSizes';
@@ -16,8 +16,8 @@ import { GLOWING_SIZES, GLOWING_STEPS } from './starSizes';
 const EDGE_GROWTH = 8;
 
 /**
- * How much of a bright star's streak lies behind it, from 0 to 1. The brightest trail theirs, so
- * that the head is where the star's label and glare are. Toward the edge it slides ahead again.
+ * The share of a bright star's streak that lies behind the star. The brightest trail their whole
+ * streak, so that its head meets the label and glare. The share falls to 0 at the screen's edge.
  */
 export function trailOf(
   faintness: number,
@@ -27,7 +27,7 @@ export function trailOf(
   centre: Point,
 ): number {
   const insidePt = Math.min(centre.x - Math.abs(x), centre.y - Math.abs(y));
-  const prominence = (SWELL_FAINTNESS - faintness) / (SWELL_FAINTNESS - GLOW_FAINTNESS);
+  const prominence = (ENLARGE_FAINTNESS - faintness) / (ENLARGE_FAINTNESS - GLOW_FAINTNESS);
   return clamp(Math.min(prominence, (2 * insidePt) / lengthPt), 0, 1);
 }
 

@@ -1,5 +1,5 @@
 import { START_CAMERA } from '@/models/camera';
-import { seededRandom, within } from '@/models/random';
+import { seededRandom, randomIn } from '@/models/random';
 import { moveCamera } from '@/modules/flight/motion';
 import { realCatalog } from '@bench/catalog';
 import { crowdedFlight, facingTheSun } from '@bench/poses';
@@ -17,7 +17,7 @@ test('a seeded search for the fullest frame finds none over 2,500 sprites', () =
   // With room for every star, so that it is the crowd limit that is tested, and not the batch.
   const field = fieldOf(realCatalog, 30_000);
   const random = seededRandom(2027);
-  const side = () => Math.round(within({ min: 320, max: 1366 }, random));
+  const side = () => Math.round(randomIn({ min: 320, max: 1366 }, random));
   const counts = Array.from({ length: 1500 }, () => {
     const { camera, turn } = crowdedFlight(random, 1200 * random() ** 3);
     const size = { width: side(), height: side() };
@@ -41,7 +41,7 @@ test('no star changes as the view swings from an empty sky to the densest', () =
   let camera = lookingBack;
   for (let step = 0; step < 12; step++) {
     camera = moveCamera(camera, controlsAt(0, { x: 125, y: 0 }), 0.35);
-    limitsSeen.add(JSON.stringify(look(field, camera, { exposureMag: 2 }).view.response));
+    limitsSeen.add(JSON.stringify(look(field, camera, { exposureMag: 2 }).view.exposureCurve));
   }
   expect(limitsSeen.size).toBe(1);
 });

@@ -5,10 +5,10 @@ import { MAX_STREAK_PT } from '@/constants/sky';
 import { clamp, lerp } from '@/models/scalar';
 import type { Size } from '@/models/viewport';
 
-const BREADTHS = CROWD_LIMITS.map(({ breadth }) => breadth);
+const SKY_COVERAGES = CROWD_LIMITS.map(({ skyCoverage }) => skyCoverage);
 
 /** How much sky a screen takes in, counting the streaks that reach it from beyond two edges. */
-export function breadthOf({ width, height }: Size): number {
+export function skyCoverageOf({ width, height }: Size): number {
   return ((width + MAX_STREAK_PT) * (height + MAX_STREAK_PT)) / Math.max(width, height) ** 2;
 }
 
@@ -25,7 +25,7 @@ function interpolate(xs: readonly number[], x: number, yAt: (index: number) => n
  * heading, speed and exposure, so that no turn, warp or rotation of the phone changes a star.
  */
 export function crowdLimitMag(fromSunPc: number, screen: Size): number {
-  return interpolate(BREADTHS, breadthOf(screen), (row) =>
+  return interpolate(SKY_COVERAGES, skyCoverageOf(screen), (row) =>
     interpolate(CROWD_DISTANCES_PC, fromSunPc, (column) => CROWD_LIMITS[row]!.mags[column]!),
   );
 }

@@ -24,7 +24,7 @@ export function cullLeaves<Rect>(index: Cell<Rect>, view: SkyView, leaves: Cell<
   const { x: rightX, y: rightY, z: rightZ } = extentAcross(across, axes.forward, right);
   const { x: topX, y: topY, z: topZ } = extentAcross(down, axes.forward, top);
   const { x: bottomX, y: bottomY, z: bottomZ } = extentAcross(down, axes.forward, bottom);
-  const reachGain = Math.sqrt(view.response.limit / FAINTNESS_LIMIT);
+  const reachGain = Math.sqrt(view.exposureCurve.limit / FAINTNESS_LIMIT);
 
   // Declared outside the loop, which is faster in Expo Go.
   let halfX, halfY, halfZ, dx, dy, dz, depth, x, y, range;

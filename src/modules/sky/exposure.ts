@@ -7,7 +7,7 @@ import { clamp } from '@/models/scalar';
 
 /**
  * Like an eye: slowly more sensitive while few stars are in view, and back when there are many.
- * It waits for a turn to end, or the sky would pump as the view swept over thin and dense parts.
+ * It waits for a turn to end, or the brightness would pulse as the view swept over thin and dense parts.
  */
 export function adaptExposure(
   exposureMag: number,

@@ -5,7 +5,7 @@ import { catalogOf } from '@test/catalogs';
 import { fromStart } from '@test/flying';
 import { fieldOf, look } from '@test/sky';
 
-import { nearStarsAt } from './nearStars';
+import { glareCandidatesAt } from './glareCandidates';
 
 /** As luminous as Betelgeuse, 150 pc straight ahead. */
 const giant = fieldOf(catalogOf([{ ...fromStart({ z: 150 }), mag: 0.45, r: 255, b: 75 }]));
@@ -25,7 +25,7 @@ test('a star grows all the way in, and every part keeps its colour', () => {
 
 test('a fast pass is no flash, and Reduce Motion makes any smaller', () => {
   expect(haloPt(from(0.01, 50))).toBeCloseTo(haloPt(from(2)), 0);
-  expect(haloPt(from(1), { motion: 0.3 }) / haloPt(from(1))).toBeCloseTo(0.6);
+  expect(haloPt(from(1), { motionScale: 0.3 }) / haloPt(from(1))).toBeCloseTo(0.6);
 });
 
 test('a star just off the screen still lights it', () => {
@@ -42,7 +42,7 @@ test('along a flight, the list of near stars holds every star that is bright eno
   let near;
   for (let z = -100; z < 200; z += 1.7) {
     const position = fromStart({ z });
-    near = nearStarsAt(index, position, near);
+    near = glareCandidatesAt(index, position, near);
     // Magnitude 0 is 8 brighter than the faintness of 512.
     const glaring = all.filter(
       (star) => distance(star, position) ** 2 * star.dimness < 512 / 10 ** 3.2,

@@ -1,20 +1,20 @@
 'worklet';
 
 import {
-  CALM_GLARE,
+  REDUCED_GLARE_SCALE,
   GLARE_CURVE,
   GLARE_FOCAL_LENGTH_PT,
-  GLARE_LEAST_SEC,
+  GLARE_MIN_SEC,
   GLARE_MAG,
   GLARE_RAYS,
-  GLARE_ROUNDS,
+  GLARE_LAYERS,
 } from '@/constants/glare';
 import { MAX_STREAK_PT } from '@/constants/sky';
 import { ROUND_TEXELS, STREAK } from '@/constants/sprites';
 import { clamp, FULL_TURN_RAD, RAD_PER_DEG } from '@/models/scalar';
 
 import { magnitudeOf } from './brightness';
-import { GLARE_FAINTNESS } from './nearStars';
+import { GLARE_FAINTNESS } from './glareCandidates';
 import type { SkyView } from './skyView';
 import type { SpriteBatch } from './spriteBatch';
 import type { Sprites } from './sprites';
@@ -37,10 +37,10 @@ const RAYS = GLARE_RAYS.flatMap(({ count, firstDeg, from, fullPt }) =>
     return { from, fullPt, cos: Math.cos(angle), sin: Math.sin(angle) };
   }),
 );
-const MAX_PARTS = GLARE_ROUNDS.length + RAYS.length;
+const MAX_PARTS = GLARE_LAYERS.length + RAYS.length;
 /** No part reaches farther from its star than this, times the glare's strength. */
 const REACH_PT = Math.max(
-  ...GLARE_ROUNDS.map(({ fullPt }) => fullPt / 2),
+  ...GLARE_LAYERS.map(({ fullPt }) => fullPt / 2),
   ...GLARE_RAYS.map(({ fullPt }) => fullPt),
 );
 
@@ -56,7 +56,7 @@ function addRounds<Rect>(
   { x, y, strength, zoom, swirlRad }: Glare,
 ): number {
   let slot = firstSlot;
-  for (const { sprite, from, fullPt, swirl } of GLARE_ROUNDS) {
+  for (const { sprite, from, fullPt, swirl } of GLARE_LAYERS) {
     if (strength <= from) continue;
     const half = ROUND_TEXELS[sprite] / 2;
     const scale = (zoom * fullPt * (strength - from)) / (1 - from) / ROUND_TEXELS[sprite];
@@ -94,12 +94,12 @@ function addRays<Rect>(
 export function addGlares<Rect>(
   batch: SpriteBatch<Rect>,
   stars: readonly IndexedStar<Rect>[],
-  { position, axes: { forward }, across, down, viewport, speed, motion }: SkyView,
+  { position, axes: { forward }, across, down, viewport, speed, motionScale }: SkyView,
 ): number {
   const { centre, focalLength } = viewport;
-  const isCalm = motion < 1;
-  const zoom = ((isCalm ? CALM_GLARE : 1) * focalLength) / GLARE_FOCAL_LENGTH_PT;
-  const minDistanceSq = ((speed * GLARE_LEAST_SEC) / motion) ** 2;
+  const isCalm = motionScale < 1;
+  const zoom = ((isCalm ? REDUCED_GLARE_SCALE : 1) * focalLength) / GLARE_FOCAL_LENGTH_PT;
+  const minDistanceSq = ((speed * GLARE_MIN_SEC) / motionScale) ** 2;
   // At least half of the batch is left for the stars themselves.
   const lastSlot = batch.pool.length / 2 - MAX_PARTS;
 

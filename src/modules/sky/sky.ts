@@ -4,11 +4,11 @@ import type { Camera } from '@/models/camera';
 import { length } from '@/models/vec3';
 import type { Viewport } from '@/models/viewport';
 
-import { magnitudeOf, responseOf } from './brightness';
+import { magnitudeOf, exposureCurveOf } from './brightness';
 import { crowdLimitMag } from './crowding';
 import { adaptExposure } from './exposure';
 import { addGlares } from './glare';
-import { type NearStars, nearStarsAt } from './nearStars';
+import { type GlareCandidates, glareCandidatesAt } from './glareCandidates';
 import { isSameStillView, type SkyConditions, type SkyView, skyViewOf } from './skyView';
 import type { SpriteBatch } from './spriteBatch';
 import type { Cell } from './starIndex';
@@ -21,10 +21,10 @@ export interface StarField<Rect = unknown> {
 }
 
 /** The sky's state, carried from one frame to the next. */
-export interface Sky {
+export interface SkyState {
   readonly view: SkyView;
   readonly exposureMag: number;
-  readonly near: NearStars<unknown>;
+  readonly near: GlareCandidates<unknown>;
 }
 
 /** A pass that overflows is run again with a limit that is brighter by at least this. */
@@ -37,34 +37,34 @@ const MIN_RETRY_STEP_MAG = 0.05;
 function fillBatch(
   { index, batch }: StarField,
   view: SkyView,
-  near: NearStars<unknown>,
+  near: GlareCandidates<unknown>,
   exposureMag: number,
 ): void {
   const firstSlot = addGlares(batch, near.stars, view);
-  let { response } = view;
+  let { exposureCurve } = view;
   let fitted = starPass(index, view, batch, firstSlot);
   while (fitted < 1) {
-    const limitMag = magnitudeOf(response.limit * fitted) - MIN_RETRY_STEP_MAG;
-    response = responseOf(exposureMag, limitMag);
-    fitted = starPass(index, { ...view, response }, batch, firstSlot);
+    const limitMag = magnitudeOf(exposureCurve.limit * fitted) - MIN_RETRY_STEP_MAG;
+    exposureCurve = exposureCurveOf(exposureMag, limitMag);
+    fitted = starPass(index, { ...view, exposureCurve }, batch, firstSlot);
   }
   batch.view = view;
 }
 
 /** Fills the field's batch with the sprites that the camera sees, unless it holds them already. */
-export function lookAtSky(
+export function updateSky(
   field: StarField,
-  last: Sky | null,
+  last: SkyState | null,
   camera: Camera,
   viewport: Viewport,
-  { turn, motion }: Pick<SkyConditions, 'turn' | 'motion'>,
+  { turn, motionScale }: Pick<SkyConditions, 'turn' | 'motionScale'>,
   elapsedSec: number,
-): Sky {
+): SkyState {
   const { index, batch } = field;
   const exposureMag = last?.exposureMag ?? 0;
   const limitMag = crowdLimitMag(length(camera.position), viewport);
-  const view = skyViewOf(camera, viewport, { turn, motion, exposureMag, limitMag });
-  const near = nearStarsAt(index, camera.position, last?.near);
+  const view = skyViewOf(camera, viewport, { turn, motionScale, exposureMag, limitMag });
+  const near = glareCandidatesAt(index, camera.position, last?.near);
   // Home draws from the same batch, so `last` cannot tell what the batch holds.
   if (!batch.view || !isSameStillView(view, batch.view)) fillBatch(field, view, near, exposureMag);
   return { view, near, exposureMag: adaptExposure(exposureMag, batch.starCount, turn, elapsedSec) };

@@ -3,22 +3,22 @@
 import { WARP_SPEED_PC_PER_SEC } from '@/constants/flight';
 import { EDGE_MARGIN_PT, MAX_STREAK_PT, STREAK_PT_PER_SPEED } from '@/constants/sky';
 import type { Camera, TurnRates } from '@/models/camera';
-import type { Eye } from '@/models/eye';
 import { axesOf } from '@/models/quat';
 import { clamp } from '@/models/scalar';
 import { distance, scale, type Vec3 } from '@/models/vec3';
+import type { Viewpoint } from '@/models/viewpoint';
 import type { Viewport } from '@/models/viewport';
 
-import { type Response, responseOf } from './brightness';
+import { type ExposureCurve, exposureCurveOf } from './brightness';
 
 /** Everything that decides one frame's stars. */
-export interface SkyView extends Eye {
+export interface SkyView extends Viewpoint {
   /** The screen's axes, scaled so that a dot product over depth is in points from its middle. */
   readonly across: Vec3;
   readonly down: Vec3;
-  readonly response: Response;
+  readonly exposureCurve: ExposureCurve;
   readonly speed: number;
-  readonly motion: number;
+  readonly motionScale: number;
   /** Zero out of warp. */
   readonly streakPt: number;
   /** Radians turned for each parsec flown, which bends the streaks. */
@@ -32,16 +32,16 @@ export interface SkyConditions {
   readonly exposureMag: number;
   readonly limitMag: number;
   /** 1, or less with Reduce Motion. */
-  readonly motion: number;
+  readonly motionScale: number;
 }
 
 export function skyViewOf(
   { position, orientation, speed }: Camera,
   viewport: Viewport,
-  { turn, exposureMag, limitMag, motion }: SkyConditions,
+  { turn, exposureMag, limitMag, motionScale }: SkyConditions,
 ): SkyView {
   const streakPt =
-    motion * clamp(STREAK_PT_PER_SPEED * (speed - WARP_SPEED_PC_PER_SEC), 0, MAX_STREAK_PT);
+    motionScale * clamp(STREAK_PT_PER_SPEED * (speed - WARP_SPEED_PC_PER_SEC), 0, MAX_STREAK_PT);
   const axes = axesOf(orientation);
   const secPerPc = streakPt > 0 ? 1 / speed : 0;
   const halfWidth = viewport.centre.x + EDGE_MARGIN_PT;
@@ -52,9 +52,9 @@ export function skyViewOf(
     viewport,
     across: scale(axes.right, viewport.focalLength),
     down: scale(axes.up, -viewport.focalLength),
-    response: responseOf(exposureMag, limitMag),
+    exposureCurve: exposureCurveOf(exposureMag, limitMag),
     speed,
-    motion,
+    motionScale,
     streakPt,
     curvature: { yaw: turn.yaw * secPerPc, pitch: turn.pitch * secPerPc },
     // A streak runs ahead of its star, so only the edges that the ship turns toward need a margin.
@@ -75,8 +75,8 @@ export function isSameStillView(a: SkyView, b: SkyView): boolean {
   return (
     a.speed === 0 &&
     b.speed === 0 &&
-    a.motion === b.motion &&
-    a.response.gain === b.response.gain &&
+    a.motionScale === b.motionScale &&
+    a.exposureCurve.gain === b.exposureCurve.gain &&
     a.viewport.width === b.viewport.width &&
     a.viewport.height === b.viewport.height &&
     distance(a.position, b.position) === 0 &&

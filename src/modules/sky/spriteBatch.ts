@@ -8,7 +8,7 @@ interface Transform {
   set(scaledCos: number, scaledSin: number, x: number, y: number): void;
 }
 
-/** The two lists of one atlas call. They are refilled each frame, and nothing in them is new. */
+/** The two lists of one atlas call. Each frame refills them without allocating. */
 export interface SpriteBatch<Rect, T extends Transform = Transform> {
   readonly rects: Rect[];
   /** The start of the pool, as long as `rects`. */
@@ -17,7 +17,7 @@ export interface SpriteBatch<Rect, T extends Transform = Transform> {
   readonly pool: readonly T[];
   /** Working space for the star pass. */
   readonly leaves: Cell<Rect>[];
-  /** What the lists show, and how many stars that is. */
+  /** The view that the lists were filled for, and its number of stars. */
   view: SkyView | null;
   starCount: number;
 }

@@ -15,11 +15,11 @@ interface StreakSprite<Rect> {
 /** One tint's sprites, as look-up tables. `Rect` is whatever the renderer draws from. */
 export interface Sprites<Rect> {
   readonly rounds: Readonly<Record<RoundName, Rect>>;
-  /** By whole faintness. */
+  /** Indexed by faintness, rounded down. */
   readonly dots: readonly Rect[];
-  /** By whole faintness, and then by whole points of length. */
+  /** Indexed by faintness, and then by length in points. */
   readonly streaks: readonly (readonly StreakSprite<Rect>[])[];
-  /** By whole points of length. */
+  /** Indexed by length in points. */
   readonly rays: readonly StreakSprite<Rect>[];
 }
 
@@ -40,7 +40,7 @@ function byLength<Rect>(row: readonly Box[], toRect: (box: Box) => Rect): Streak
   return table;
 }
 
-/** By tint. */
+/** Indexed by tint. */
 export function buildSprites<Rect>(toRect: (box: Box) => Rect): Sprites<Rect>[] {
   const brightnesses = Array.from({ length: FAINTNESS_LIMIT }, (_, at) => brightnessOf(at + 0.5));
   return Array.from({ length: TINTS }, (_, tint) => {

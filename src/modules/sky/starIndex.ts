@@ -14,7 +14,7 @@ export interface IndexedStar<Rect> extends Vec3 {
   /** Faintness for each square parsec of distance. */
   readonly dimness: number;
   readonly sprites: Sprites<Rect>;
-  /** The next of its leaf, which is no more luminous. */
+  /** The next star in its leaf, where the most luminous come first. */
   next: IndexedStar<Rect> | null;
 }
 

@@ -66,7 +66,7 @@ describe('streaks', () => {
   });
 
   test('are shorter with Reduce Motion', () => {
-    expect(streakAt(50, { motion: 0.3 }).size).toBeCloseTo(36);
+    expect(streakAt(50, { motionScale: 0.3 }).size).toBeCloseTo(36);
   });
 
   test('are drawn for every star that would show as a dot, however faint', () => {

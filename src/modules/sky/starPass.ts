@@ -4,7 +4,7 @@ import { STARS_PER_LEAF } from '@/constants/catalog';
 import { EDGE_MARGIN_PT, FULL_STREAK_RADIUS_PT } from '@/constants/sky';
 import { DOT, ROUND_TEXELS, STREAK } from '@/constants/sprites';
 
-import { FAINTNESS_LIMIT, GLOW_FAINTNESS, SWELL_FAINTNESS } from './brightness';
+import { FAINTNESS_LIMIT, GLOW_FAINTNESS, ENLARGE_FAINTNESS } from './brightness';
 import { addBrightStar, trailOf } from './brightStar';
 import { cullLeaves } from './cull';
 import type { SkyView } from './skyView';
@@ -30,7 +30,7 @@ export function starPass<Rect>(
 ): number {
   const { streakPt } = view;
   const { centre, focalLength } = view.viewport;
-  const { gain, squeeze, limit } = view.response;
+  const { gain, cutoff, limit } = view.exposureCurve;
   const { left, right, top, bottom } = view.edges;
   const { x: eyeX, y: eyeY, z: eyeZ } = view.position;
   const { x: acrossX, y: acrossY, z: acrossZ } = view.across;
@@ -85,7 +85,7 @@ export function starPass<Rect>(
       if (y < top || y > bottom || depth <= 0) continue;
       faintness = (dx * dx + dy * dy + dz * dz) * star.dimness;
       squared = faintness * faintness;
-      faintness *= gain + squeeze * squared * squared;
+      faintness *= gain + cutoff * squared * squared;
       if (faintness >= FAINTNESS_LIMIT) continue;
       starCount += 1;
 
@@ -101,7 +101,7 @@ export function starPass<Rect>(
           runY = (flowY * length) / flow;
           if (x > sideX ? x + runX > sideX : x < -sideX && x + runX < -sideX) continue;
           if (y > sideY ? y + runY > sideY : y < -sideY && y + runY < -sideY) continue;
-          if (faintness < SWELL_FAINTNESS) {
+          if (faintness < ENLARGE_FAINTNESS) {
             if (faintness < GLOW_FAINTNESS) {
               slot = addBrightStar(batch, slot, star.sprites, faintness, x, y, true, centre);
             }
@@ -119,7 +119,7 @@ export function starPass<Rect>(
         }
       }
 
-      if (faintness >= SWELL_FAINTNESS) {
+      if (faintness >= ENLARGE_FAINTNESS) {
         pool[slot]!.set(dotScale, 0, dotLeft + x, dotTop + y);
         rects[slot++] = star.sprites.dots[faintness | 0]!;
       } else if (faintness >= GLOW_FAINTNESS) {

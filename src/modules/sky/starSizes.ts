@@ -1,10 +1,10 @@
 // The sizes of stars that are larger than a dot, as tables, so the star pass needs no logarithm.
 
-import { GLOW_MAG, SWELL_MAG } from '@/constants/sky';
+import { GLOW_MAG, ENLARGE_MAG } from '@/constants/sky';
 import { DOT } from '@/constants/sprites';
 import { clamp } from '@/models/scalar';
 
-import { GLOW_FAINTNESS, magnitudeOf, SWELL_FAINTNESS } from './brightness';
+import { GLOW_FAINTNESS, magnitudeOf, ENLARGE_FAINTNESS } from './brightness';
 
 /** The core stays small, so that the stars of a cluster stay apart and keep their colour. */
 const CORE = { ptPerMag: 2, maxPt: 19 };
@@ -13,7 +13,7 @@ const GLOW = { ptPerMag: 18, maxPt: 96 };
 const STREAK_CORE_MAG = 1.6;
 
 function corePtAt(magnitude: number): number {
-  return Math.min(CORE.maxPt, DOT.sizePt + CORE.ptPerMag * (SWELL_MAG - magnitude));
+  return Math.min(CORE.maxPt, DOT.sizePt + CORE.ptPerMag * (ENLARGE_MAG - magnitude));
 }
 
 /** The middles of the steps from 0 to `end`. */
@@ -24,11 +24,11 @@ function stepsTo(end: number, stepsPerUnit: number): number[] {
   );
 }
 
-/** For a star with no glow, by this many times its faintness. */
+/** For a star with no glow. The table's index is its faintness times this. */
 export const CORE_STEPS = 16;
-export const CORE_SIZES_PT = stepsTo(SWELL_FAINTNESS, CORE_STEPS).map(magnitudeOf).map(corePtAt);
+export const CORE_SIZES_PT = stepsTo(ENLARGE_FAINTNESS, CORE_STEPS).map(magnitudeOf).map(corePtAt);
 
-/** For a star with a glow, by this many times the square root of its faintness. */
+/** For a star with a glow. The table's index is the square root of its faintness times this. */
 export const GLOWING_STEPS = 256;
 export const GLOWING_SIZES = stepsTo(Math.sqrt(GLOW_FAINTNESS), GLOWING_STEPS).map((root) => {
   const magnitude = magnitudeOf(root * root);

@@ -1,5 +1,5 @@
 import { DOUBLE_TAP_MS, SAME_SPOT_PT } from '@/constants/taps';
-import { type Point, pointsApart } from '@/models/viewport';
+import { type Point, screenDistance } from '@/models/viewport';
 
 /** The touches of one control. */
 export interface Taps {
@@ -40,7 +40,7 @@ export class TapGuard {
   isRepeat(point?: Point): boolean {
     if (!point || !this.lastTap || this.viewChangedAtMs === undefined) return false;
     const isSoon = this.nowMs() - this.viewChangedAtMs < DOUBLE_TAP_MS;
-    return isSoon && pointsApart(point, this.lastTap) <= SAME_SPOT_PT;
+    return isSoon && screenDistance(point, this.lastTap) <= SAME_SPOT_PT;
   }
 
   watch(): Taps {

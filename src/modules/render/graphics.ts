@@ -5,7 +5,7 @@ import { type DataSourceParam, loadData, type SkData, Skia } from '@shopify/reac
 import nebulaFile from '@assets/images/nebula.png';
 import atlasFile from '@assets/images/star-atlas.png';
 
-import type { Art } from './kit';
+import type { Graphics } from './drawHelpers';
 
 async function decode<T>(file: DataSourceParam, make: (data: SkData) => T | null): Promise<T> {
   const decoded = await loadData(file, make);
@@ -13,10 +13,10 @@ async function decode<T>(file: DataSourceParam, make: (data: SkData) => T | null
   return decoded;
 }
 
-export async function loadArt(): Promise<Art> {
-  const image = (file: DataSourceParam): Promise<Art['atlas']> =>
+export async function loadGraphics(): Promise<Graphics> {
+  const image = (file: DataSourceParam): Promise<Graphics['atlas']> =>
     decode(file, (data) => Skia.Image.MakeImageFromEncoded(data));
-  const typeface = (file: DataSourceParam): Promise<Art['regular']> =>
+  const typeface = (file: DataSourceParam): Promise<Graphics['regular']> =>
     decode(file, (data) => Skia.Typeface.MakeFreeTypeFaceFromData(data));
   const [atlas, nebula, regular, semibold] = await Promise.all([
     image(atlasFile),

@@ -5,7 +5,7 @@ import { SPACE } from '@/constants/theme';
 import { durationText } from '@/models/format';
 import type { Session } from '@/models/session';
 
-import { Fact } from './Fact';
+import { StatRow } from './StatRow';
 import { Text } from './Text';
 
 const styles = StyleSheet.create({ names: { paddingTop: SPACE.s + SPACE.xs } });
@@ -16,18 +16,20 @@ interface Props {
   readonly newStars?: readonly string[] | null;
 }
 
-export function SessionFacts({ session, newStars }: Props): ReactElement {
+export function SessionStats({ session, newStars }: Props): ReactElement {
   const names = session.namedStarsPassed;
   const listVariant = newStars?.length ? 'muted' : 'body';
   return (
     <View>
-      <Fact name="Duration" value={durationText(session.durationSec)} />
-      <Fact name="Prizes" value={session.prizes} />
-      <Fact name="Distance flown" value={`${session.distancePc.toFixed(1)} pc`} />
-      <Fact name="Top speed" value={`${session.topSpeedPc.toFixed(1)} pc/s`} />
-      <Fact name="Warp time" value={`${session.warpSec.toFixed(1)} s`} />
-      <Fact name="Named stars passed" value={names.length} />
-      {newStars && names.length > 0 && <Fact name="For the first time" value={newStars.length} />}
+      <StatRow name="Duration" value={durationText(session.durationSec)} />
+      <StatRow name="Prizes" value={session.prizes} />
+      <StatRow name="Distance flown" value={`${session.distancePc.toFixed(1)} pc`} />
+      <StatRow name="Top speed" value={`${session.topSpeedPc.toFixed(1)} pc/s`} />
+      <StatRow name="Warp time" value={`${session.warpSec.toFixed(1)} s`} />
+      <StatRow name="Named stars passed" value={names.length} />
+      {newStars && names.length > 0 && (
+        <StatRow name="For the first time" value={newStars.length} />
+      )}
       {names.length > 0 && (
         <Text variant={listVariant} style={styles.names}>
           {names.map((name, at) => (

@@ -20,7 +20,7 @@ import type { Box, Point } from '@/models/viewport';
 // Drawing helpers. A painter makes its paints, paths and fonts once, and reuses them every frame.
 
 /** The bundled images and fonts, decoded. */
-export interface Art {
+export interface Graphics {
   readonly atlas: SkImage;
   readonly nebula: SkImage;
   readonly regular: SkTypeface;
@@ -78,7 +78,7 @@ export function drawTransformed(
 }
 
 /** Draws the shape at `at`, rotated clockwise. */
-export function drawTurned(
+export function drawRotated(
   canvas: SkCanvas,
   shape: SkPath,
   at: Point,

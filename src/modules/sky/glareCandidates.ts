@@ -1,13 +1,13 @@
 'worklet';
 
-import { GLARE_MAG, NEAR_SEARCH_PC } from '@/constants/glare';
+import { GLARE_MAG, GLARE_SEARCH_PC } from '@/constants/glare';
 import { distance, type Vec3 } from '@/models/vec3';
 
 import { FAINTNESS_LIMIT, faintnessAt } from './brightness';
 import type { Cell, IndexedStar } from './starIndex';
 
 /** Every star that can glare from anywhere within `NEAR_SEARCH_PC` of `centre`, in any direction. */
-export interface NearStars<Rect> {
+export interface GlareCandidates<Rect> {
   readonly centre: Vec3;
   readonly stars: readonly IndexedStar<Rect>[];
 }
@@ -25,7 +25,7 @@ function search<Rect>(index: Cell<Rect>, { x, y, z }: Vec3): IndexedStar<Rect>[]
     dx = max(0, abs(cell.x - x) - cell.halfX);
     dy = max(0, abs(cell.y - y) - cell.halfY);
     dz = max(0, abs(cell.z - z) - cell.halfZ);
-    range = cell.reach * REACH_GAIN + NEAR_SEARCH_PC;
+    range = cell.reach * REACH_GAIN + GLARE_SEARCH_PC;
     if (dx * dx + dy * dy + dz * dz > range * range) {
       cell = cell.skip;
       continue;
@@ -34,7 +34,7 @@ function search<Rect>(index: Cell<Rect>, { x, y, z }: Vec3): IndexedStar<Rect>[]
       dx = star.x - x;
       dy = star.y - y;
       dz = star.z - z;
-      range = sqrt(GLARE_FAINTNESS / star.dimness) + NEAR_SEARCH_PC;
+      range = sqrt(GLARE_FAINTNESS / star.dimness) + GLARE_SEARCH_PC;
       if (dx * dx + dy * dy + dz * dz <= range * range) found.push(star);
     }
     cell = cell.enter;
@@ -42,12 +42,12 @@ function search<Rect>(index: Cell<Rect>, { x, y, z }: Vec3): IndexedStar<Rect>[]
   return found;
 }
 
-/** Keeps the last list for as long as it holds. */
-export function nearStarsAt<Rect>(
+/** Reuses the last list until the ship leaves the region that it covers. */
+export function glareCandidatesAt<Rect>(
   index: Cell<Rect>,
   position: Vec3,
-  last: NearStars<Rect> | undefined,
-): NearStars<Rect> {
-  if (last && distance(position, last.centre) <= NEAR_SEARCH_PC) return last;
+  last: GlareCandidates<Rect> | undefined,
+): GlareCandidates<Rect> {
+  if (last && distance(position, last.centre) <= GLARE_SEARCH_PC) return last;
   return { centre: position, stars: search(index, position) };
 }

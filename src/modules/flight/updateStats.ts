@@ -26,7 +26,7 @@ function passRadiusPc(star: NamedStar, from: Vec3): number {
 }
 
 /** Adds one step to a flight's figures. A star is passed only while the ship moves. */
-export function tally(
+export function updateStats(
   stats: FlightStats,
   { from, camera, elapsedSec, motionSec, collected }: Progress,
   namedStars: readonly NamedStar[],

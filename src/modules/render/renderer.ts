@@ -5,10 +5,10 @@ import { Skia, type SkPictureRecorder } from '@shopify/react-native-skia';
 import type { Catalog } from '@/models/catalog';
 import type { World } from '@/modules/game/scene';
 
-import { type BoresightPainter, boresightPainter } from './aim';
+import { type BoresightPainter, boresightPainter } from './boresight';
 import { type BurstPainter, burstPainter } from './burst';
+import type { Graphics } from './drawHelpers';
 import { type GaugePainter, gaugePainter } from './gauge';
-import type { Art } from './kit';
 import { type LabelPainter, labelPainter } from './labels';
 import { type NebulaPainter, nebulaPainter } from './nebula';
 import { type PillsPainter, pillsPainter } from './pills';
@@ -18,8 +18,8 @@ import { type RadarPainter, radarPainter } from './radar';
 import { buildStars, type Stars } from './stars';
 import { type StickPainter, stickPainter } from './stick';
 
-/** All that frames reuse. It is built once, on the UI runtime, and must never be read from React. */
-export interface Stage {
+/** Everything that is reused from frame to frame. It is built once, on the UI runtime, and must never be read from React. */
+export interface Renderer {
   readonly world: World;
   readonly recorder: SkPictureRecorder;
   readonly drawNebula: NebulaPainter;
@@ -35,19 +35,19 @@ export interface Stage {
   readonly drawStick: StickPainter;
 }
 
-export function buildStage(catalog: Catalog, art: Art): Stage {
-  const stars = buildStars(art, catalog);
+export function buildRenderer(catalog: Catalog, graphics: Graphics): Renderer {
+  const stars = buildStars(graphics, catalog);
   return {
     world: { namedStars: catalog.namedStars, starField: stars.field },
     recorder: Skia.PictureRecorder(),
-    drawNebula: nebulaPainter(art),
+    drawNebula: nebulaPainter(graphics),
     drawStars: stars.draw,
-    drawLabels: labelPainter(art),
-    drawPills: pillsPainter(art),
+    drawLabels: labelPainter(graphics),
+    drawPills: pillsPainter(graphics),
     drawPrize: prizePainter(),
     drawBurst: burstPainter(),
     drawRadar: radarPainter(),
-    drawGauge: gaugePainter(art),
+    drawGauge: gaugePainter(graphics),
     drawPointer: pointerPainter(),
     drawBoresight: boresightPainter(),
     drawStick: stickPainter(),

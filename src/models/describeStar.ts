@@ -51,6 +51,6 @@ function distanceText(distancePc: number): string {
 }
 
 /** The star's kind, and on a second line its distance. */
-export function starFact(star: Star): string {
+export function describeStar(star: Star): string {
   return `${kindOf(star)}\n${distanceText(length(star))} from the Sun`;
 }

@@ -14,14 +14,14 @@ export interface Mix {
 }
 
 /** How the ambient loop is played. */
-export interface Hum {
+export interface AmbientLevels {
   readonly volume: number;
   readonly rate: number;
 }
 
 const RATE_STEP = (AMBIENT_RATE.full - AMBIENT_RATE.idle) / AMBIENT_RATE_STEPS;
 
-function rateFor(speed: number, last: Hum | null): number {
+function rateFor(speed: number, last: AmbientLevels | null): number {
   const rateAt = (share: number): number => lerp(AMBIENT_RATE.idle, AMBIENT_RATE.full, share);
   const share = speed / MAX_SPEED_PC_PER_SEC;
   if (last && Math.abs(rateAt(share) - last.rate) < AMBIENT_RATE_HYSTERESIS_STEPS * RATE_STEP) {
@@ -30,7 +30,10 @@ function rateFor(speed: number, last: Hum | null): number {
   return rateAt(Math.round(share * AMBIENT_RATE_STEPS) / AMBIENT_RATE_STEPS);
 }
 
-export function humFor({ masterVolume, throttle, speed }: Mix, last: Hum | null): Hum {
+export function ambientLevelsFor(
+  { masterVolume, throttle, speed }: Mix,
+  last: AmbientLevels | null,
+): AmbientLevels {
   const level = lerp(AMBIENT_VOLUME.idle, AMBIENT_VOLUME.full, throttle);
   return { volume: clamp(level * masterVolume, 0, 1), rate: rateFor(speed, last) };
 }

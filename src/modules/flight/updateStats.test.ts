@@ -3,7 +3,7 @@ import { NO_STATS } from '@/models/flightStats';
 import { length, ORIGIN, scale } from '@/models/vec3';
 import { realCatalog } from '@bench/catalog';
 
-import { tally } from './tally';
+import { updateStats } from './updateStats';
 
 const at = (x, y = 0) => ({ x, y, z: 0 });
 
@@ -12,7 +12,11 @@ function passedAlong(points, stars) {
   const step = (stats, position, index) => {
     const from = points[index - 1] ?? ORIGIN;
     const camera = { ...START_CAMERA, position };
-    return tally(stats, { from, camera, elapsedSec: 1, motionSec: 1, collected: false }, stars);
+    return updateStats(
+      stats,
+      { from, camera, elapsedSec: 1, motionSec: 1, collected: false },
+      stars,
+    );
   };
   return points.reduce(step, NO_STATS).namedStarsPassed;
 }

@@ -9,7 +9,7 @@ import type { Point } from '@/models/viewport';
 import type { RadarReading } from '@/modules/flight/radar';
 import type { Gem } from '@/modules/instruments/gem';
 
-import { crosshairPath, fill, stroke } from './kit';
+import { crosshairPath, fill, stroke } from './drawHelpers';
 
 /** The two arcs stay this far apart until the ship is on course, and then join into a ring. */
 const MIN_GAP_DEG = 44;
@@ -21,11 +21,11 @@ const OUTLINE_ALPHA = 0.55;
 export function drawAimArcs(
   canvas: SkCanvas,
   radius: number,
-  { dot, closeness }: RadarReading,
+  { dot, aimAccuracy }: RadarReading,
   paint: SkPaint,
 ): void {
-  if (closeness === 0) return;
-  const sweepDeg = closeness * (180 - MIN_GAP_DEG);
+  if (aimAccuracy === 0) return;
+  const sweepDeg = aimAccuracy * (180 - MIN_GAP_DEG);
   const fromDeg = Math.atan2(dot.y, dot.x) / RAD_PER_DEG + 90 - sweepDeg / 2;
   const oval = { x: -radius, y: -radius, width: 2 * radius, height: 2 * radius };
   canvas.drawArc(oval, fromDeg, sweepDeg, false, paint);

@@ -11,7 +11,7 @@ interface Props {
   readonly badge?: ReactNode;
 }
 
-export function Figure({ caption, value, testID, badge }: Props): ReactElement {
+export function Stat({ caption, value, testID, badge }: Props): ReactElement {
   return (
     <View accessible>
       {badge || <Text variant="caption">{caption}</Text>}

@@ -9,9 +9,9 @@ interface Props {
   readonly value: string | number;
 }
 
-export function Fact({ name, value }: Props): ReactElement {
+export function StatRow({ name, value }: Props): ReactElement {
   return (
-    <View accessible style={[shared.pair, shared.ruled]}>
+    <View accessible style={[shared.labelAndValue, shared.dividedRow]}>
       <Text variant="muted" style={shared.shrink}>
         {name}
       </Text>

@@ -6,7 +6,11 @@ import type { Box } from '@/models/viewport';
 const styles = StyleSheet.create({ pinned: { position: 'absolute', pointerEvents: 'none' } });
 
 /** A view over a part of the canvas, which lets the thumbs through. */
-export function Pinned({ box, style, ...props }: ViewProps & { readonly box: Box }): ReactElement {
+export function CanvasOverlay({
+  box,
+  style,
+  ...props
+}: ViewProps & { readonly box: Box }): ReactElement {
   const place = { left: box.x, top: box.y, width: box.width, height: box.height };
   return <View {...props} style={[styles.pinned, place, style]} />;
 }

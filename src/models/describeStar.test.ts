@@ -1,16 +1,16 @@
 import { realCatalog } from '@bench/catalog';
 
-import { starFact } from './starFact';
+import { describeStar } from './describeStar';
 
 const captions = realCatalog.namedStars.map((star) => {
-  const [kind, distance] = starFact(star).split('\n');
+  const [kind, distance] = describeStar(star).split('\n');
   const [, color, size] = /^(\S*) ?(.*)$/.exec(kind);
   const parsecs = Math.hypot(star.x, star.y, star.z);
   const absoluteMag = star.mag + 5 - 5 * Math.log10(parsecs);
   return { ...star, kind, color, size, distance, parsecs, absoluteMag };
 });
 const failing = (holds) =>
-  captions.filter((star) => !holds(star)).map((star) => `${star.name}: ${starFact(star)}`);
+  captions.filter((star) => !holds(star)).map((star) => `${star.name}: ${describeStar(star)}`);
 
 test.each([
   ['Vega', 'White star', '7.7 pc'],
@@ -45,7 +45,7 @@ test.each([
   [null, 'White star'],
 ])('without a measured colour, the type %s is a "%s"', (spect, kind) => {
   const star = { x: 6, y: 8, z: 0, mag: -0.8, ci: null, spect };
-  expect(starFact(star)).toBe(`${kind}\n10 pc from the Sun`);
+  expect(describeStar(star)).toBe(`${kind}\n10 pc from the Sun`);
 });
 
 describe('each of the 392 captions', () => {

@@ -5,23 +5,22 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { ASSET_TIMEOUT_MS } from '@/constants/launch';
 import type { Catalog } from '@/models/catalog';
-import { BUNDLED_CATALOG } from '@/modules/catalog/bundledCatalog';
-import { loadCatalog } from '@/modules/catalog/catalog';
-import { loadArt } from '@/modules/render/art';
-import type { Art } from '@/modules/render/kit';
-import { buildStage, type Stage } from '@/modules/render/stage';
+import { BUNDLED_CATALOG, loadCatalog } from '@/modules/catalog/catalog';
+import type { Graphics } from '@/modules/render/drawHelpers';
+import { loadGraphics } from '@/modules/render/graphics';
+import { buildRenderer, type Renderer } from '@/modules/render/renderer';
 
 import { useGuardedWorklet } from './useGuardedWorklet';
 
 type LoadFailure = 'catalogFailed' | 'graphicsFailed';
 
-interface SkyResources {
+interface RendererState {
   readonly status: 'loading' | 'ready' | LoadFailure;
   /** For worklets only. It is null until the status is `ready`. */
-  readonly stage: SharedValue<Stage | null>;
+  readonly renderer: SharedValue<Renderer | null>;
 }
 
-export const SkyContext = createContext<SkyResources | null>(null);
+export const RendererContext = createContext<RendererState | null>(null);
 
 async function loadBundledCatalog(): Promise<Catalog> {
   const result = await loadCatalog(BUNDLED_CATALOG);
@@ -39,37 +38,37 @@ function onFailure(loading: Promise<unknown>, report: () => void): void {
 
 const alreadyReported = (): void => undefined;
 
-/** Loads the catalog, images and fonts, and builds the stage from them on the UI runtime, once. */
-export function useLoadedSky(): SkyResources {
-  const stage = useSharedValue<Stage | null>(null);
-  const [status, setStatus] = useState<SkyResources['status']>('loading');
+/** Loads the catalog, images and fonts, and builds the renderer from them on the UI runtime, once. */
+export function useLoadedRenderer(): RendererState {
+  const renderer = useSharedValue<Renderer | null>(null);
+  const [status, setStatus] = useState<RendererState['status']>('loading');
 
   const build = useCallback(
-    (catalog: Catalog, art: Art) => {
+    (catalog: Catalog, graphics: Graphics) => {
       'worklet';
-      stage.set(buildStage(catalog, art));
+      renderer.set(buildRenderer(catalog, graphics));
       scheduleOnRN(setStatus, 'ready');
     },
-    [stage],
+    [renderer],
   );
   const guardedBuild = useGuardedWorklet(build);
 
   useEffect(() => {
     const catalog = loadBundledCatalog();
-    const art = loadArt();
+    const graphics = loadGraphics();
     onFailure(catalog, () => setStatus('catalogFailed'));
     // If both are missing, the catalog's message stays until the catalog arrives.
-    onFailure(art, () => catalog.then(() => setStatus('graphicsFailed'), alreadyReported));
+    onFailure(graphics, () => catalog.then(() => setStatus('graphicsFailed'), alreadyReported));
     // This has no timeout, so a file that is merely late still makes the sky ready.
-    Promise.all([catalog, art]).then(
+    Promise.all([catalog, graphics]).then(
       (files) => scheduleOnUI(guardedBuild, ...files),
       alreadyReported,
     );
   }, [guardedBuild]);
 
-  return useMemo(() => ({ status, stage }), [status, stage]);
+  return useMemo(() => ({ status, renderer }), [status, renderer]);
 }
 
-export function useSky(): SkyResources {
-  return use(SkyContext)!;
+export function useRenderer(): RendererState {
+  return use(RendererContext)!;
 }
