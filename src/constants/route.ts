@@ -34,8 +34,8 @@ export const LEG = {
 
 export const PLAN = {
   /** The search looks this many legs ahead, and keeps this many routes at each. */
-  depth: 3,
-  width: 10,
+  depth: 4,
+  width: 9,
   /** From each prize it tries this many hard turns, and legs aimed at this many named stars. */
   hardTurns: 14,
   aimedLegs: 12,

@@ -42,8 +42,8 @@ export function thinSkyCost(leg: Leg, run: Run, { sun, pole }: Landmarks, loopPc
   const limitPc = farFromSun.radii * loopPc;
   const rise = run.x * pole.x + run.y * pole.y + run.z * pole.z;
   const heightPc = Math.abs(x * pole.x + y * pole.y + z * pole.z + offDisc.aheadPc * rise);
-  // A lost ship makes for the Sun, and not for the disc.
-  const discWeight = Math.min(1, (limitPc / fromSunPc) ** 2);
+  // Beyond the limit this falls off fast, so that a distant ship takes any turn that leads home.
+  const discWeight = Math.min(1, (limitPc / fromSunPc) ** 8);
   return (
     farFromSun.perPc * Math.max(0, fromSunPc - limitPc) +
     offDisc.perPc * discWeight * Math.max(0, heightPc - offDisc.freePc)
