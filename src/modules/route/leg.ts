@@ -7,7 +7,6 @@ import { type ClearView, isInPlainView } from '@/models/clearView';
 import { axesOf, turn } from '@/models/quat';
 import { clamp, RAD_PER_DEG } from '@/models/scalar';
 import { length, type Vec3 } from '@/models/vec3';
-import { project, squareAround } from '@/models/viewport';
 
 import { distanceToTurn, type Pace, widestTurnIn } from './pace';
 
@@ -45,18 +44,27 @@ export function hardestTurnRad(pace: Pace): number {
   return Math.min(SPAWN_CONE_DEG * RAD_PER_DEG, widestTurnIn(SPAWN_RANGE_PC.max, pace));
 }
 
-function startsInPlainView(leg: Leg, clearView: ClearView): boolean {
-  return isInPlainView(squareAround(project(leg, clearView.viewport)!, LEG.gemPt), clearView);
+/** The widest angle, up to `maxRad`, at which a prize on this bearing starts in plain view. */
+function widestInView(maxRad: number, bearingRad: number, clearView: ClearView): number {
+  const { centre, focalLength } = clearView.viewport;
+  const rightPt = focalLength * Math.cos(bearingRad);
+  const upPt = focalLength * Math.sin(bearingRad);
+  const sidePt = 2 * LEG.gemPt;
+  for (let angleRad = maxRad; angleRad > 0; angleRad -= LEG.stepInDeg * RAD_PER_DEG) {
+    const slope = Math.tan(angleRad);
+    const x = centre.x + slope * rightPt - LEG.gemPt;
+    const y = centre.y - slope * upPt - LEG.gemPt;
+    if (isInPlainView({ x, y, width: sidePt, height: sidePt }, clearView)) return angleRad;
+  }
+  return 0;
 }
 
 /** The leg on the same bearing as `wanted` that is legal, in plain view, and leaves time to turn. */
 export function fitLeg(wanted: Leg, minPc: number, { pace, clearView }: LegLimits): Leg {
   const { x, y, z } = wanted;
   const bearingRad = Math.atan2(y, x);
-  let turnRad = Math.min(Math.atan2(Math.hypot(x, y), z), hardestTurnRad(pace));
-  while (turnRad > 0 && !startsInPlainView(legAt(turnRad, bearingRad, 1), clearView)) {
-    turnRad -= LEG.stepInDeg * RAD_PER_DEG;
-  }
+  const maxRad = Math.min(Math.atan2(Math.hypot(x, y), z), hardestTurnRad(pace));
+  const turnRad = widestInView(maxRad, bearingRad, clearView);
   const rangePc = Math.max(length(wanted), minPc, distanceToTurn(turnRad, pace));
   return legAt(turnRad, bearingRad, clamp(rangePc, SPAWN_RANGE_PC.min, SPAWN_RANGE_PC.max));
 }

@@ -59,17 +59,17 @@ export function startPlan(pose: Pose, leg: Leg, seed: number): Plan {
   return { seed, depth: 0, open, best: [], turns: null, choice: null };
 }
 
-/** The least length of the leg that lies `depth` legs after the next one. */
+/** The minimum length of the leg that lies `depth` legs after the next one. */
 export function minLengthPc({ legCount, variation }: PlanContext, depth: number): number {
   const draw = (variation + (legCount + depth) * GOLDEN_RATIO) % 1;
   return lerp(SPAWN_RANGE_PC.min, SPAWN_RANGE_PC.max, draw ** LEG.shortBias);
 }
 
 /** Puts `branch` in its place in `best`, which is best first and never grows past the beam's width. */
-function keepIfAmongBest(best: Branch[], branch: Branch): void {
+function insertByRank(best: Branch[], branch: Branch): void {
   let place = best.length;
   while (place > 0 && best[place - 1]!.rank < branch.rank) place--;
-  if (place < PLAN.width) best.splice(place, 0, branch);
+  best.splice(place, 0, branch);
   if (best.length > PLAN.width) best.pop();
 }
 
@@ -96,8 +96,10 @@ export function extendPlan(plan: Plan, context: PlanContext): Plan {
     const run = runOf(leg, delayPc);
     const cost = sameTurnCost(leg, from.leg) + thinSkyCost(leg, run, landmarks, loopPc);
     const score = from.score + worthAlong(run, targets) - cost;
+    const toBeat = best[PLAN.width - 1]?.rank ?? -Infinity;
+    if (score <= toBeat) continue;
     const rank = score - turnHomeCost(leg, run, landmarks, loopPc);
-    keepIfAmongBest(best, { from, leg, run, score, rank });
+    if (rank > toBeat) insertByRank(best, { from, leg, run, score, rank });
   }
 
   const seed = nextSeed(random);
