@@ -1,34 +1,29 @@
-import { THROTTLE_TRAVEL_PT } from '@/constants/flight';
 import {
   CAPTION_SIZES,
   CLEAR_MIDDLE,
   CUE_HEIGHT,
   CUE_PILL,
   GAP_PT,
-  GAUGE,
   HINT,
   PAUSE_BUTTON_PT,
   PILL,
   POINTER,
-  RADAR_BACKING_MARGIN_PT,
   THUMBS_TOP,
 } from '@/constants/instruments';
-import { RADAR_RADIUS_PT, SMALL_RADAR } from '@/constants/radar';
 import { SPACE } from '@/constants/theme';
 import type { ClearView } from '@/models/clearView';
-import { clamp, lerp, smoothstep } from '@/models/scalar';
 import {
   type Box,
   boxAround,
   inflate,
   overlaps,
-  type Point,
   type Size,
   squareAround,
   type Viewport,
   viewportOf,
 } from '@/models/viewport';
 
+import { type FixedParts, placeFixedParts } from './fixedParts';
 import { freePlaceNear } from './freePlace';
 import { pointerTrackOf } from './pointerTrack';
 
@@ -41,16 +36,10 @@ export interface LayoutInput {
 }
 
 /** Where each part of the flight screen goes. One that is null is not shown. */
-export interface Layout {
+export interface Layout extends FixedParts {
   readonly viewport: Viewport;
   /** The square around the aim point, where no part goes. */
   readonly middle: Box;
-  readonly hud: Box;
-  readonly pause: Box;
-  readonly radar: Box;
-  readonly radarCentre: Point;
-  readonly radarRadius: number;
-  readonly gauge: Box;
   readonly distancePill: Box;
   readonly cuePill: Box;
   readonly caption: Box | null;
@@ -67,44 +56,6 @@ function safeAreaOf({ size, insets: { top, right, bottom, left } }: LayoutInput)
   return { x: left, y: top, width: size.width - left - right, height: size.height - top - bottom };
 }
 
-/** The parts with fixed places: the corners, the right edge and the bottom centre. */
-function anchoredIn(
-  area: Box,
-  { centre, height }: Viewport,
-  middle: Box,
-  hud: Size,
-): Pick<Layout, 'hud' | 'pause' | 'gauge' | 'radar' | 'radarCentre' | 'radarRadius'> {
-  const right = area.x + area.width;
-  const bottom = area.y + area.height;
-  const gaugeTop = area.y + PAUSE_BUTTON_PT + GAP_PT;
-  const fullGauge = THROTTLE_TRAVEL_PT + 2 * GAUGE.knobRadius;
-  const { radiusPt, heightPt } = SMALL_RADAR;
-  const radarRadius = Math.min(
-    lerp(radiusPt, RADAR_RADIUS_PT, smoothstep(heightPt.min, heightPt.max, height)),
-    Math.floor((bottom - middle.y - middle.height) / 2) - RADAR_BACKING_MARGIN_PT,
-  );
-  const backingRadius = radarRadius + RADAR_BACKING_MARGIN_PT;
-  const radarCentre = { x: centre.x, y: bottom - backingRadius };
-  return {
-    hud: { x: area.x, y: area.y, ...hud },
-    pause: {
-      x: right - PAUSE_BUTTON_PT,
-      y: area.y,
-      width: PAUSE_BUTTON_PT,
-      height: PAUSE_BUTTON_PT,
-    },
-    gauge: {
-      x: right - GAUGE.width,
-      y: gaugeTop,
-      width: GAUGE.width,
-      height: clamp(THUMBS_TOP * height - gaugeTop, GAUGE.minHeight, fullGauge),
-    },
-    radar: squareAround(radarCentre, backingRadius),
-    radarCentre,
-    radarRadius,
-  };
-}
-
 export function layOut(input: LayoutInput): Layout {
   const viewport = viewportOf(input.size);
   const { width, height, centre } = viewport;
@@ -112,8 +63,8 @@ export function layOut(input: LayoutInput): Layout {
   const area = inflate(safeArea, -SPACE.s);
   const aboveThumbs = { ...area, height: THUMBS_TOP * height - area.y };
   const middle = squareAround(centre, (CLEAR_MIDDLE * Math.min(width, height)) / 2);
-  const anchored = anchoredIn(area, viewport, middle, input.hud);
-  const { hud, pause, gauge, radar } = anchored;
+  const fixed = placeFixedParts(area, viewport, middle, input.hud);
+  const { hud, pause, gauge, radar } = fixed;
 
   // The other parts, in order of importance, each take the free place nearest to where they belong.
   const taken = [inflate(middle, -GAP_PT), hud, pause, gauge, radar];
@@ -157,7 +108,7 @@ export function layOut(input: LayoutInput): Layout {
   return {
     viewport,
     middle,
-    ...anchored,
+    ...fixed,
     distancePill,
     cuePill,
     caption,
