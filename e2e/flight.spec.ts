@@ -72,7 +72,7 @@ test('the hints go for good after "Don\'t show again"', async ({ game, page }) =
   await expect(hints).toHaveCount(0);
 });
 
-test('after a miss, "slow down" stays until the player does, and then the chase ends', async ({
+test('after a miss, the player is told to slow down and turn, and then to speed up', async ({
   game,
 }) => {
   const cues = async () => (await game.radar()).cues;
@@ -86,14 +86,15 @@ test('after a miss, "slow down" stays until the player does, and then the chase 
   await game.fly();
   await game.setThrottle(0.55);
   while (!(await cues()).includes('behind')) await game.run(200);
-  for (let glance = 0; glance < 10; glance++) {
+  for (let glance = 0; glance < 5; glance++) {
     await holdTowardDot();
     expect(await cues()).toContain('slow down');
   }
   await game.setThrottle(0.15);
   await game.run(READOUT_MS);
-  expect(await cues()).not.toContain('slow down');
+  expect(await cues()).toContain('slow down and turn');
   await game.chaseUntil(async () => (await cues()).includes('on course'));
+  expect(await cues()).toBe(', on course, speed up');
   await game.setThrottle(1);
   await game.run(1500);
   expect(await game.hud('prizes')).toBe(1);
