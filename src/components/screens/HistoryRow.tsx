@@ -92,7 +92,7 @@ export const HistoryRow = memo(function HistoryRow({
         }}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={ask}
-        style={[shared.dividedRow, { height }]}
+        style={[shared.dividedRow, { minHeight: height }]}
       >
         <HistoryRowText {...session} />
       </Touch>

@@ -61,7 +61,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
               <Stat
                 caption="Named stars passed"
                 value={`${starCount} of ${CATALOG_COUNTS.named}`}
-                testID="total-stars"
+                testID="named-stars-passed"
               />
             </View>
           </View>

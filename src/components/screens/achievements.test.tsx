@@ -9,7 +9,7 @@ import { fail } from '@test/stores';
 
 const newBest = () => screen.queryByText(/^New best/);
 const firstTime = () => screen.queryByText('For the first time')?.parent ?? null;
-const starCount = () => screen.getByTestId('total-stars');
+const starCount = () => screen.getByTestId('named-stars-passed');
 
 const launchWith = (flights, faults) =>
   player.launch({}, { sessions: flights.map((flight, at) => sessionNumber(at, flight)), faults });
