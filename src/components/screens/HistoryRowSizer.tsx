@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { durationText } from '@/models/format';
 import type { Session } from '@/models/session';
 
 import { shared } from '../ui/sharedStyles';
@@ -10,6 +9,12 @@ import { HistoryRowText } from './HistoryRowText';
 
 /** A local time with two digits in its day, and in its hour on either clock. */
 const WIDEST_DATE = '2000-12-28T22:00';
+
+/** Rounds up to the last second of its minute or hour, whose text is as long as any shorter time's. */
+function widestUpTo(durationSec: number): number {
+  const unitSec = durationSec < 3600 ? 60 : 3600;
+  return durationSec - (durationSec % unitSec) + unitSec - 1;
+}
 
 const styles = StyleSheet.create({
   invisible: { position: 'absolute', opacity: 0, pointerEvents: 'none' },
@@ -28,8 +33,7 @@ export const HistoryRowSizer = memo(function HistoryRowSizer({
   sessions,
   onHeight,
 }: Props): ReactElement {
-  const lengths = sessions.map(({ durationSec }) => durationText(durationSec).length);
-  const durationSec = sessions[lengths.indexOf(Math.max(...lengths))]?.durationSec ?? 0;
+  const durationSec = widestUpTo(Math.max(0, ...sessions.map((session) => session.durationSec)));
   const prizes = Math.max(0, ...sessions.map((session) => session.prizes));
   return (
     <View aria-hidden>
