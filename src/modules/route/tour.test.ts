@@ -23,19 +23,18 @@ function tour(seed, { clearView } = PORTRAIT, pilot = laggingPilot(15, HERTZ, tr
   return chasePrizes(startFlight(seed), 20, { pilot, hertz: HERTZ, world }).map((c) => c.flight);
 }
 
-test.each([
-  ['upright', PORTRAIT],
-  ['sideways', LANDSCAPE],
-])('held %s, a tour is legal, varied, in plain view and rich in named stars', (_, layout) => {
+test('at a cruise, tours are legal, varied, in plain view and rich in named stars', () => {
   const habits = { speed: 15, longestDragPt: 60 };
-  const tours = SEEDS.map((seed) => flyTour(seed, humanTrial(habits, seed, layout)));
+  const tours = [PORTRAIT, LANDSCAPE].flatMap((layout) =>
+    SEEDS.map((seed) => flyTour(seed, humanTrial(habits, seed, layout))),
+  );
   const summary = summarise(tours);
   const starLists = tours.map(({ chases }) => starsMet(chases.at(-1).flight).map(({ id }) => id));
   expect(summary).toMatchObject({ legal: 100, inPlainView: 100, firstPass: 100 });
   expect(summary.repeatedTurns).toBeLessThan(45);
   expect(summary.namedStars).toBeGreaterThan(16);
   expect(summary.startRed).toBeGreaterThan(35);
-  expect(new Set(starLists.map(String)).size).toBe(5);
+  expect(new Set(starLists.map(String)).size).toBe(tours.length);
 });
 
 test.each([

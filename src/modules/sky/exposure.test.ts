@@ -28,19 +28,22 @@ test('it holds while the view swings, and once the sky is about right', () => {
 test('along the chase route, 95% of frames show 80 or more stars', () => {
   const field = fieldOf(realCatalog);
   const world = worldOf(realCatalog.namedStars);
+  const isSeen = ({ kind, rect }) =>
+    kind === 'core' || (kind === 'dot' && rect.x >= FAINTEST_COUNTED);
   const counts = [];
-  for (const seed of [1, 2, 3, 4, 5, 6]) {
+  // Flights differ far more than neighbouring frames, so this samples a few frames of many flights.
+  for (let seed = 1; seed <= 40; seed++) {
     let [flight, exposureMag] = [startFlight(seed), 0];
-    while (flight.stats.prizes < 20) {
+    for (let frame = 0; flight.stats.prizes < 20; frame++) {
       const { x, y } = flight.radar.dot;
       flight = stepFlight(flight, controlsAt(0.77, { x: 600 * x, y: 600 * y }), 0.05, world).flight;
-      const { view, drawn } = look(field, flight.camera, { exposureMag });
+      if (frame % 20 === 0) {
+        const { view, drawn } = look(field, flight.camera, { exposureMag });
+        counts.push(
+          drawn.filter((one) => isSeen(one) && isOnScreen(one.at, view.viewport, 0)).length,
+        );
+      }
       exposureMag = adapted(exposureMag, field.batch.starCount, 0.05);
-      const isSeen = ({ kind, rect }) =>
-        kind === 'core' || (kind === 'dot' && rect.x >= FAINTEST_COUNTED);
-      counts.push(
-        drawn.filter((one) => isSeen(one) && isOnScreen(one.at, view.viewport, 0)).length,
-      );
     }
   }
   counts.sort((a, b) => a - b);
