@@ -8,7 +8,8 @@ const chromium = process.env.CHROMIUM ?? execSync('command -v chromium').toStrin
 export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e' },
-    { name: 'bench', testDir: 'bench/browser', testMatch: 'run.ts', timeout: 600_000 },
+    // One worker, so that no measurement competes with another.
+    { name: 'bench', testDir: 'bench/browser', testMatch: 'run.ts', timeout: 600_000, workers: 1 },
   ],
   timeout: 120_000,
   expect: { timeout: 15_000 },
