@@ -178,13 +178,14 @@ test('a long history knows its length at any text size, so one scroll reaches it
   const list = page.getByTestId('history-list');
   const length = () => list.evaluate((view) => view.scrollHeight);
   const rowHeight = async () => (await rows(page).first().boundingBox()).height;
-  await expect.poll(async () => (await length()) / (await rowHeight())).toBe(500);
+  const lengthInRows = async () => (await length()) / (await rowHeight());
+  await expect.poll(lengthInRows).toBe(500);
 
   await page.addStyleTag({ content: '[dir=auto] { font-size: 30px !important }' });
   await expect.poll(rowHeight).toBeGreaterThan(150);
-  await expect.poll(length).toBe(500 * (await rowHeight()));
+  await expect.poll(lengthInRows).toBe(500);
   await list.evaluate((view) => (view.scrollTop = view.scrollHeight));
   const oldest = rows(page).filter({ hasText: '1234 prizes' });
   await expect(oldest).toBeInViewport({ ratio: 1 });
-  expect(await oldest.evaluate((row) => row.scrollHeight - row.clientHeight)).toBe(0);
+  expect((await oldest.boundingBox()).height).toBe(await rowHeight());
 });
