@@ -48,6 +48,7 @@ describe.each([
   });
 
   test('cannot press a disabled button', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
     jest.replaceProperty(BUNDLED_CATALOG, 'counts', { stars: 0, named: 0 });
     await player.launch();
     await activate(button('Fly'));
