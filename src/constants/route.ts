@@ -39,6 +39,8 @@ export const PLAN = {
   /** From each prize it tries this many hard turns, and legs aimed at this many named stars. */
   hardTurns: 14,
   aimedLegs: 12,
+  /** A plan is dropped if its prize must move further than this to suit the ship's real arrival. */
+  maxShiftPc: 7,
 } as const;
 
 /** The points that a leg gains for each named star that it passes for the first time. */

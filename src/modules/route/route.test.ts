@@ -10,6 +10,7 @@ import { layoutFor } from '@bench/screens';
 import { between, camera, seed } from '@test/arbitraries';
 import { fromStart } from '@test/flying';
 
+import { endOf } from './leg';
 import { START_PACE } from './pace';
 import { nextLeg, startRoute } from './route';
 
@@ -87,6 +88,29 @@ test('far out, the route bends toward the Sun', () => {
       expect(local.x / length(local)).toBeLessThan(-0.2);
     }),
   );
+});
+
+test('a plan whose prize would start behind the radar gives way to another hard turn home', () => {
+  const outbound = { ...START_CAMERA, position: fromStart({ y: 200, z: 300 }) };
+  const sideways = layoutFor({ width: 844, height: 390 }).clearView;
+  const context = {
+    camera: outbound,
+    namedStars: [],
+    passed: [],
+    clearView: sideways,
+    pace: START_PACE,
+  };
+  const placed = (planned) => {
+    const plan = { seed: 1, choice: endOf(planned, outbound) };
+    return localTo(outbound, nextLeg({ ...startRoute(START_CAMERA, 1), plan }, context).prize);
+  };
+  const [inTheClear, behindRadar] = [
+    { x: 20, y: 0, z: 72 },
+    { x: 0, y: -24, z: 72 },
+  ];
+  expect(distance(placed(inTheClear), inTheClear)).toBeCloseTo(0);
+  expect(offCentreDeg(placed(behindRadar))).toBeGreaterThan(20);
+  expect(placed(behindRadar).y).toBeLessThan(0);
 });
 
 test('the route leads past a named star, unless that was passed already', () => {

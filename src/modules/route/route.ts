@@ -3,7 +3,7 @@
 import { FIRST_PRIZE, PLAN } from '@/constants/route';
 import { nextSeed, seededRandom, randomIn } from '@/models/random';
 import { RAD_PER_DEG } from '@/models/scalar';
-import type { Vec3 } from '@/models/vec3';
+import { distance, type Vec3 } from '@/models/vec3';
 
 import { endOf, fitLeg, type Leg, legAt, legTo, type Pose } from './leg';
 import { extendPlan, minLengthPc, type Plan, type PlanContext, startPlan } from './plan';
@@ -46,12 +46,15 @@ export function planAhead(route: Route, context: RouteContext, isOnCourse: boole
   return { ...route, plan: extendPlan(plan, planContextOf(route, context)) };
 }
 
-/** Places the next prize at once. With no plan, it looks one leg ahead from where the ship is. */
+/** Places the next prize at once. With no usable plan, it looks one leg ahead from the ship. */
 export function nextLeg(route: Route, context: RouteContext): Route {
   const { camera } = context;
   const planContext = planContextOf(route, context);
   const plan = route.plan ?? extendPlan(startPlan(camera, route.leg, route.seed), planContext);
   const leg = fitLeg(legTo(plan.choice!, camera), minLengthPc(planContext, 0), context);
   const prize = endOf(leg, camera);
+  if (route.plan && distance(prize, plan.choice!) > PLAN.maxShiftPc) {
+    return nextLeg({ ...route, plan: null }, context);
+  }
   return { ...route, prize, leg, seed: plan.seed, legCount: route.legCount + 1, plan: null };
 }
