@@ -18,6 +18,8 @@ export interface Size {
 
 export interface Box extends Point, Size {}
 
+export type Insets = Readonly<Record<'top' | 'right' | 'bottom' | 'left', number>>;
+
 export interface Viewport extends Size {
   readonly centre: Point;
   /** In points: something 45° off the view's axis appears this far from the centre. */
@@ -46,6 +48,10 @@ export function screenDistance(a: Point, b: Point): number {
 
 export function isOnScreen({ x, y }: Point, { width, height }: Size, inset: number): boolean {
   return x >= inset && x <= width - inset && y >= inset && y <= height - inset;
+}
+
+export function safeAreaOf({ width, height }: Size, { top, right, bottom, left }: Insets): Box {
+  return { x: left, y: top, width: width - left - right, height: height - top - bottom };
 }
 
 export function inflate({ x, y, width, height }: Box, by: number): Box {

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Session } from '@/models/session';
+import { lifetimeStats, type Session } from '@/models/session';
 
 import { shared } from '../ui/sharedStyles';
 
@@ -34,7 +34,7 @@ export const HistoryRowSizer = memo(function HistoryRowSizer({
   onHeight,
 }: Props): ReactElement {
   const durationSec = widestUpTo(Math.max(0, ...sessions.map((session) => session.durationSec)));
-  const prizes = Math.max(0, ...sessions.map((session) => session.prizes));
+  const prizes = lifetimeStats(sessions).bestPrizes;
   return (
     <View aria-hidden>
       <View

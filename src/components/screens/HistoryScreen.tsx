@@ -4,6 +4,7 @@ import { FlatList } from 'react-native-gesture-handler';
 
 import { MESSAGES, QUESTIONS } from '@/constants/texts';
 import { useDateText } from '@/hooks/useDateText';
+import { useKnownHistory } from '@/hooks/useKnownHistory';
 import { useLogbook, useStored } from '@/hooks/useLogbook';
 import type { Session } from '@/models/session';
 
@@ -29,7 +30,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
   const logbook = useLogbook();
   const sessions = useStored('sessions');
   const dateText = useDateText();
-  const isUnread = useStored('notice') === 'historyUnread';
+  const isUnread = useKnownHistory() === null;
   const [asked, setAsked] = useState<Deletion | null>(null);
   const [rowHeight, setRowHeight] = useState(DEFAULT_ROW_PT);
   const open = useCallback(

@@ -5,7 +5,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { DIALOG_SIZE_PT } from '@/constants/taps';
 import { COLORS, CORNER_RADIUS_PT, SPACE } from '@/constants/theme';
 import { tapGuard } from '@/hooks/useTaps';
-import { inflate, type Point } from '@/models/viewport';
+import { inflate, type Point, safeAreaOf } from '@/models/viewport';
 import { dialogArea } from '@/modules/taps/dialogArea';
 
 import { Scroller } from './Scroller';
@@ -47,14 +47,7 @@ export function Overlay({ title, children, footer, avoid }: Props): ReactElement
     tapGuard.noteViewChange();
     return tapGuard.noteViewChange;
   }, []);
-  const frame = useSafeAreaFrame();
-  const { top, right, bottom, left } = useSafeAreaInsets();
-  const safeArea = {
-    x: left,
-    y: top,
-    width: frame.width - left - right,
-    height: frame.height - top - bottom,
-  };
+  const safeArea = safeAreaOf(useSafeAreaFrame(), useSafeAreaInsets());
   const { x, y, width, height } = dialogArea(inflate(safeArea, -SPACE.m), avoid);
   const [footerHeight, setFooterHeight] = useState(0);
   const isFooterPinned = footerHeight <= height / 2;

@@ -16,7 +16,9 @@ import {
   type Box,
   boxAround,
   inflate,
+  type Insets,
   overlaps,
+  safeAreaOf,
   type Size,
   squareAround,
   type Viewport,
@@ -29,7 +31,7 @@ import { pointerTrackOf } from './pointerTrack';
 
 export interface LayoutInput {
   readonly size: Size;
-  readonly insets: Readonly<Record<'top' | 'right' | 'bottom' | 'left', number>>;
+  readonly insets: Insets;
   /** The HUD's panel, at the top left. It grows with the system's text size. */
   readonly hud: Size;
   readonly hints: { readonly steer: boolean; readonly throttle: boolean };
@@ -52,14 +54,10 @@ export interface Layout extends FixedParts {
   readonly pointerTrack: readonly number[];
 }
 
-function safeAreaOf({ size, insets: { top, right, bottom, left } }: LayoutInput): Box {
-  return { x: left, y: top, width: size.width - left - right, height: size.height - top - bottom };
-}
-
 export function layOut(input: LayoutInput): Layout {
   const viewport = viewportOf(input.size);
   const { width, height, centre } = viewport;
-  const safeArea = safeAreaOf(input);
+  const safeArea = safeAreaOf(input.size, input.insets);
   const area = inflate(safeArea, -SPACE.s);
   const aboveThumbs = { ...area, height: THUMBS_TOP * height - area.y };
   const middle = squareAround(centre, (CLEAR_MIDDLE * Math.min(width, height)) / 2);
