@@ -16,7 +16,7 @@ import { Navigator } from './Navigator';
 
 const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: COLORS.background } });
 
-/** Sits inside the error boundary, so that Try Again loads the sky afresh. */
+/** Sits inside the error boundary, so that Try Again builds a new renderer. */
 function RendererProvider({ children }: PropsWithChildren): ReactElement {
   return <RendererContext value={useLoadedRenderer()}>{children}</RendererContext>;
 }

@@ -10,6 +10,6 @@ export const hasMouse = (): boolean => false;
 /** Keys and the wheel fly the ship only in a browser. See the `.web.ts` file. */
 export function useDesktopControls(
   _touchState: SharedValue<TouchState>,
-  _pausing: Pause,
+  _pauseControl: Pause,
   _screen: Size,
 ): void {}

@@ -55,8 +55,8 @@ test('a caption counts the other stars passed with its own', async () => {
 test.each([
   [false, 1.3],
   [true, 1.09],
-])('the count pulses at a collection: with Reduce Motion %s, to %d', async (isCalm, scale) => {
-  device.reducesMotion = isCalm;
+])('the count pulses at a collection: with Reduce Motion %s, to %d', async (isReduced, scale) => {
+  device.reducesMotion = isReduced;
   await takeOff();
   expect(screen.queryByTestId('hud-pulse')).toBeNull();
   await player.collect(1);

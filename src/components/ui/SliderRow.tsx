@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { clamp } from '@/models/scalar';
 
 import { shared } from './sharedStyles';
-import { Slider } from './Slider';
-import type { SliderProps } from './Slider';
+import { Slider, type SliderProps } from './Slider';
 import { Text } from './Text';
 
 const styles = StyleSheet.create({ row: { paddingBottom: 0 } });

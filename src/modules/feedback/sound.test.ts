@@ -61,13 +61,13 @@ test('a thumb that trembles between two steps leaves the rate alone', async () =
   expect(await ratesAt([13.5, 14, 13.5, 14.2, 13.4])).toEqual([0.925]);
 });
 
-describe.each(['opening', 'rewinding'])('on a device that is slow at %s', (renderer) => {
+describe.each(['opening', 'rewinding'])('on a device that is slow at %s', (slowStep) => {
   beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
   afterEach(() => jest.useRealTimers());
 
   test('only an effect that is still fresh plays', async () => {
     let answer;
-    const { sound, heard } = recorded({ [renderer]: new Promise((resolve) => (answer = resolve)) });
+    const { sound, heard } = recorded({ [slowStep]: new Promise((resolve) => (answer = resolve)) });
     sound.follow(CRUISE);
     for (const waitMs of [3000, 3000, 3000, 400, 100]) {
       await heard(() => sound.play('chime'));

@@ -12,7 +12,7 @@ const FULL = controlsAt(1);
 const aside = flightToward(fromStart({ x: 100 }));
 const count = (steps, event) => steps.filter(({ events }) => events.includes(event)).length;
 
-describe('motionScale', () => {
+describe('motion', () => {
   test.each([
     [0, 0],
     [0.5, 12.5],

@@ -1,8 +1,7 @@
 'worklet';
 
 import type { GameEvent } from '@/models/event';
-import { controlsFrom } from '@/modules/flight/controls';
-import type { Thumbs } from '@/modules/flight/controls';
+import { controlsFrom, type Thumbs } from '@/modules/flight/controls';
 import { startFlight, stepFlight } from '@/modules/flight/step';
 import { NO_INSTRUMENTS, readInstruments } from '@/modules/instruments/instruments';
 import { updateSky } from '@/modules/sky/sky';

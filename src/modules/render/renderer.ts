@@ -18,7 +18,10 @@ import { type RadarPainter, radarPainter } from './radar';
 import { buildStars, type Stars } from './stars';
 import { type StickPainter, stickPainter } from './stick';
 
-/** Everything that is reused from frame to frame. It is built once, on the UI runtime, and must never be read from React. */
+/**
+ * Everything that is reused from frame to frame. It is built once, on the UI runtime, and must never
+ * be read from React.
+ */
 export interface Renderer {
   readonly world: World;
   readonly recorder: SkPictureRecorder;

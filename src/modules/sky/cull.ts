@@ -16,7 +16,7 @@ function extentAcross(axis: Vec3, forward: Vec3, edgePt: number): Vec3 {
 export function cullLeaves<Rect>(index: Cell<Rect>, view: SkyView, leaves: Cell<Rect>[]): number {
   const { across, down, axes } = view;
   const { left, right, top, bottom } = view.edges;
-  const { x: eyeX, y: eyeY, z: eyeZ } = view.position;
+  const { x: cameraX, y: cameraY, z: cameraZ } = view.position;
   const { x: acrossX, y: acrossY, z: acrossZ } = across;
   const { x: downX, y: downY, z: downZ } = down;
   const { x: aheadX, y: aheadY, z: aheadZ } = axes.forward;
@@ -32,9 +32,9 @@ export function cullLeaves<Rect>(index: Cell<Rect>, view: SkyView, leaves: Cell<
   let cell: Cell<Rect> | null = index;
   while (cell !== null) {
     ({ halfX, halfY, halfZ } = cell);
-    dx = cell.x - eyeX;
-    dy = cell.y - eyeY;
-    dz = cell.z - eyeZ;
+    dx = cell.x - cameraX;
+    dy = cell.y - cameraY;
+    dz = cell.z - cameraZ;
     depth = dx * aheadX + dy * aheadY + dz * aheadZ;
     x = dx * acrossX + dy * acrossY + dz * acrossZ;
     y = dx * downX + dy * downY + dz * downZ;

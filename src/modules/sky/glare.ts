@@ -97,8 +97,8 @@ export function addGlares<Rect>(
   { position, axes: { forward }, across, down, viewport, speed, motionScale }: SkyView,
 ): number {
   const { centre, focalLength } = viewport;
-  const isCalm = motionScale < 1;
-  const zoom = ((isCalm ? REDUCED_GLARE_SCALE : 1) * focalLength) / GLARE_FOCAL_LENGTH_PT;
+  const isReduced = motionScale < 1;
+  const zoom = ((isReduced ? REDUCED_GLARE_SCALE : 1) * focalLength) / GLARE_FOCAL_LENGTH_PT;
   const minDistanceSq = ((speed * GLARE_MIN_SEC) / motionScale) ** 2;
   // At least half of the batch is left for the stars themselves.
   const lastSlot = batch.pool.length / 2 - MAX_PARTS;
@@ -118,7 +118,7 @@ export function addGlares<Rect>(
     const reachPt = zoom * REACH_PT * strength;
     if (Math.abs(x) > centre.x + reachPt || Math.abs(y) > centre.y + reachPt) continue;
 
-    const swirlRad = isCalm ? 0 : (x + y) / focalLength;
+    const swirlRad = isReduced ? 0 : (x + y) / focalLength;
     const glare = { x: centre.x + x, y: centre.y + y, strength, zoom, swirlRad };
     slot = addRays(batch, addRounds(batch, slot, star.sprites, glare), star.sprites, glare);
   }

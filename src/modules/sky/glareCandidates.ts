@@ -6,7 +6,7 @@ import { distance, type Vec3 } from '@/models/vec3';
 import { FAINTNESS_LIMIT, faintnessAt } from './brightness';
 import type { Cell, IndexedStar } from './starIndex';
 
-/** Every star that can glare from anywhere within `NEAR_SEARCH_PC` of `centre`, in any direction. */
+/** Every star that can glare from anywhere within `GLARE_SEARCH_PC` of `centre`, in any direction. */
 export interface GlareCandidates<Rect> {
   readonly centre: Vec3;
   readonly stars: readonly IndexedStar<Rect>[];

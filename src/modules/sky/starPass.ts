@@ -32,7 +32,7 @@ export function starPass<Rect>(
   const { centre, focalLength } = view.viewport;
   const { gain, cutoff, limit } = view.exposureCurve;
   const { left, right, top, bottom } = view.edges;
-  const { x: eyeX, y: eyeY, z: eyeZ } = view.position;
+  const { x: cameraX, y: cameraY, z: cameraZ } = view.position;
   const { x: acrossX, y: acrossY, z: acrossZ } = view.across;
   const { x: downX, y: downY, z: downZ } = view.down;
   const { x: aheadX, y: aheadY, z: aheadZ } = view.axes.forward;
@@ -68,16 +68,16 @@ export function starPass<Rect>(
   let leaf = 0;
   for (; leaf < leafCount && slot <= lastSlot; leaf++) {
     cell = leaves[leaf]!;
-    dx = cell.x - eyeX;
-    dy = cell.y - eyeY;
-    dz = cell.z - eyeZ;
+    dx = cell.x - cameraX;
+    dy = cell.y - cameraY;
+    dz = cell.z - cameraZ;
     nearest = sqrt(dx * dx + dy * dy + dz * dz) - cell.radius;
     // A dimmer star would not show even at the leaf's nearest point.
     maxDimness = nearest > 0 ? limit / (nearest * nearest) : Infinity;
     for (star = cell.stars; star !== null && star.dimness < maxDimness; star = star.next) {
-      dx = star.x - eyeX;
-      dy = star.y - eyeY;
-      dz = star.z - eyeZ;
+      dx = star.x - cameraX;
+      dy = star.y - cameraY;
+      dz = star.z - cameraZ;
       depth = dx * aheadX + dy * aheadY + dz * aheadZ;
       x = (dx * acrossX + dy * acrossY + dz * acrossZ) / depth;
       if (x < left || x > right) continue;
