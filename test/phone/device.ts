@@ -13,6 +13,8 @@ export const device = {
   awakeLocks: 0,
   /** How many mounted components ask to hide each bar. */
   hiddenBars: { status: 0, navigation: 0 },
+  /** How often Android has raised its "Viewing full screen" prompt. */
+  fullScreenPrompts: 0,
   redraws: 0,
   uses24hourClock: true,
   isBroken: false,

@@ -31,7 +31,10 @@ jest.mock('expo-keep-awake', () => {
   };
 });
 
-/** A bar stays hidden for as long as a mounted component asks for that. */
+/**
+ * A bar stays hidden for as long as a mounted component asks for that. Hiding Android's navigation
+ * bar raises a prompt that takes the focus, each time until the player has confirmed it.
+ */
 function mockBar(name) {
   const { useEffect } = jest.requireActual('react');
   const { device } = jest.requireActual('./device');
@@ -39,6 +42,7 @@ function mockBar(name) {
     useEffect(() => {
       if (!hidden) return;
       device.hiddenBars[name]++;
+      if (name === 'navigation') device.fullScreenPrompts++;
       return () => void device.hiddenBars[name]--;
     }, [hidden]);
     return null;

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { device } from '@test/phone/device';
 import { player } from '@test/phone/player';
 import { isStatusBarHidden } from '@test/phone/screen';
-import { takeOff, withSmallSky } from '@test/phone/takeOff';
+import { isPaused, takeOff, withSmallSky } from '@test/phone/takeOff';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -30,13 +30,29 @@ test.each([
   expect(hiddenBars()).toEqual([false, false]);
   for (const [button, areHidden] of [
     ['Fly', true],
-    ['Pause', false],
+    ['Pause', true],
+    ['How to Play', false],
+    ['Got it', true],
     ['Resume', true],
-    ['Pause', false],
+    ['Pause', true],
     ['End Session', false],
   ]) {
     await player.tap(button);
     expect([button, ...hiddenBars()]).toEqual([button, areHidden, areHidden]);
+  }
+});
+
+test("Android's full-screen prompt pauses a first flight only once", async () => {
+  await player.launch();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  device.fullScreenPrompts = 0;
+  for (const [button, isPausedAfter] of [
+    ['Fly', true],
+    ['Resume', false],
+  ]) {
+    await player.tap(button);
+    for (; device.fullScreenPrompts > 0; device.fullScreenPrompts--) await player.emit('blur');
+    expect([button, isPaused()]).toEqual([button, isPausedAfter]);
   }
 });
 

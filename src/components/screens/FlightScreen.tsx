@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -9,18 +10,20 @@ import { speedPercent } from '@/models/speedPercent';
 import { radarLabel } from '@/modules/flight/radarLabel';
 
 import { CanvasOverlay } from '../flight/CanvasOverlay';
+import { HiddenSystemBars } from '../flight/HiddenSystemBars';
 import { Hud } from '../flight/Hud';
+import { KeepAwake } from '../flight/KeepAwake';
 import { PauseButton } from '../flight/PauseButton';
 import { PauseOverlay } from '../flight/PauseOverlay';
 import { StarCaption } from '../flight/StarCaption';
 import { ThumbHints } from '../flight/ThumbHints';
 import { ThumbZones } from '../flight/ThumbZones';
-import { WhileFlying } from '../flight/WhileFlying';
 import type { ScreenProps } from '../routes';
 import { shared } from '../ui/sharedStyles';
 import { SkyCanvas } from '../ui/SkyCanvas';
 
 export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElement {
+  const isInFront = useIsFocused();
   const pauseControl = usePause();
   const { isPaused, pause, resume } = pauseControl;
   const [hudSize, setHudSize] = useState({ width: 0, height: 0 });
@@ -59,8 +62,9 @@ export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElemen
           onEnd={() => navigation.replace('Summary', { session: endSession() })}
         />
       ) : (
-        <WhileFlying />
+        <KeepAwake />
       )}
+      {isInFront && <HiddenSystemBars />}
     </View>
   );
 }

@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { isRunningInExpoGo } from 'expo';
-import { useKeepAwake } from 'expo-keep-awake';
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { Platform } from 'react-native';
 
 /**
- * Keeps the screen on and hides the system's bars, for as long as it is mounted. A pause brings the
- * bars back, since that is when a player wants the clock or the Home button.
+ * Hides the system's bars for as long as it is mounted. It must stay mounted through a pause: on
+ * Android, hiding them again would raise the "Viewing full screen" prompt, which pauses the flight.
  */
-export function WhileFlying(): ReactElement {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-
+export function HiddenSystemBars(): ReactElement {
   // An iOS build ignores <StatusBar> and obeys the screen's option, which is an error in Expo Go.
   const navigation = useNavigation();
   useEffect(() => {
