@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { dragFor, parseRadarLabel } from '../radarLabel';
+
 import { device } from './device';
 import { settle } from './settle';
 import { toUI } from './uiRuntime';
@@ -50,18 +52,16 @@ export const pilot = {
 
   /** The prize's direction in degrees, as the radar's label gives it. */
   bearing() {
-    const [, yaw, side, pitch, level] = /(\d+) degrees (\w+), (\d+) degrees (\w+)/.exec(
-      pilot.radar(),
-    );
-    return { right: (side === 'right' ? 1 : -1) * yaw, up: (level === 'up' ? 1 : -1) * pitch };
+    const { right, up } = parseRadarLabel(pilot.radar());
+    return { right, up };
   },
 
   /** Steers toward the dot, and lets go when the radar says "on course". */
   async chaseUntil(isDone) {
     for (let glance = 0; glance < 400 && !isDone(); glance++) {
-      const { right, up } = pilot.bearing();
-      if (pilot.radar().includes('on course')) pilot.lift('steer-zone');
-      else pilot.drag('steer-zone', 5 * right, -5 * up);
+      const drag = dragFor(parseRadarLabel(pilot.radar()));
+      if (drag) pilot.drag('steer-zone', ...drag);
+      else pilot.lift('steer-zone');
       await pilot.fly(0.1);
     }
     pilot.lift('steer-zone');
