@@ -1,6 +1,7 @@
 import { fromCameraFrame, START_CAMERA } from '@/models/camera';
 import { axesOf } from '@/models/quat';
-import { startFlight, stepFlight } from '@/modules/flight/step';
+import { stepFlight } from '@/modules/flight/step';
+import { firstFlight } from '@bench/flights';
 import { layoutFor } from '@bench/screens';
 import { controlsAt } from '@bench/thumbs';
 
@@ -13,7 +14,7 @@ export const seenFrom = (camera, { x = 0, y = 0, z = 0 }) =>
 export const fromStart = (local) => seenFrom(START_CAMERA, local);
 
 export function flightToward(position, camera = START_CAMERA) {
-  const flight = startFlight(1);
+  const flight = firstFlight(1);
   const moved = { ...flight, camera, prize: { ...flight.prize, position } };
   return { ...stepFlight(moved, controlsAt(camera.throttle), 0, worldOf()).flight, nearby: null };
 }

@@ -1,6 +1,7 @@
-import { advance, startGame } from '@/modules/game/advance';
+import { advance } from '@/modules/game/advance';
 import { buildRenderer } from '@/modules/render/renderer';
 import { realCatalog } from '@bench/catalog';
+import { firstGame } from '@bench/flights';
 import { thumbsAt } from '@bench/thumbs';
 
 import { graphics, setupWith } from './drawing';
@@ -10,7 +11,7 @@ export const namedStar = (wanted) => realCatalog.namedStars.find(({ name }) => n
 
 /** A game at this point of a flight, whose prize has long since arrived. */
 export const gameWith = (flight) => ({
-  ...startGame(1),
+  ...firstGame(1),
   flight: { ...flight, prize: { ...flight.prize, spawnedAt: -9000 } },
 });
 

@@ -1,5 +1,16 @@
-/** Two seconds to read it, plus the time that a readout may take to bring it to the screen. */
-export const MIN_CAPTION_SEC = 2.2;
+export const CAPTION = {
+  /** Two seconds to read it, plus the time that a readout may take to bring it to the screen. */
+  minSec: 2.2,
+  /** It starts when its star is this distance and this much flying away. */
+  lead: { pc: 8, sec: 1.8 },
+  /** A star that would leave the view sooner than this, even at a cruise, gets only its label. */
+  inViewSec: 1.2,
+  cruisePcPerSec: 15,
+  /** Until it has flown this far, a ship's speed says nothing of how long a star will stay in view. */
+  takeOffPc: 0.5,
+  /** A ship that turns more slowly than this is expected to fly straight on. */
+  steadyRadPerSec: 0.1,
+} as const;
 
 /**
  * The spectral classes, hottest first. `ci` is the range of B−V that a star of the class can have.
@@ -26,8 +37,17 @@ export const CLASS_BY_COLOR_INDEX = [
   { under: Infinity, letter: 'M' },
 ] as const;
 
+/** A B−V this far outside its class's range is not just a star on the border between two classes. */
+export const CHANGED_COLOR_CI = 0.15;
+
 /**
+ * Beyond 100 pc, later catalogs often differ by over 15%, so the caption says "About".
  * A Hipparcos parallax is good to about 0.3 mas. That is a tenth of the distance at 300 pc, and a
  * fifth at 700 pc. Anything farther is only said to be over the lower bound.
  */
-export const DISTANCE_PRECISION_PC = { twoFigures: 300, oneFigure: 700, lowerBound: 500 } as const;
+export const DISTANCE_PRECISION_PC = {
+  exact: 100,
+  twoFigures: 300,
+  oneFigure: 700,
+  lowerBound: 500,
+} as const;

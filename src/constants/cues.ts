@@ -1,27 +1,31 @@
 import { COLORS } from './theme';
 
-const QUIET = { ground: COLORS.backing, ink: COLORS.text };
-const GOOD = { ground: COLORS.text, ink: COLORS.background };
-const WARNING = { ground: COLORS.caution, ink: COLORS.background };
+const QUIET = { background: COLORS.backing, textColor: COLORS.text };
+const GOOD = { background: COLORS.text, textColor: COLORS.background };
+const WARNING = { background: COLORS.caution, textColor: COLORS.background };
 
-/**
- * The radar's cues, each with the field of a reading that brings it on. The radar's label gives the
- * `words` of all that apply, in this order. The screen shows the `lines` of the last.
- */
-export const CUES = [
-  { when: 'isBehind', words: 'behind', lines: ['BEHIND'], ...QUIET },
-  { when: 'isOnCourse', words: 'on course', lines: ['ON COURSE'], ...GOOD },
-  { when: 'isTooSlow', words: 'speed up', lines: ['ON COURSE', 'SPEED UP'], ...GOOD },
-  { when: 'hasMissed', words: 'slow down and turn', lines: ['SLOW DOWN', 'AND TURN'], ...WARNING },
-] as const;
+/** The radar's advice, of which the screen shows one at a time. */
+export const CUES = {
+  behind: { lines: ['BEHIND'], ...QUIET },
+  onCourse: { lines: ['ON COURSE'], ...GOOD },
+  speedUp: { lines: ['ON COURSE', 'SPEED UP'], ...GOOD },
+  slowDown: { lines: ['SLOW DOWN', 'AND TURN'], ...WARNING },
+  staySlow: { lines: ['STAY SLOW', 'AND TURN'], ...WARNING },
+  onCourseStaySlow: { lines: ['ON COURSE,', 'STAY SLOW'], ...WARNING },
+} as const;
 
-export type Cue = (typeof CUES)[number];
+export type CueName = keyof typeof CUES;
+
+/** Words that the player no longer needs fade once the course has held for `afterSec`. */
+export const CUE_FADE = {
+  onCourse: { afterSec: 1, afterPrizes: 3 },
+  speedUp: { afterSec: 2 },
+  durationSec: 0.3,
+} as const;
 
 export const WARP_BADGE = 'WARP';
 
 export const THIN_SKY_NOTICE = {
-  lines: ['FEW STARS HERE', 'PRIZES LEAD HOME'],
-  /** It shows when the ship is this far from the Sun. */
-  beyondPc: 340,
-  width: 126,
+  lines: ['FEW STARS HERE', 'FOLLOW PRIZES'],
+  width: 116,
 } as const;

@@ -32,11 +32,26 @@ export const WHEEL_THROTTLE_PT_PER_PX = 0.1;
 export const HINT_DELAY_SEC = { throttle: 0.3, steer: 1.5 } as const;
 /** The hints end once the ship is aimed and has this much throttle. */
 export const HINT_DONE_THROTTLE = 0.15;
+/** A player whose history holds this many prizes gets no hints. */
+export const HINTS_UNTIL_PRIZES = 10;
 
 export const STAR_PASSED_PC = 5;
+/** Few of the catalog's stars lie farther than this from the Sun. */
+export const THIN_SKY_PC = 340;
 
-/** Just under Orion's belt, which the boresight would otherwise hide. */
-export const START_RIGHT_ASCENSION_DEG = 84.05;
-export const START_DECLINATION_DEG = -4.5;
+/** A first flight's destination, which Home's sky shows too. */
+export const OPENING_STAR = {
+  name: 'Betelgeuse',
+  rightAscensionDeg: 88.79,
+  declinationDeg: 7.41,
+} as const;
+/**
+ * A flight starts facing this far from its destination. For Betelgeuse that is just under Orion's
+ * belt, which the boresight would otherwise hide.
+ */
+export const START_OFFSET_DEG = { rightAscension: -4.74, declination: -11.91 } as const;
+
+/** A flight this long has a rate of prizes a minute. */
+export const MIN_RATED_SEC = 60;
 
 export const READOUT_INTERVAL_SEC = 0.1;

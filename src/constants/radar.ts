@@ -13,9 +13,18 @@ export const AIM_ARCS_OPEN_DEG = 15;
 
 /** "Slow down and turn" comes on when all of `on` hold, and stays until one of `off` does. */
 export const MISS_CUE = {
-  on: { offNoseDeg: 50, turnNeededRadPerSec: 0.35, withinPc: RADAR_FAR_PC },
-  /** A player who flies on this far has left the chase. */
-  off: { offNoseDeg: 25, beyondPc: 80 },
+  /**
+   * A prize under `minMissPc` from the path must also be behind. Until then a turn may still collect
+   * it, and slowing could leave it inside the ship's turning circle.
+   */
+  on: { offNoseDeg: 50, turnNeededRadPerSec: 0.35, minMissPc: 15 },
+  /** A player who sped up any sooner would miss again. One who flies this far has left the chase. */
+  off: { onCourseSec: 0.5, beyondPc: 80 },
+  /**
+   * It says to stay slow once the ship is this slow and can make the turn. The turn needed grows
+   * again while the prize comes abeam, so only a far higher one takes that back.
+   */
+  slow: { pcPerSec: 10, untilTurnNeededRadPerSec: 1.5 },
 } as const;
 
 /** A ship that is on course and slower than this is told to speed up. */

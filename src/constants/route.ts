@@ -1,22 +1,9 @@
-/** To the right and a little up: in plain view either way up, clear of Orion, and red on the radar. */
+/** It lies left of the destination, which keeps it clear of Orion. */
 export const FIRST_PRIZE = {
-  offCentreDeg: { min: 11.5, max: 14 },
-  bearingDeg: { min: 8, max: 22 },
+  bearingDeg: { min: 185, max: 205 },
+  /** Red on the radar, unless that would leave under `beforeStarPc` for the leg past the star. */
   rangePc: { min: 58, max: 66 },
-} as const;
-
-/** A leg lasts at least `reactionSec`, plus its angle over the player's mean turn rate. */
-export const PACE = {
-  reactionSec: 0.62,
-  /** The mean turn rate, as a share of the player's peak. */
-  meanTurnShare: 0.56,
-  /** The peaks that the route allows for: those of drags of about 40 and 60 pt. */
-  turnRadPerSec: { min: 0.48, max: 0.75 },
-  /** The ship flies on for about this long before a turn takes hold. */
-  turnDelaySec: 0.42,
-  /** How fast the peaks are forgotten. */
-  speedFadePcPerSecSq: 2,
-  turnFadeRadPerSecSq: 0.02,
+  beforeStarPc: 50,
 } as const;
 
 export const LEG = {
@@ -26,8 +13,8 @@ export const LEG = {
   corridorPc: 4.6,
   /** A leg leads this far beside its star, which would otherwise stand in front of the prize. */
   besideStarPc: 3,
-  /** Half the side of a box round a new gem's ring. */
-  gemPt: 15,
+  /** A new gem starts this far inside the plain view, since it drifts outward until the ship turns. */
+  viewMargin: { atRestPt: 20, ptPerSpeed: 0.6, maxPt: 41 },
   /** A prize that would start hidden moves toward the aim point in steps of this size. */
   stepInDeg: 2,
 } as const;
@@ -43,28 +30,37 @@ export const PLAN = {
   maxShiftPc: 7,
 } as const;
 
-/** The points that a leg gains for each named star that it passes for the first time. */
+/** The points that a leg gains for each named star that this flight has not passed. */
 export const STAR_POINTS = {
-  plain: 26,
-  bright: 43,
+  plain: 52,
+  bright: 86,
   brightMag: 2.5,
+  /** What is left of them if an earlier flight passed the star. */
+  seenBeforeShare: 0.25,
   /** Each flight scales a star's points within this range, so that flights seek different stars. */
   preference: { min: 0.7, max: 1.3 },
 } as const;
 
-/** The route flies loops through the Sun. Faster flight needs wider ones. */
-export const LOOP_RADIUS = { atRestPc: 85, growthSec: 1.1 } as const;
+/**
+ * The circle that the route expects to turn on: this share of the radius that one hardest turn after
+ * another gives. A much smaller one makes every real turn look bad, and the ship ends up in orbit.
+ */
+export const LOOP_RADIUS = { share: 0.9, minPc: 100 } as const;
 
 /** The points that a leg loses. */
 export const COST = {
+  /** For the flying that is left to the goal. Its own length costs less, so far trips take long legs. */
+  perPcLeft: 0.5,
+  perPcFlown: 0.45,
+  /** Each parsec that the goal lies inside the turning circle counts as this many more to fly. */
+  insideLoopWeight: 10,
   /** For turning the same way as the last leg. */
-  sameTurn: { points: 16, withinDeg: 47 },
-  /** For ending more than this many loop radii from the Sun. */
-  farFromSun: { radii: 2.15, perPc: 1.3 },
-  /** For ending with a view of a point that lies far above or below the Milky Way's plane. */
-  offDisc: { aheadPc: 200, freePc: 125, perPc: 0.33 },
-  /** For how far a loop from the leg's end would miss the Sun, and for the turn still to make. */
-  turnHome: { perPcMissed: 1.3, perRad: 62 },
+  sameTurn: { points: 12, withinDeg: 47 },
+  /**
+   * For ending with a view of a point that lies far above or below the Milky Way's plane. It decides
+   * which way to turn back, so it is waived once the goal is within `goalAheadDeg`.
+   */
+  offDisc: { aheadPc: 200, freePc: 125, perPc: 0.33, goalAheadDeg: 45 },
 } as const;
 
 export const GALACTIC_POLE_DEG = { rightAscension: 192.86, declination: 27.13 } as const;

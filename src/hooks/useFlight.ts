@@ -2,9 +2,11 @@ import type { SkPicture } from '@shopify/react-native-skia';
 import { useCallback, useMemo, useState } from 'react';
 import { type SharedValue, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
+import { HINTS_UNTIL_PRIZES } from '@/constants/flight';
 import { REDUCED_MOTION_SCALE } from '@/constants/sky';
 import type { GameEvent } from '@/models/event';
 import { nextSeed } from '@/models/random';
+import { lifetimeStats } from '@/models/session';
 import type { Size } from '@/models/viewport';
 import { startGame } from '@/modules/game/advance';
 import { FIRST_HINT, nextHint } from '@/modules/game/hint';
@@ -15,6 +17,7 @@ import { layOut } from '@/modules/instruments/layout';
 import { useDesktopControls } from './useDesktopControls';
 import { useFeedback } from './useFeedback';
 import { useFlightLoop } from './useFlightLoop';
+import { useItinerary } from './useItinerary';
 import { useStored } from './useLogbook';
 import type { Pause } from './usePause';
 import { useSteadyScreen } from './useSteadyScreen';
@@ -32,12 +35,16 @@ export function useFlight(pauseControl: Pause, hudSize: Size): FlightView {
   const settings = useStored('settings');
   const { size, insets } = useSteadyScreen();
   const motionScale = useReducedMotion() ? REDUCED_MOTION_SCALE : 1;
-  const [start] = useState(() => startGame(nextSeed(Math.random)));
+  const itinerary = useItinerary();
+  const [start] = useState(() => startGame(nextSeed(Math.random), itinerary));
   const [readout, setReadout] = useState(() => readoutOf(start));
   const [hint, setHint] = useState(FIRST_HINT);
 
-  const steer = !settings.tutorialSeen && hint.shown === 'steer';
-  const throttle = !settings.tutorialSeen && hint.shown === 'throttle';
+  const sessions = useStored('sessions');
+  const [isNewPlayer] = useState(() => lifetimeStats(sessions).totalPrizes < HINTS_UNTIL_PRIZES);
+  const showsHints = isNewPlayer && !settings.tutorialSeen;
+  const steer = showsHints && hint.shown === 'steer';
+  const throttle = showsHints && hint.shown === 'throttle';
   const setup = useMemo(
     () => ({
       layout: layOut({ size, insets, hud: hudSize, hints: { steer, throttle } }),

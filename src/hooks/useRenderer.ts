@@ -16,6 +16,8 @@ type LoadFailure = 'catalogFailed' | 'graphicsFailed';
 
 interface RendererState {
   readonly status: 'loading' | 'ready' | LoadFailure;
+  /** Empty until the status is `ready`. */
+  readonly namedStars: Catalog['namedStars'];
   /** For worklets only. It is null until the status is `ready`. */
   readonly renderer: SharedValue<Renderer | null>;
 }
@@ -42,6 +44,7 @@ const alreadyReported = (): void => undefined;
 export function useLoadedRenderer(): RendererState {
   const renderer = useSharedValue<Renderer | null>(null);
   const [status, setStatus] = useState<RendererState['status']>('loading');
+  const [namedStars, setNamedStars] = useState<Catalog['namedStars']>([]);
 
   const build = useCallback(
     (catalog: Catalog, graphics: Graphics) => {
@@ -60,13 +63,13 @@ export function useLoadedRenderer(): RendererState {
     // If both are missing, the catalog's message stays until the catalog arrives.
     onFailure(graphics, () => catalog.then(() => setStatus('graphicsFailed'), alreadyReported));
     // This has no timeout, so a file that is merely late still makes the sky ready.
-    Promise.all([catalog, graphics]).then(
-      (files) => scheduleOnUI(guardedBuild, ...files),
-      alreadyReported,
-    );
+    Promise.all([catalog, graphics]).then((files) => {
+      setNamedStars(files[0].namedStars);
+      scheduleOnUI(guardedBuild, ...files);
+    }, alreadyReported);
   }, [guardedBuild]);
 
-  return useMemo(() => ({ status, renderer }), [status, renderer]);
+  return useMemo(() => ({ status, namedStars, renderer }), [status, namedStars, renderer]);
 }
 
 export function useRenderer(): RendererState {

@@ -1,8 +1,29 @@
+import { MIN_RATED_SEC } from '@/constants/flight';
+
 import type { Session } from './session';
 
 /** A first flight has nothing to beat, and a tie is not a new best. */
+function beatsAll(value: number, earlier: readonly number[]): boolean {
+  return earlier.length > 0 && earlier.every((other) => other < value);
+}
+
 export function isNewBest(prizes: number, earlier: readonly Session[]): boolean {
-  return earlier.length > 0 && earlier.every((session) => session.prizes < prizes);
+  return beatsAll(
+    prizes,
+    earlier.map((session) => session.prizes),
+  );
+}
+
+/** To a tenth, as it is shown. Null for a flight too short to have a fair rate. */
+export function prizesPerMinute({ prizes, durationSec }: Session): number | null {
+  return durationSec < MIN_RATED_SEC ? null : Math.round((600 * prizes) / durationSec) / 10;
+}
+
+export function isBestRate(rate: number, earlier: readonly Session[]): boolean {
+  return beatsAll(
+    rate,
+    earlier.map(prizesPerMinute).filter((other) => other !== null),
+  );
 }
 
 export function starsEverPassed(sessions: readonly Session[]): ReadonlySet<string> {

@@ -2,12 +2,13 @@
 
 import {
   MAX_SPEED_PC_PER_SEC,
-  START_DECLINATION_DEG,
-  START_RIGHT_ASCENSION_DEG,
+  OPENING_STAR,
+  START_OFFSET_DEG,
   WARP_SPEED_PC_PER_SEC,
 } from '@/constants/flight';
 
 import { type Axes, facing, type Quat } from './quat';
+import { RAD_PER_DEG } from './scalar';
 import { addScaled, fromEquatorial, ORIGIN, type Vec3 } from './vec3';
 
 export interface Camera {
@@ -27,12 +28,20 @@ export interface TurnRates {
 
 export const NOT_TURNING: TurnRates = { yaw: 0, pitch: 0 };
 
-export const START_CAMERA: Camera = {
-  position: ORIGIN,
-  orientation: facing(fromEquatorial(START_RIGHT_ASCENSION_DEG, START_DECLINATION_DEG)),
-  throttle: 0,
-  speed: 0,
-};
+/** At the Sun, stopped, with north up, and nearly facing the destination. */
+export function startCameraFor({ x, y, z }: Vec3): Camera {
+  const rightAscensionDeg = Math.atan2(y, x) / RAD_PER_DEG + START_OFFSET_DEG.rightAscension;
+  const declinationDeg =
+    Math.atan2(z, Math.hypot(x, y)) / RAD_PER_DEG + START_OFFSET_DEG.declination;
+  // At the pole itself no way is north.
+  const heading = fromEquatorial(rightAscensionDeg, Math.max(declinationDeg, -89.9));
+  return { position: ORIGIN, orientation: facing(heading), throttle: 0, speed: 0 };
+}
+
+/** The view of Orion that a first flight starts with. */
+export const START_CAMERA = startCameraFor(
+  fromEquatorial(OPENING_STAR.rightAscensionDeg, OPENING_STAR.declinationDeg),
+);
 
 export function speedAt(throttle: number): number {
   return throttle * throttle * MAX_SPEED_PC_PER_SEC;

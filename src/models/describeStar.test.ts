@@ -14,20 +14,29 @@ const failing = (holds) =>
 
 test.each([
   ['Vega', 'White star', '7.7 pc'],
-  ['Betelgeuse', 'Red supergiant', '150 pc'],
+  ['Betelgeuse', 'Red supergiant', 'About 150 pc'],
   ['Aldebaran', 'Orange giant', '20 pc'],
   ['Capella', 'Yellow giant', '13 pc'],
   ['Procyon', 'Yellow-white subgiant', '3.5 pc'],
-  ['Rigel', 'Blue-white supergiant', '260 pc'],
+  ['Rigel', 'Blue-white supergiant', 'About 260 pc'],
   ['Naos', 'Blue supergiant', 'About 300 pc'],
-  ['La Superba', 'Red carbon star', '230 pc'],
+  ['La Superba', 'Red carbon star', 'About 230 pc'],
   ['Regor', 'Blue Wolf-Rayet star', 'About 300 pc'],
   ['The Garnet Star', 'Red supergiant', 'Over 500 pc'],
-  // The type listed is the companion's.
+  ['Acrux', 'Blue-white subgiant', '98 pc'],
+  ['Hadar', 'Blue-white giant', 'About 160 pc'],
+  // A companion or dust has changed the measured colour.
+  ['Mira', 'Red giant', '92 pc'],
+  ['Rasalgethi', 'Red giant', 'About 120 pc'],
+  ['Alniyat', 'Blue star', 'About 230 pc'],
+  ['Mebsuta', 'Yellow supergiant', 'About 260 pc'],
+  // The type listed is another star's, or on the border of the colour measured.
   ['Izar', 'Orange giant', '64 pc'],
+  ['Bunda', 'White subgiant', '55 pc'],
+  ['Dubhe', 'Orange giant', '38 pc'],
   // The type gives several classes, no size, or nothing.
   ['Zibal', 'White star', '35 pc'],
-  ['Xihe', 'Orange giant', '130 pc'],
+  ['Xihe', 'Orange giant', 'About 130 pc'],
   ['Dabih Minor', 'White star', '96 pc'],
   // These are too faint for the size listed.
   ['Deneb Algedi', 'White star', '12 pc'],
@@ -49,7 +58,7 @@ test.each([
 });
 
 describe('each of the 392 captions', () => {
-  test('has a colour that fits the measured B−V', () => {
+  test('has a colour that fits the measured B−V, unless dust or a companion changed that', () => {
     const ranges = {
       Blue: [-0.35, 0.05],
       'Blue-white': [-0.3, 0.1],
@@ -60,16 +69,24 @@ describe('each of the 392 captions', () => {
       Red: [1.45, 3],
     };
     expect(captions).toHaveLength(392);
-    expect(failing(({ color, ci }) => ci >= ranges[color]?.[0] && ci <= ranges[color][1])).toEqual(
-      [],
+    const others = captions.filter(
+      ({ color, ci }) => ci < ranges[color][0] || ci > ranges[color][1],
     );
+    expect(others.map(({ name }) => name).sort()).toEqual([
+      'Almaaz',
+      'Alniyat',
+      'Azmidi',
+      'Mebsuta',
+      'Mira',
+      'Rasalgethi',
+    ]);
   });
 
   test('has a size that fits the measured luminosity', () => {
-    const fits = ({ size, ci, absoluteMag }) => {
+    const fits = ({ color, size, ci, absoluteMag }) => {
       // A straight line is near enough to the main sequence, except among the hottest stars.
       const aboveMainSequence = 1 + 5.6 * ci - absoluteMag;
-      const isHot = ci < 0.1;
+      const isHot = ci < 0.1 || color === 'Blue';
       if (size === 'star') return isHot ? absoluteMag > -5.5 : aboveMainSequence < 2.5;
       if (size === 'subgiant')
         return isHot ? absoluteMag < 1.5 : aboveMainSequence > -0.5 && absoluteMag > 0;
@@ -84,7 +101,9 @@ describe('each of the 392 captions', () => {
       const [, word, digits] = /^(About |Over |)([\d.]+) pc from the Sun$/.exec(distance);
       const parallaxMas = 1000 / parsecs;
       if (word === 'Over ') return Number(digits) < 1000 / (parallaxMas + 0.5);
-      if (word === 'About ') return /^\d00$/.test(digits) && Math.abs(digits - parsecs) <= 50;
+      if (word === 'About ' && parsecs > 300)
+        return /^\d00$/.test(digits) && Math.abs(digits - parsecs) <= 50;
+      if ((word === 'About ') !== parsecs > 100) return false;
       return (
         parallaxMas > 3 && /^\d\.?\d?0?$/.test(digits) && Math.abs(digits / parsecs - 1) < 0.05
       );

@@ -1,4 +1,5 @@
 import {
+  CHANGED_COLOR_CI,
   CLASS_BY_COLOR_INDEX,
   DISTANCE_PRECISION_PC,
   SPECTRAL_CLASSES,
@@ -22,19 +23,32 @@ const RARE_KINDS: Readonly<Record<string, string>> = {
 
 /** The first component's letter and luminosity class: `K` and `II` in `K3II+B9.5V`. */
 const SPECTRAL_TYPE = /^(.)(?:[^IV+]|\+(?=[IV]))*(IV|V|I{1,3})?/;
+/** A type with a subclass and a luminosity class. Izar's bare `A0` is its companion's. */
+const FULL_TYPE = /^.\d[^+]*[IV]/;
 
-/** The listed class if the measured colour fits it, and otherwise the class of that colour. */
-function classOf(letter: string, ci: number | null): SpectralClass {
-  const listed = CLASSES[letter];
+/** Whether dust, which only reddens, or a companion has changed the colour that was measured. */
+function isColorChanged(
+  spect: string,
+  [bluest, reddest]: SpectralClass['ci'],
+  ci: number,
+): boolean {
+  if (!FULL_TYPE.test(spect)) return false;
+  return ci > reddest + CHANGED_COLOR_CI || (spect.includes('+') && ci < bluest - CHANGED_COLOR_CI);
+}
+
+/** The listed class, unless the measured colour is the star's own and belongs to another. */
+function classOf({ spect, ci }: Star): SpectralClass {
+  const listed = CLASSES[spect?.[0] ?? ''];
   // A star with neither is drawn white.
   if (ci === null) return listed ?? SPECTRAL_CLASSES.A;
   if (listed && ci >= listed.ci[0] && ci <= listed.ci[1]) return listed;
+  if (listed && isColorChanged(spect!, listed.ci, ci)) return listed;
   return SPECTRAL_CLASSES[CLASS_BY_COLOR_INDEX.find(({ under }) => ci < under)!.letter];
 }
 
 function kindOf(star: Star): string {
   const [, letter = '', luminosityClass = ''] = SPECTRAL_TYPE.exec(star.spect ?? '') ?? [];
-  const { color, brightestDwarf, faintest } = classOf(letter, star.ci);
+  const { color, brightestDwarf, faintest } = classOf(star);
   // The listed size gives way to the nearest one that the measured luminosity allows.
   const absoluteMag = star.mag - 5 * Math.log10(length(star) / 10);
   const smallest = absoluteMag < brightestDwarf ? GIANT : 0;
@@ -44,10 +58,10 @@ function kindOf(star: Star): string {
 }
 
 function distanceText(distancePc: number): string {
-  const { twoFigures, oneFigure, lowerBound } = DISTANCE_PRECISION_PC;
-  if (distancePc <= twoFigures) return `${Number(distancePc.toPrecision(2))} pc`;
-  if (distancePc <= oneFigure) return `About ${Number(distancePc.toPrecision(1))} pc`;
-  return `Over ${lowerBound} pc`;
+  const { exact, twoFigures, oneFigure, lowerBound } = DISTANCE_PRECISION_PC;
+  if (distancePc > oneFigure) return `Over ${lowerBound} pc`;
+  const rounded = Number(distancePc.toPrecision(distancePc > twoFigures ? 1 : 2));
+  return distancePc > exact ? `About ${rounded} pc` : `${rounded} pc`;
 }
 
 /** The star's kind, and on a second line its distance. */

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { WARP_BADGE } from '@/constants/cues';
 import { GAP_PT } from '@/constants/instruments';
 import { COLORS, FONTS, SPACE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useKnownHistory } from '@/hooks/useKnownHistory';
 import { isNewBest } from '@/models/achievements';
 import type { Size } from '@/models/viewport';
@@ -29,7 +30,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.s,
     paddingVertical: SPACE.xs,
   },
-  newBest: { color: COLORS.gold },
+  // Its two lines are as tall as the count beside them.
+  newBest: { color: COLORS.gold, fontSize: 11, lineHeight: 12 },
   warp: {
     color: COLORS.background,
     backgroundColor: COLORS.warp,
@@ -60,9 +62,10 @@ export const Hud = memo(function Hud(props: Props): ReactElement {
   );
   const history = useKnownHistory();
   const isBest = useMemo(() => isNewBest(prizes, history ?? []), [prizes, history]);
-  const bestBadge = isBest && (
-    <Text variant="caption" style={styles.newBest}>
-      New best
+  useAnnouncement(isBest && 'New best');
+  const bestNote = isBest && (
+    <Text variant="caption" role="alert" style={styles.newBest}>
+      {'New\nbest'}
     </Text>
   );
   return (
@@ -79,7 +82,7 @@ export const Hud = memo(function Hud(props: Props): ReactElement {
           <Stat caption="Speed" badge={warpBadge} value={`${speedPercent}%`} testID="hud-speed" />
         </View>
         <Pulse count={prizes} motionScale={motionScale}>
-          <Stat caption="Prizes" badge={bestBadge} value={prizes} testID="hud-prizes" />
+          <Stat caption="Prizes" note={bestNote} value={prizes} testID="hud-prizes" />
         </Pulse>
         <View style={{ minWidth: MIN_WIDTH_PT.time * fontScale }}>
           <Stat caption="Time" value={`${seconds}s`} testID="hud-time" />

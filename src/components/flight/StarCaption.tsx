@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { OVERLAY_TEXT } from '@/constants/instruments';
 import { SPACE } from '@/constants/theme';
 import { describeStar } from '@/models/describeStar';
 import type { NamedStar } from '@/models/star';
@@ -11,40 +12,35 @@ import { Text } from '../ui/Text';
 
 import { CanvasOverlay } from './CanvasOverlay';
 
-/** Larger text would cover the radar's cue. */
-const MAX_TEXT_SCALE = 1.2;
-/** A longer name wraps, and "and 7 more" then shares its second line. */
-const MAX_ONE_LINE_NAME = 15;
+const { maxScale, linePt, nameLinePt } = OVERLAY_TEXT;
 
 const styles = StyleSheet.create({
   room: { alignItems: 'center' },
-  panel: { paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs },
-  text: { textAlign: 'center' },
+  panel: { maxWidth: '100%', paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs },
+  name: { textAlign: 'center', lineHeight: nameLinePt },
+  description: { textAlign: 'center', lineHeight: linePt },
 });
 
 interface Props {
   readonly box: Box;
   readonly star: NamedStar;
-  readonly others: number;
 }
 
-export function StarCaption({ box, star, others }: Props): ReactElement {
+/** Each readout brings a new copy of the star, so stars are compared by their ids. */
+const isSame = (a: Props, b: Props): boolean => a.box === b.box && a.star.id === b.star.id;
+
+export const StarCaption = memo(function StarCaption({ box, star }: Props): ReactElement {
   const color = `rgb(${star.r}, ${star.g}, ${star.b})`;
-  const separator = star.name.length > MAX_ONE_LINE_NAME ? ' ' : '\n';
   return (
     <CanvasOverlay box={box} style={styles.room}>
       <View testID="star-passed" accessible style={[shared.darkBacking, styles.panel]}>
-        <Text variant="small" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.text}>
-          Passed{' '}
-          <Text variant="strong" style={{ color }}>
-            {star.name}
-          </Text>
-          {others > 0 && `${separator}and ${others} more`}
+        <Text variant="strong" maxFontSizeMultiplier={maxScale} style={[styles.name, { color }]}>
+          {star.name}
         </Text>
-        <Text variant="small" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.text}>
+        <Text variant="small" maxFontSizeMultiplier={maxScale} style={styles.description}>
           {describeStar(star)}
         </Text>
       </View>
     </CanvasOverlay>
   );
-}
+}, isSame);

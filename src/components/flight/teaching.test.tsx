@@ -2,6 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { player } from '@test/phone/player';
 import { takeOff, withSmallSky } from '@test/phone/takeOff';
+import { sessionNumber } from '@test/sessions';
+
+import { lessonsFor } from '../screens/lessons';
 
 const textsOf = (elements) => elements.map(({ props }) => props.children);
 const hints = () => textsOf(screen.queryAllByText(/^(Steer to|Drag up)/));
@@ -36,6 +39,15 @@ test('"Don\'t show again" removes both hints', async () => {
   expect(hints()).toEqual([]);
 });
 
+test.each([
+  [[4, 5], 1],
+  [[4, 6], 0],
+])('after flights of %j prizes, a flight opens with %d hint', async (counts, shown) => {
+  await player.launch({}, { sessions: counts.map((prizes, at) => sessionNumber(at, { prizes })) });
+  await player.tap('Fly');
+  expect(hints()).toHaveLength(shown);
+});
+
 test('How to Play starts with the goal, explains a parsec, and names no keys on a phone', async () => {
   await openHowToPlay();
   expect(textsOf(screen.getAllByRole('heading'))).toEqual([
@@ -46,14 +58,22 @@ test('How to Play starts with the goal, explains a parsec, and names no keys on 
     'Radar',
     'Warp',
   ]);
-  expect(screen.getByText(/yellow under 50 .* about 3\.3 light-years/)).toBeOnTheScreen();
+  expect(screen.getByText(/yellow under 50 .* is 3\.3 light-years/)).toBeOnTheScreen();
+  expect(screen.getAllByText(/dot is the prize|speed stays when you lift/)).toHaveLength(2);
   expect(screen.queryByText(/keys|wheel|Escape/)).toBeNull();
 });
 
 test.each([
-  [false, /^Drag toward the radar dot.*let go\.$/],
-  [true, /^Turn toward the radar dot.*Down climbs, up dives\.$/],
+  [false, /^Drag toward the dot\. Ease off as the ring closes/],
+  [true, /^Turn toward the dot.*Down climbs, up dives\.$/],
 ])('with Invert pitch %s, How to Play tells how to steer', async (invertPitch, words) => {
   await openHowToPlay({ invertPitch });
   expect(screen.getByText(words)).toBeOnTheScreen();
+});
+
+test.each([false, true])('with a mouse %s, the lessons stay under 90 words', (hasMouse) => {
+  const lessons = lessonsFor({ invertPitch: true }, hasMouse);
+  expect(lessons.flatMap(({ title, text }) => `${title} ${text}`.split(' ')).length).toBeLessThan(
+    90,
+  );
 });

@@ -10,6 +10,7 @@ import { speedPercent } from '@/models/speedPercent';
 import { radarLabel } from '@/modules/flight/radarLabel';
 
 import { CanvasOverlay } from '../flight/CanvasOverlay';
+import { DestinationLine } from '../flight/DestinationLine';
 import { HiddenSystemBars } from '../flight/HiddenSystemBars';
 import { Hud } from '../flight/Hud';
 import { KeepAwake } from '../flight/KeepAwake';
@@ -28,8 +29,8 @@ export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElemen
   const { isPaused, pause, resume } = pauseControl;
   const [hudSize, setHudSize] = useState({ width: 0, height: 0 });
   const { picture, gestures, readout, setup } = useFlight(pauseControl, hudSize);
-  const { layout, motionScale } = setup;
-  const { speed, stats, caption } = readout;
+  const { layout, settings, motionScale } = setup;
+  const { speed, stats, destination, captionedStar } = readout;
   const endSession = useSessionRecorder(stats, isPaused);
 
   return (
@@ -44,7 +45,8 @@ export function FlightScreen({ navigation }: ScreenProps<'Flight'>): ReactElemen
         role="img"
         aria-label={radarLabel(readout.radar)}
       />
-      {caption && layout.caption && <StarCaption box={layout.caption} {...caption} />}
+      {settings.labelsOn && <DestinationLine layout={layout} {...destination} />}
+      {captionedStar && layout.caption && <StarCaption box={layout.caption} star={captionedStar} />}
       <Hud
         layout={layout}
         speedPercent={speedPercent(speed)}

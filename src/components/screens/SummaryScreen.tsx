@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MESSAGES } from '@/constants/texts';
-import { COLORS } from '@/constants/theme';
+import { COLORS, SPACE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useItinerary } from '@/hooks/useItinerary';
 import { useKnownHistory } from '@/hooks/useKnownHistory';
-import { isNewBest, starsFirstPassed } from '@/models/achievements';
+import { isNewBest } from '@/models/achievements';
 import { prizesText } from '@/models/format';
 import { isTooShort } from '@/models/session';
 
@@ -15,27 +18,41 @@ import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
 import { Screen } from '../ui/Screen';
 import { SessionStats } from '../ui/SessionStats';
+import { shared } from '../ui/sharedStyles';
 import { StorageNotice } from '../ui/StorageNotice';
 import { Text } from '../ui/Text';
 
-const styles = StyleSheet.create({ newBest: { color: COLORS.gold } });
+const styles = StyleSheet.create({
+  widePage: { gap: SPACE.xs, paddingTop: 0 },
+  newBest: { color: COLORS.gold },
+  next: { paddingTop: SPACE.xs },
+});
 
 export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): ReactElement {
   const { session } = route.params;
   const history = useKnownHistory();
   // A flight that is too short to save adds nothing to Home's count, so it claims no new stars.
   const earlier = isTooShort(session) ? null : history?.filter(({ id }) => id !== session.id);
+  const newBest =
+    isNewBest(session.prizes, earlier ?? []) && `New best: ${prizesText(session.prizes)}`;
+  useAnnouncement(newBest);
+  const { destination } = useItinerary();
+  const { width, height } = useSafeAreaFrame();
+  const isWide = width > height;
   return (
     <Screen title="Session Summary">
-      <Page>
+      <Page style={isWide && styles.widePage}>
         {isTooShort(session) ? <Notice>{MESSAGES.tooShort}</Notice> : <StorageNotice />}
-        {earlier && isNewBest(session.prizes, earlier) && (
+        {newBest && (
           <Text variant="heading" style={styles.newBest}>
-            New best: {prizesText(session.prizes)}
+            {newBest}
           </Text>
         )}
-        <SessionStats session={session} newStars={earlier && starsFirstPassed(session, earlier)} />
+        <SessionStats session={session} earlier={earlier} isWide={isWide} />
       </Page>
+      <Text variant="muted" maxFontSizeMultiplier={2} style={[shared.column, styles.next]}>
+        Next: <Text variant="strong">{destination.name}</Text>
+      </Text>
       <Footer>
         <Button title="Fly Again" tone="primary" onPress={() => navigation.replace('Flight')} />
         <Button title="Home" onPress={() => navigation.popToTop()} />

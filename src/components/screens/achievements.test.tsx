@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { COLORS, FONTS } from '@/constants/theme';
 import * as achievements from '@/models/achievements';
@@ -9,6 +10,8 @@ import { fail } from '@test/stores';
 
 const newBest = () => screen.queryByText(/^New best/);
 const firstTime = () => screen.queryByText('For the first time')?.parent ?? null;
+/** The list of stars comes before the next flight's destination. */
+const listedSirius = () => screen.getAllByText('Sirius')[0];
 const starCount = () => screen.getByTestId('named-stars-passed');
 
 const launchWith = (flights, faults) =>
@@ -32,7 +35,12 @@ async function passSirius(seconds = 6) {
   await endSession();
 }
 
-beforeEach(withSmallSky);
+const announced = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+
+beforeEach(() => {
+  withSmallSky();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+});
 
 describe('a new best', () => {
   test('shows in the HUD with the prize that beats the best flight, and in the summary', async () => {
@@ -40,9 +48,11 @@ describe('a new best', () => {
     await player.collect(1);
     expect(newBest()).toBeNull();
     await player.collect(2);
-    expect(newBest().parent).toHaveTextContent('New best2');
+    expect(newBest().parent.parent).toHaveTextContent('Prizes2New best');
+    expect(announced()).toEqual(['New best']);
     await endSession();
     expect(newBest()).toHaveTextContent('New best: 2 prizes');
+    expect(announced()).toEqual(['New best', 'New best: 2 prizes']);
   });
 
   test('is not claimed by a first flight, nor by a second that equals it', async () => {
@@ -57,20 +67,42 @@ describe('a new best', () => {
   });
 });
 
+test.each([
+  ['a first flight', 61, [], '1.0'],
+  ['a slower flight', 61, [{ prizes: 9, durationSec: 600 }], '1.0, your best'],
+  ['an equal flight', 61, [{ prizes: 2, durationSec: 120 }], '1.0'],
+  ['a brief, quick flight', 61, [{ prizes: 9, durationSec: 59 }, { prizes: 0 }], '1.0, your best'],
+  ['a slower flight', 59, [{ prizes: 0 }], null],
+])('after %s, one prize in %d s is rated', async (_, seconds, earlier, rate) => {
+  await takeOffAfter(earlier);
+  await player.collect(1);
+  player.drag('throttle-zone', 0, 0);
+  await player.fly(seconds - player.hud('time'), 1000);
+  await endSession();
+  const row = screen.queryByText('Prizes a minute')?.parent;
+  expect(row?.children[1].props.children ?? null).toBe(rate);
+});
+
+test('a notice is announced', async () => {
+  await takeOffAfter([]);
+  await endSession();
+  expect(announced()).toEqual(['This flight was too short to save.']);
+});
+
 test('a star stands out in the summary the first time only, and Home counts it once', async () => {
   await takeOffAfter([{ namedStarsPassed: ['Vega'] }]);
   await passSirius();
   expect(firstTime()).toHaveTextContent(/time1$/);
-  expect(screen.getByText('Sirius')).toHaveStyle({
+  expect(listedSirius()).toHaveStyle({
     fontFamily: FONTS.semibold,
     color: COLORS.text,
   });
-  expect(screen.getByText('Sirius').parent).toHaveStyle({ color: COLORS.muted });
+  expect(listedSirius().parent).toHaveStyle({ color: COLORS.muted });
 
   await player.tap('Fly Again');
   await passSirius();
-  expect(firstTime()).toHaveTextContent(/time0$/);
-  expect(screen.getByText('Sirius')).toHaveStyle({ fontFamily: FONTS.regular });
+  expect(firstTime()).toBeNull();
+  expect(listedSirius()).toHaveStyle({ fontFamily: FONTS.regular });
   await player.tap('Home');
   expect(starCount()).toHaveTextContent('2 of 392');
 });
@@ -81,7 +113,7 @@ test.each([
 ])('no star is called new when %s', async (_, seconds, faults) => {
   await takeOffAfter([], faults);
   await passSirius(seconds);
-  expect(screen.getByText('Sirius')).toBeOnTheScreen();
+  expect(listedSirius()).toBeOnTheScreen();
   expect(firstTime()).toBeNull();
 });
 
@@ -109,9 +141,11 @@ test("Home's count, the best to beat and the new stars all follow a deletion", a
   expect(firstTime()).toHaveTextContent(/time1$/);
 });
 
-test('Home counts the stars once, and not again on loading the sky or saving a flight in progress', async () => {
+test("the history's stars are gathered once for Home and once for a flight, and not at each save", async () => {
   const count = jest.spyOn(achievements, 'starsEverPassed');
-  await takeOffAfter([{}]);
-  await player.fly(11, 1000);
+  await launchWith([{}]);
   expect(count).toHaveBeenCalledTimes(1);
+  await player.tap('Fly');
+  await player.fly(11, 1000);
+  expect(count).toHaveBeenCalledTimes(2);
 });

@@ -34,7 +34,7 @@ function aroundCircle(
 export const lessonsFor = ({ invertPitch }: Settings, hasMouse: boolean): readonly Lesson[] => [
   {
     title: 'Collect gold prizes',
-    text: 'Fly into one, and the next appears.' + (hasMouse ? ' Escape pauses.' : ''),
+    text: 'The radar’s dot is the prize. Fly into it.' + (hasMouse ? ' Escape pauses.' : ''),
     shapes: [
       bar(0, 0, 15, 15, gold, 45),
       ring(0, 0, 17, gold, 1.5),
@@ -49,7 +49,7 @@ export const lessonsFor = ({ invertPitch }: Settings, hasMouse: boolean): readon
     text:
       (hasMouse ? 'Or drag the left half. ' : '') +
       (hasMouse || invertPitch ? 'Turn' : 'Drag') +
-      ' toward the radar dot. At ON COURSE, let go.' +
+      ' toward the dot. Ease off as the ring closes, until ON COURSE.' +
       (invertPitch ? ' Down climbs, up dives.' : ''),
     shapes: [
       ...SCREEN_HALVES,
@@ -61,8 +61,8 @@ export const lessonsFor = ({ invertPitch }: Settings, hasMouse: boolean): readon
   {
     title: hasMouse ? 'W and S: speed' : 'Right thumb: speed',
     text: hasMouse
-      ? 'W is faster, S slower. Or use the wheel, or drag the right half.'
-      : 'Drag up a little to fly, down to slow.',
+      ? 'Or use the wheel. The speed stays when you let go.'
+      : 'Drag up a little to fly, down to slow. The speed stays when you lift.',
     shapes: [
       ...SCREEN_HALVES,
       disc(20, 0, 8, ink),
@@ -72,7 +72,7 @@ export const lessonsFor = ({ invertPitch }: Settings, hasMouse: boolean): readon
   },
   {
     title: 'Radar',
-    text: `Red when far, yellow under ${RADAR_FAR_PC} parsecs, green under ${RADAR_NEAR_PC}. A parsec (pc) is about 3.3 light-years.`,
+    text: `Red when far, yellow under ${RADAR_FAR_PC} parsecs, green under ${RADAR_NEAR_PC}. A parsec (pc) is 3.3 light-years.`,
     shapes: [
       ring(0, 0, 40, muted),
       bar(22, -22, 8, 8, RADAR_COLORS.far),

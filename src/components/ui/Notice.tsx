@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { COLORS, CORNER_RADIUS_PT, SPACE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Text } from './Text';
 
@@ -17,6 +18,7 @@ const styles = StyleSheet.create({
 });
 
 export function Notice({ children }: { readonly children: string }): ReactElement {
+  useAnnouncement(children);
   return (
     <Text role="alert" aria-live="polite" style={styles.notice}>
       {children}

@@ -1,7 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '@/constants/theme';
+
+import { shared } from './sharedStyles';
 import { Text } from './Text';
+
+const styles = StyleSheet.create({
+  value: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+});
 
 interface Props {
   readonly caption: string;
@@ -9,15 +16,20 @@ interface Props {
   readonly testID: string;
   /** Shown in place of the caption. */
   readonly badge?: ReactNode;
+  /** Shown after the value. */
+  readonly note?: ReactNode;
 }
 
-export function Stat({ caption, value, testID, badge }: Props): ReactElement {
+export function Stat({ caption, value, testID, badge, note }: Props): ReactElement {
   return (
     <View accessible>
       {badge || <Text variant="caption">{caption}</Text>}
-      <Text variant="heading" testID={testID}>
-        {value}
-      </Text>
+      <View style={styles.value}>
+        <Text variant="heading" style={shared.shrink} testID={testID}>
+          {value}
+        </Text>
+        {note}
+      </View>
     </View>
   );
 }

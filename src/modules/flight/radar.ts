@@ -1,10 +1,8 @@
 'worklet';
 
-import { type Cue, CUES } from '@/constants/cues';
 import {
   AIM_ARCS_OPEN_DEG,
   MIN_PULSE_SEC,
-  MISS_CUE,
   ON_COURSE_ENTER_PC,
   ON_COURSE_LEAVE_PC,
   PULSE_PC_PER_SEC,
@@ -18,12 +16,14 @@ import { clamp, RAD_PER_DEG } from '@/models/scalar';
 import { length, type Vec3 } from '@/models/vec3';
 import type { Point } from '@/models/viewport';
 
+import { type MissCue, nextMissCue } from './missCue';
+
 /** Within this angle of straight behind, rounding errors would flip the dot from side to side. */
 const ASTERN_RAD = 1e-4;
 
 export type RadarBand = 'far' | 'closer' | 'near';
 
-export interface RadarReading {
+export interface RadarReading extends MissCue {
   /** In radar radii from the centre, with y down as on the screen. */
   readonly dot: Point;
   readonly distancePc: number;
@@ -33,10 +33,10 @@ export interface RadarReading {
   readonly isBehind: boolean;
   /** While this holds, flying straight collects the prize. */
   readonly isOnCourse: boolean;
+  /** How long that has held. */
+  readonly onCourseSec: number;
   /** Rises evenly from 0 to 1 over the last degrees before the ship is on course. */
   readonly aimAccuracy: number;
-  /** The ship has overshot the prize, and has not yet turned back to it. */
-  readonly hasMissed: boolean;
   /** On course, but nearly stopped. */
   readonly isTooSlow: boolean;
 }
@@ -52,19 +52,12 @@ function pinnedToRim(dot: Point, previous: RadarReading | null): Point {
   return radius === 0 ? { x: 1, y: 0 } : { x: side.x / radius, y: side.y / radius };
 }
 
-function hasMissed(offNoseRad: number, distancePc: number, speed: number, was: boolean): boolean {
-  const { on, off } = MISS_CUE;
-  const offNoseDeg = offNoseRad / RAD_PER_DEG;
-  if (was) return offNoseDeg > off.offNoseDeg && distancePc <= off.beyondPc;
-  if (offNoseDeg <= on.offNoseDeg || distancePc > on.withinPc) return false;
-  return (2 * speed * Math.sin(offNoseRad)) / distancePc > on.turnNeededRadPerSec;
-}
-
-/** `previous` is the last reading of the same prize, if there was one. */
+/** `previous` is the last reading of the same prize, if there was one, `elapsedSec` ago. */
 export function readRadar(
   camera: Camera,
   prize: Vec3,
   previous: RadarReading | null,
+  elapsedSec: number,
 ): RadarReading {
   const local = toCameraFrame(prize, camera.position, axesOf(camera.orientation));
   const distancePc = length(local);
@@ -75,6 +68,10 @@ export function readRadar(
   const offNoseRad = Math.atan2(missPc, local.z);
   const offCourseRad = offNoseRad - Math.asin(Math.min(1, ON_COURSE_ENTER_PC / distancePc));
   const dot = { x: local.x / distancePc, y: -local.y / distancePc };
+  const onCourseSec = isOnCourse && previous?.isOnCourse ? previous.onCourseSec + elapsedSec : 0;
+  const { speed } = camera;
+  const missCue = nextMissCue(previous, { offNoseRad, distancePc, speed, onCourseSec });
+  const { hasMissed, canMakeTurn } = missCue;
   return {
     dot: isBehind ? pinnedToRim(dot, previous) : dot,
     distancePc,
@@ -83,24 +80,17 @@ export function readRadar(
     band: bandAt(distancePc),
     isBehind,
     isOnCourse,
+    onCourseSec,
     aimAccuracy: clamp(1 - offCourseRad / (AIM_ARCS_OPEN_DEG * RAD_PER_DEG), 0, 1),
-    hasMissed:
-      !isOnCourse && hasMissed(offNoseRad, distancePc, camera.speed, !!previous?.hasMissed),
-    isTooSlow: isOnCourse && camera.speed < TOO_SLOW_PC_PER_SEC,
+    hasMissed,
+    canMakeTurn,
+    isTooSlow: isOnCourse && !hasMissed && speed < TOO_SLOW_PC_PER_SEC,
   };
 }
 
 /** The centre mark's true size, in radar radii: a dot is inside it only when on course. */
 export function centreMarkOf({ distancePc }: RadarReading): number {
   return Math.min(1, ON_COURSE_ENTER_PC / distancePc);
-}
-
-/** The one cue that the screen has room for. */
-export function cueShown(radar: RadarReading): Cue | null {
-  for (let index = CUES.length - 1; index >= 0; index--) {
-    if (radar[CUES[index]!.when]) return CUES[index]!;
-  }
-  return null;
 }
 
 /** Rounded, but never to a distance in another colour's band. */

@@ -1,7 +1,13 @@
-import { CUES } from '@/constants/cues';
 import { RAD_PER_DEG } from '@/models/scalar';
 
 import { type RadarReading, wholeParsecs } from './radar';
+
+const CUE_WORDS = [
+  ['isBehind', 'behind'],
+  ['isOnCourse', 'on course'],
+  ['isTooSlow', 'speed up'],
+  ['hasMissed', 'slow down and turn'],
+] as const;
 
 function bearing(angleRad: number, negative: string, positive: string): string {
   const degrees = Math.round(Math.abs(angleRad) / RAD_PER_DEG);
@@ -14,6 +20,6 @@ export function radarLabel(radar: RadarReading): string {
     `Prize ${wholeParsecs(radar)} parsecs`,
     bearing(radar.yawRad, 'left', 'right'),
     bearing(radar.pitchRad, 'down', 'up'),
-    ...CUES.filter(({ when }) => radar[when]).map(({ words }) => words),
+    ...CUE_WORDS.filter(([field]) => radar[field]).map(([, words]) => words),
   ].join(', ');
 }

@@ -101,13 +101,13 @@ describe('the prize', () => {
   test('a new one is not on course just because the last one was', () => {
     const flight = flightToward(fromStart({ z: 1.6 }));
     // 1.3 pc off the line is enough to stay on course, and not enough to come on course.
-    const plan = { choice: fromStart({ x: 1.3, z: 80 }) };
+    const plan = { bestNextPrize: fromStart({ x: 1.3, z: 80.8 }) };
     const { prize, radar } = flownFor(
       { ...flight, route: { ...flight.route, plan } },
       FULL,
       1 / 60,
     );
-    expect(distance(prize.position, plan.choice)).toBeCloseTo(0);
+    expect(distance(prize.position, plan.bestNextPrize)).toBeCloseTo(0);
     expect([flight.radar.isOnCourse, radar.isOnCourse]).toEqual([true, false]);
   });
 });

@@ -2,15 +2,22 @@
 
 import { MAX_STEP_SEC, WARP_SOUND_REARM_SEC } from '@/constants/flight';
 import { COLLECT_PC, RESPAWN_PC } from '@/constants/prize';
-import { type Camera, isWarp, START_CAMERA } from '@/models/camera';
+import { type Camera, isWarp, startCameraFor } from '@/models/camera';
 import type { ClearView } from '@/models/clearView';
 import type { GameEvent } from '@/models/event';
 import { type FlightStats, NO_STATS } from '@/models/flightStats';
 import type { Prize } from '@/models/prize';
 import type { NamedStar } from '@/models/star';
 import { distance, distanceSqToSegment } from '@/models/vec3';
-import { nextPace, type Pace, START_PACE } from '@/modules/route/pace';
-import { nextLeg, planAhead, type Route, startRoute } from '@/modules/route/route';
+import { type Pace, paceAfterLeg, paceAfterStep, START_PACE } from '@/modules/route/pace';
+import {
+  type Itinerary,
+  nextLeg,
+  planAhead,
+  type Route,
+  startRoute,
+  reviewDestination,
+} from '@/modules/route/route';
 
 import type { Controls } from './controls';
 import { moveCamera } from './motion';
@@ -41,13 +48,14 @@ function prizeOf({ prize, seed }: Route, flightSec: number): Prize {
   return { id: String(seed), position: prize, spawnedAt: flightSec * 1000 };
 }
 
-export function startFlight(seed: number): Flight {
-  const route = startRoute(START_CAMERA, seed);
+export function startFlight(seed: number, itinerary: Itinerary): Flight {
+  const camera = startCameraFor(itinerary.destination);
+  const route = startRoute(camera, itinerary, seed);
   const prize = prizeOf(route, 0);
   return {
-    camera: START_CAMERA,
+    camera,
     prize,
-    radar: readRadar(START_CAMERA, prize.position, null),
+    radar: readRadar(camera, prize.position, null, 0),
     pace: START_PACE,
     nearby: null,
     pulsePhase: 0,
@@ -74,10 +82,21 @@ export function stepFlight(
   const progress = { from, camera, elapsedSec, motionSec, collected };
   const stats = updateStats(flight.stats, progress, nearby.stars);
 
-  const pace = nextPace(flight.pace, camera.speed, controls.turn, motionSec);
-  const context = { camera, pace, namedStars, passed: stats.namedStarsPassed, clearView };
+  const isLegOver = collected || distance(camera.position, flight.prize.position) > RESPAWN_PC;
+  let pace = paceAfterStep(
+    flight.pace,
+    camera.speed,
+    controls.turn,
+    flight.radar.hasMissed,
+    motionSec,
+  );
+  if (isLegOver) pace = paceAfterLeg(pace, flight.radar.onCourseSec);
+  const passed = stats.namedStarsPassed;
+  const context = { camera, pace, namedStars, passed, clearView };
   let { prize, route } = flight;
-  if (collected || distance(camera.position, prize.position) > RESPAWN_PC) {
+  const hasArrived = passed.includes(route.destination.name, flight.stats.namedStarsPassed.length);
+  if (hasArrived) route = reviewDestination(route, context, camera);
+  if (isLegOver) {
     route = nextLeg(route, context);
     prize = prizeOf(route, stats.elapsedSec);
   } else {
@@ -85,7 +104,7 @@ export function stepFlight(
   }
 
   const lastReading = prize === flight.prize ? flight.radar : null;
-  const radar = readRadar(camera, prize.position, lastReading);
+  const radar = readRadar(camera, prize.position, lastReading, elapsedSec);
   const inWarp = isWarp(camera.speed);
   const events: GameEvent[] = [];
   if (inWarp && flight.sinceWarpSec >= WARP_SOUND_REARM_SEC) events.push('warpEntered');

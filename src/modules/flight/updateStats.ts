@@ -1,10 +1,11 @@
 'worklet';
 
-import { STAR_PASSED_PC } from '@/constants/flight';
 import { type Camera, isWarp } from '@/models/camera';
 import type { FlightStats } from '@/models/flightStats';
-import { type NamedStar, starsWithin } from '@/models/star';
-import { distance, distanceSqToSegment, length, type Vec3 } from '@/models/vec3';
+import type { NamedStar } from '@/models/star';
+import { distance, type Vec3 } from '@/models/vec3';
+
+import { starsPassedBetween } from './passing';
 
 export interface Progress {
   readonly from: Vec3;
@@ -15,37 +16,20 @@ export interface Progress {
   readonly collected: boolean;
 }
 
-/**
- * A few stars are already in range at the Sun, where a flight starts. To pass one, the ship must
- * halve its distance to it, or go out of range and come back.
- */
-function passRadiusPc(star: NamedStar, from: Vec3): number {
-  const startPc = length(star);
-  const isAlreadyInRange = startPc <= STAR_PASSED_PC && distance(star, from) <= STAR_PASSED_PC;
-  return isAlreadyInRange ? startPc / 2 : STAR_PASSED_PC;
-}
-
-/** Adds one step to a flight's figures. A star is passed only while the ship moves. */
+/** Adds one step to a flight's figures. */
 export function updateStats(
   stats: FlightStats,
   { from, camera, elapsedSec, motionSec, collected }: Progress,
   namedStars: readonly NamedStar[],
 ): FlightStats {
-  const flownPc = distance(from, camera.position);
-  let passed = stats.namedStarsPassed;
-  if (flownPc > 0) {
-    for (const star of starsWithin(namedStars, from, STAR_PASSED_PC + flownPc)) {
-      const isNear =
-        distanceSqToSegment(star, from, camera.position) <= passRadiusPc(star, from) ** 2;
-      if (isNear && !passed.includes(star.name)) passed = [...passed, star.name];
-    }
-  }
+  const passed = stats.namedStarsPassed;
+  const added = starsPassedBetween(from, camera.position, namedStars, passed);
   return {
     elapsedSec: stats.elapsedSec + elapsedSec,
     prizes: stats.prizes + (collected ? 1 : 0),
-    distancePc: stats.distancePc + flownPc,
+    distancePc: stats.distancePc + distance(from, camera.position),
     topSpeedPc: Math.max(stats.topSpeedPc, camera.speed),
     warpSec: stats.warpSec + (isWarp(camera.speed) ? motionSec : 0),
-    namedStarsPassed: passed,
+    namedStarsPassed: added.length > 0 ? [...passed, ...added.map(({ name }) => name)] : passed,
   };
 }

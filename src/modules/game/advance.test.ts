@@ -1,11 +1,11 @@
 import { START_CAMERA } from '@/models/camera';
 import { facing } from '@/models/quat';
-import { screenDistance } from '@/models/viewport';
+import { overlaps, screenDistance, squareAround } from '@/models/viewport';
 import { realCatalog } from '@bench/catalog';
 import { normalize } from '@bench/poses';
 import { thumbsAt } from '@bench/thumbs';
 import { setupWith } from '@test/drawing';
-import { flightToward, fromStart } from '@test/flying';
+import { flightToward, fromStart, seenFrom } from '@test/flying';
 import { gameWith, namedStar, play } from '@test/playing';
 
 const shown = (frames, part) => frames.map(({ scene }) => scene.instruments[part]);
@@ -45,10 +45,10 @@ describe('a named star', () => {
     }),
   );
 
-  test('is announced when passed, and leaving the Sun passes none of the seven around it', () => {
-    const frames = play(towardVega, 2.5, thumbsAt(0.4));
+  test('is captioned as it approaches, and leaving the Sun passes none of the seven around it', () => {
+    const frames = play(towardVega, 2.5, thumbsAt(0.25));
     const announced = new Set(shown(frames, 'caption').map((caption) => caption?.star.name));
-    expect([...announced]).toEqual([undefined, 'Altair', 'Vega']);
+    expect([...announced]).toEqual([undefined, 'Vega']);
     expect(frames[0].scene.flight.stats.namedStarsPassed).toEqual([]);
   });
 
@@ -56,14 +56,14 @@ describe('a named star', () => {
     const { viewport, caption: place } = setupWith().layout;
     const y = (50 * (viewport.centre.y - place.y - place.height / 2)) / viewport.focalLength;
     const game = toward({ y, z: 50 });
-    const caption = { star: namedStar('Vega'), others: 0, ageSec: 2.1, waiting: [] };
+    const caption = { star: namedStar('Vega'), startedAtSec: -2.1 };
     const frames = play({ ...game, instruments: { ...game.instruments, caption } }, 0.2);
     expect(shown(frames, 'pointer').map(Boolean)).toEqual(shown(frames, 'caption').map(Boolean));
     expect(new Set(shown(frames, 'pointer').map(Boolean))).toEqual(new Set([true, false]));
   });
 
   test('has neither caption nor label with labels off, and is still recorded', () => {
-    const frames = play(towardVega, 0.5, thumbsAt(0.4), setupWith({ labelsOn: false }));
+    const frames = play(towardVega, 2.5, thumbsAt(0.25), setupWith({ labelsOn: false }));
     expect(shown(frames, 'caption').filter(Boolean)).toEqual([]);
     expect(shown(frames, 'labels').flatMap((labels) => labels.shown)).toEqual([]);
     expect(frames.at(-1).scene.flight.stats.namedStarsPassed).toContain('Vega');
@@ -90,6 +90,25 @@ test('a straight run at full throttle brings the pointer, and then the thin-sky 
   expect([firstSec('pointer'), firstSec('thinSkyNotice')]).toEqual(
     [0.2, 6.8].map((sec) => expect.closeTo(sec, 0.5)),
   );
+});
+
+test('the thin-sky notice gives way to a caption, whose place it shares', () => {
+  const deneb = { ...START_CAMERA, position: namedStar('Deneb') };
+  const camera = { ...deneb, position: seenFrom(deneb, { x: 2, z: -40 }) };
+  const game = gameWith(flightToward(seenFrom(camera, { z: 80 }), camera));
+  const states = play(game, 4, thumbsAt(0.55), undefined, 20).map(
+    ({ scene: { instruments } }) => `${!!instruments.caption} ${!!instruments.thinSkyNotice}`,
+  );
+  expect([...new Set(states)]).toEqual(['false true', 'true false']);
+});
+
+test('a new prize is placed clear of the instruments on this screen', () => {
+  const nextGem = (layout) =>
+    shown(play(toward({ z: 2 }), 0.1, thumbsAt(0.5), { ...setupWith(), layout }), 'gem').at(-1).at;
+  const { layout } = setupWith();
+  const panel = squareAround(nextGem(layout), 10);
+  const clearView = { ...layout.clearView, obstacles: [...layout.clearView.obstacles, panel] };
+  expect(overlaps(squareAround(nextGem({ ...layout, clearView }), 15), panel)).toBe(false);
 });
 
 describe('the sky', () => {

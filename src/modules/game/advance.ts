@@ -3,13 +3,14 @@
 import type { GameEvent } from '@/models/event';
 import { controlsFrom, type Thumbs } from '@/modules/flight/controls';
 import { startFlight, stepFlight } from '@/modules/flight/step';
-import { NO_INSTRUMENTS, readInstruments } from '@/modules/instruments/instruments';
+import { NO_INSTRUMENTS, updateInstruments } from '@/modules/instruments/instruments';
+import type { Itinerary } from '@/modules/route/route';
 import { updateSky } from '@/modules/sky/sky';
 
 import type { Game, Scene, Setup, World } from './scene';
 
-export function startGame(seed: number): Game {
-  return { flight: startFlight(seed), sky: null, instruments: NO_INSTRUMENTS };
+export function startGame(seed: number, itinerary: Itinerary): Game {
+  return { flight: startFlight(seed, itinerary), sky: null, instruments: NO_INSTRUMENTS };
 }
 
 /** One frame's update. `elapsedSec` is real time. */
@@ -28,10 +29,12 @@ export function advance(
 
   const conditions = { turn: controls.turn, motionScale };
   const sky = updateSky(starField, game.sky, flight.camera, viewport, conditions, elapsedSec);
-  const instruments = readInstruments(game.instruments, {
+  const instruments = updateInstruments(game.instruments, {
     before: game.flight,
     flight,
+    turn: controls.turn,
     elapsedSec,
+    namedStars,
     viewpoint: sky.view,
     layout,
     labelsOn: settings.labelsOn,

@@ -1,8 +1,9 @@
 'worklet';
 
 import type { FlightStats } from '@/models/flightStats';
+import type { NamedStar } from '@/models/star';
+import { distance } from '@/models/vec3';
 import type { RadarReading } from '@/modules/flight/radar';
-import type { Caption } from '@/modules/instruments/caption';
 
 import type { Game } from './scene';
 
@@ -12,17 +13,21 @@ export interface Readout {
   readonly speed: number;
   readonly radar: RadarReading;
   readonly stats: FlightStats;
-  readonly caption: Pick<Caption, 'star' | 'others'> | null;
+  /** Its distance is in whole parsecs. */
+  readonly destination: { readonly name: string; readonly distancePc: number };
+  readonly captionedStar: NamedStar | null;
 }
 
 export function readoutOf({ flight, instruments }: Game): Readout {
   const { camera, radar, stats } = flight;
-  const { caption } = instruments;
+  const { destination } = flight.route;
+  const distancePc = Math.round(distance(destination, camera.position));
   return {
     throttle: camera.throttle,
     speed: camera.speed,
     radar,
     stats,
-    caption: caption && { star: caption.star, others: caption.others },
+    destination: { name: destination.name, distancePc },
+    captionedStar: instruments.caption?.star ?? null,
   };
 }

@@ -1,4 +1,3 @@
-import { CUES } from '@/constants/cues';
 import { DEFAULT_SETTINGS } from '@/constants/settings';
 import type { RadarBand } from '@/modules/flight/radar';
 import { startFlight } from '@/modules/flight/step';
@@ -16,7 +15,7 @@ const layout = layOut({
   hints: { steer: false, throttle: false },
 });
 const { viewport } = layout;
-const flight = startFlight(0);
+const flight = startFlight(0, { destination: { name: '', x: 100, y: 0, z: 0 }, seenBefore: {} });
 
 const SPARSE_SCENE: Foreground = {
   flight: { ...flight, radar: { ...flight.radar, isOnCourse: true } },
@@ -42,7 +41,7 @@ function busyScene(band: RadarBand, arrival: number, alpha: number): Foreground 
       pointer: { at, angleRad: 1, alpha },
       burst: burstOf(gem, viewport, 0, 1),
       labels: { shown: [label], hidden: [] },
-      cue: { kind: CUES[1], box: layout.cuePill },
+      cue: { name: 'onCourse', alpha, box: layout.cuePill },
     },
     thumbs: { stick: { origin: at, offset: { x: -9, y: 9 } }, throttle: 0.5, isThrottleHeld: true },
     setup: SPARSE_SCENE.setup,

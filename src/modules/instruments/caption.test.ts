@@ -1,62 +1,75 @@
-import { layoutFor } from '@bench/screens';
-import { fromStart } from '@test/flying';
+import { throttleFor } from '@/models/camera';
+import { PORTRAIT } from '@bench/screens';
+import { controlsAt } from '@bench/thumbs';
+import { flightToward, fromStart, hold, worldOf } from '@test/flying';
 import { viewpointOf } from '@test/viewpoint';
 
-import { advanceCaption } from './caption';
+import { nextCaption } from './caption';
 
-const star = (name, mag, aheadPc = -1) => ({ name, mag, ...fromStart({ z: aheadPc }) });
-const [vega, maia, alcyone, atlas] = [
-  star('Vega', 0),
-  star('Maia', 3.9),
-  star('Alcyone', 2.9),
-  star('Atlas', 3.6),
-];
+const star = (name, mag, z, x = 2) => ({ name, mag, ...fromStart({ x, z }) });
 
-/** What shows in each quarter of a second, given what is passed in each and the speed in pc/s. */
-function shownFor(quarters, passes, speed = 0) {
+/** Each caption of a straight flight, as its name, and the seconds at which it starts and ends. */
+function captionsAmong(namedStars, { speed = 15, route, prize = { z: -100 } } = {}) {
+  const start = flightToward(fromStart(prize));
+  const controls = controlsAt(throttleFor(speed));
+  let before = { ...start, route: { ...start.route, ...route } };
   let caption = null;
-  return Array.from({ length: quarters }, (_, quarter) => {
-    const viewpoint = { ...viewpointOf(), position: fromStart({ z: (speed * quarter) / 4 }) };
-    caption = advanceCaption(caption, passes[quarter] ?? [], viewpoint, 0.25);
-    return caption && `${caption.star.name}+${caption.others}`;
-  });
+  const shown = new Map();
+  for (const { flight } of hold(before, controls, 12, { world: worldOf(namedStars) })) {
+    const viewpoint = viewpointOf(flight.camera);
+    const step = { before, flight, turn: controls.turn, namedStars, viewpoint, layout: PORTRAIT };
+    [before, caption] = [flight, nextCaption(caption, step)];
+    if (caption)
+      shown.set(caption, [caption.star.name, caption.startedAtSec, flight.stats.elapsedSec]);
+  }
+  return [...shown.values()];
 }
-const times = (count, shown) => Array(count).fill(shown);
+const namesAmong = (...args) => captionsAmong(...args).map(([name]) => name);
+const about = (seconds) => expect.closeTo(seconds, 0.5);
 
-test('a star is named at once, for just over two seconds', () => {
-  expect(shownFor(11, { 1: [vega] })).toEqual([null, ...times(9, 'Vega+0'), null]);
+test('at a cruise, a caption starts 35 pc before its star, and lasts just over two seconds', () => {
+  expect(captionsAmong([star('Vega', 0, 80)])).toEqual([['Vega', about(3), about(5.2)]]);
 });
 
-test('later stars never cut a caption short, and share the next under the brightest name', () => {
-  expect(shownFor(19, { 0: [vega], 1: [maia], 2: [alcyone, atlas] })).toEqual([
-    ...times(9, 'Vega+0'),
-    ...times(9, 'Alcyone+2'),
-    null,
+test('a slow ship keeps it until the star leaves the screen', () => {
+  expect(captionsAmong([star('Vega', 0, 20)], { speed: 2 })).toEqual([
+    ['Vega', about(4.2), about(7.8)],
   ]);
 });
 
 test.each([
-  ['behind', 4.9, 1],
-  ['over 5 pc ahead', 0.1, -1],
-])('a caption stays until its star is %s, though another is waiting', (_, aheadPc, speed) => {
-  const passes = { 0: [star('Cursa', 2.8, aheadPc)], 1: [vega] };
-  expect(shownFor(21, passes, speed)).toEqual([...times(20, 'Cursa+0'), 'Vega+0']);
+  ['the path misses', star('Vega', 0, 80, 5.1), 15],
+  ['would be gone in a moment', star('Vega', 0, 12), 15],
+  ['a stopped ship only faces', star('Vega', 0, 7, 0), 0],
+])('a star that %s has none', (_, vega, speed) => {
+  expect(captionsAmong([vega], { speed })).toEqual([]);
 });
 
-test('a star still close ahead is named before a brighter one behind', () => {
-  expect(shownFor(1, { 0: [vega, star('Cursa', 2.8, 3)] })).toEqual(['Cursa+1']);
+test('a star beyond the prize has none yet, since the ship will turn there', () => {
+  const [[, startSec]] = captionsAmong([star('Vega', 0, 58)], { speed: 25, prize: { z: 10 } });
+  expect(startSec).toBeGreaterThan(0.33);
 });
 
-test.each([
-  [320, 568],
-  [360, 640],
-  [568, 320],
-])(
-  'at %d×%d there is room for four lines as long as "About 400 pc from the Sun"',
-  (width, height) => {
-    const insets = { top: 24, right: 0, bottom: 0, left: 0 };
-    const { caption } = layoutFor({ width, height }, { insets });
-    expect(caption.width).toBeGreaterThanOrEqual(196);
-    expect(caption.height).toBeGreaterThanOrEqual(78);
-  },
-);
+describe('where stars compete', () => {
+  const [maia, alcyone, atlas] = [
+    star('Maia', 3.9, 60),
+    star('Alcyone', 2.9, 70),
+    star('Atlas', 3.6, 80),
+  ];
+  test.each([
+    ['the brightest', {}, 'Alcyone'],
+    ['one that is new', { seenBefore: { Alcyone: true, Atlas: true } }, 'Maia'],
+    ['the destination', { destination: atlas, seenBefore: { Atlas: true } }, 'Atlas'],
+  ])('%s wins', (_, route, name) => {
+    expect(namesAmong([maia, alcyone, atlas], { route })).toEqual([name]);
+  });
+
+  test('only the destination cuts a caption short', () => {
+    const stars = [star('Maia', 3.9, 12, 0), star('Atlas', 3.6, 19, 0.5)];
+    const atlasStartSec = (route) => captionsAmong(stars, { speed: 1.2, route })[1][1];
+    expect([atlasStartSec(), atlasStartSec({ destination: stars[1] })]).toEqual([
+      about(10),
+      about(7.4),
+    ]);
+  });
+});

@@ -11,13 +11,13 @@ function pointsOutside({ x, y }: Point, box: Box): number {
 
 /**
  * The distance from a point to the screen's edge or the nearest instrument, or a negative number if
- * the point is hidden. `covers` are the panels that come and go.
+ * the point is hidden. `temporaryPanels` are the panels that come and go.
  */
-export function clearanceOf(at: Point, layout: Layout, covers: readonly Box[]): number {
+export function clearanceOf(at: Point, layout: Layout, temporaryPanels: readonly Box[]): number {
   const { radar, radarCentre, panels, clearView } = layout;
   const outsideRadar = screenDistance(at, radarCentre) - radar.width / 2;
   let clearancePt = Math.min(outsideRadar, -pointsOutside(at, clearView.area));
   for (const box of panels) clearancePt = Math.min(clearancePt, pointsOutside(at, box));
-  for (const box of covers) clearancePt = Math.min(clearancePt, pointsOutside(at, box));
+  for (const box of temporaryPanels) clearancePt = Math.min(clearancePt, pointsOutside(at, box));
   return clearancePt;
 }

@@ -1,7 +1,9 @@
 import { THROTTLE_TRAVEL_PT } from '@/constants/flight';
 import {
+  DESTINATION_BOX,
   GAP_PT,
   GAUGE,
+  HINT,
   PAUSE_BUTTON_PT,
   RADAR_BACKING_MARGIN_PT,
   THUMBS_TOP,
@@ -30,9 +32,14 @@ export function placeFixedParts(
   const bottom = area.y + area.height;
   const gaugeTop = area.y + PAUSE_BUTTON_PT + GAP_PT;
   const fullGauge = THROTTLE_TRAVEL_PT + 2 * GAUGE.knobRadius;
+  const gaugeHeight = clamp(THUMBS_TOP * height - gaugeTop, GAUGE.minHeight, fullGauge);
+  // The hints stand beside the radar, or on a narrow screen between it and the gauge.
+  const besideHints = area.width / 2 - HINT.width - GAP_PT;
+  const belowHints = (bottom - gaugeTop - gaugeHeight - HINT.height) / 2 - GAP_PT;
   const { radiusPt, heightPt } = SMALL_RADAR;
   const radarRadius = Math.min(
     lerp(radiusPt, RADAR_RADIUS_PT, smoothstep(heightPt.min, heightPt.max, height)),
+    Math.max(besideHints, belowHints) - RADAR_BACKING_MARGIN_PT,
     Math.floor((bottom - middle.y - middle.height) / 2) - RADAR_BACKING_MARGIN_PT,
   );
   const backingRadius = radarRadius + RADAR_BACKING_MARGIN_PT;
@@ -49,10 +56,26 @@ export function placeFixedParts(
       x: right - GAUGE.width,
       y: gaugeTop,
       width: GAUGE.width,
-      height: clamp(THUMBS_TOP * height - gaugeTop, GAUGE.minHeight, fullGauge),
+      height: gaugeHeight,
     },
     radar: squareAround(radarCentre, backingRadius),
     radarCentre,
     radarRadius,
   };
+}
+
+/** Where the destination belongs: under the HUD, or held sideways, next to the pause button. */
+export function destinationCorner(
+  { hud, pause, gauge }: FixedParts,
+  distancePill: Box,
+  isWide: boolean,
+): Box {
+  const { width: widths, oneLineWidth, height: heights } = DESTINATION_BOX;
+  const hudBottom = hud.y + hud.height;
+  const rowEnd = distancePill.y > hudBottom ? distancePill.x : gauge.x;
+  const roomPt = isWide ? pause.x - distancePill.x - distancePill.width - GAP_PT : rowEnd - hud.x;
+  const width = clamp(roomPt - GAP_PT, widths.min, widths.max);
+  const height = width < oneLineWidth ? heights.twoLines : heights.oneLine;
+  if (isWide) return { x: pause.x - GAP_PT - width, y: pause.y, width, height };
+  return { x: hud.x, y: hudBottom + GAP_PT, width, height };
 }

@@ -8,7 +8,7 @@ import { flightToward, flownFor, fromStart, hold, seenFrom } from '@test/flying'
 import { viewpointOf } from '@test/viewpoint';
 
 import { gemIn } from './gem';
-import { NO_INSTRUMENTS, readInstruments } from './instruments';
+import { NO_INSTRUMENTS, updateInstruments } from './instruments';
 
 const aged = (flight, sec = 9) => ({ ...flight, stats: { ...flight.stats, elapsedSec: sec } });
 const gemOf = (flight, ageSec) => gemIn(viewpointOf(flight.camera), aged(flight, ageSec), 1);
@@ -21,7 +21,7 @@ function framesOf(local, moves, layout = PORTRAIT) {
       const last = frames.at(-1);
       const viewpoint = viewpointOf(flight.camera, layout);
       const step = { before: last.flight, flight, elapsedSec: 1 / 60, viewpoint, layout };
-      frames.push({ flight, ...readInstruments(last, step) });
+      frames.push({ flight, ...updateInstruments(last, step) });
     }
   }
   return frames.slice(1).filter(({ flight }) => flight.stats.prizes === 0);

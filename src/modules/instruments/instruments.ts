@@ -1,16 +1,15 @@
 'worklet';
 
-import { type Cue, THIN_SKY_NOTICE } from '@/constants/cues';
+import { CUES, THIN_SKY_NOTICE } from '@/constants/cues';
+import { THIN_SKY_PC } from '@/constants/flight';
 import { CUE_PILL, PILL, PILL_LINE_PT } from '@/constants/instruments';
 import { BURST_SEC } from '@/constants/prize';
 import { length } from '@/models/vec3';
-import type { Viewpoint } from '@/models/viewpoint';
 import type { Box } from '@/models/viewport';
-import { cueShown } from '@/modules/flight/radar';
-import type { Flight } from '@/modules/flight/step';
 
 import { type Burst, burstOf } from './burst';
-import { advanceCaption, type Caption } from './caption';
+import { type Caption, type CaptionStep, nextCaption } from './caption';
+import { type Cue, cueOf } from './cue';
 import { type Gem, gemIn, nextGemOffsetShare } from './gem';
 import { type Labels, NO_LABELS, placeLabels } from './labels';
 import type { Layout } from './layout';
@@ -24,7 +23,7 @@ export interface Instruments {
   readonly burst: Burst | null;
   readonly labels: Labels;
   readonly caption: Caption | null;
-  readonly cue: { readonly kind: Cue; readonly box: Box } | null;
+  readonly cue: (Cue & { readonly box: Box }) | null;
   readonly thinSkyNotice: Box | null;
 }
 
@@ -40,11 +39,8 @@ export const NO_INSTRUMENTS: Instruments = {
 };
 
 /** One step of a flight, and how it is seen. */
-export interface Step {
-  readonly before: Flight;
-  readonly flight: Flight;
+export interface Step extends CaptionStep {
   readonly elapsedSec: number;
-  readonly viewpoint: Viewpoint;
   readonly layout: Layout;
   readonly labelsOn: boolean;
   readonly motionScale: number;
@@ -60,49 +56,47 @@ function burstAfter(
   return flight.sinceCollectionSec < BURST_SEC ? last.burst : null;
 }
 
-function captionAfter(last: Caption | null, step: Step): Caption | null {
-  const { before, flight, labelsOn, layout, viewpoint, elapsedSec } = step;
-  if (!layout.caption || !labelsOn) return null;
-  const names = flight.stats.namedStarsPassed;
-  const known = before.stats.namedStarsPassed.length;
-  const passed =
-    names.length > known
-      ? flight.nearby!.stars.filter(({ name }) => names.includes(name, known))
-      : [];
-  return advanceCaption(last, passed, viewpoint, elapsedSec);
-}
-
 /** A pill with these lines, at the top centre of `place`. */
 function pillIn(place: Box, width: number, lines: readonly string[]): Box {
   const height = PILL.height + (lines.length - 1) * PILL_LINE_PT;
   return { x: place.x + (place.width - width) / 2, y: place.y, width, height };
 }
 
+function placedCueOf({ flight, layout }: Step): Instruments['cue'] {
+  const cue = cueOf(flight);
+  return cue && { ...cue, box: pillIn(layout.cuePill, CUE_PILL.width, CUES[cue.name].lines) };
+}
+
 function thinSkyNoticeOf({ flight, layout }: Step): Box | null {
-  const { beyondPc, width, lines } = THIN_SKY_NOTICE;
-  const isDue = length(flight.camera.position) > beyondPc;
+  const { width, lines } = THIN_SKY_NOTICE;
+  const isDue = length(flight.camera.position) > THIN_SKY_PC;
   return isDue && layout.caption ? pillIn(layout.caption, width, lines) : null;
 }
 
-export function readInstruments(last: Instruments, step: Step): Instruments {
+export function updateInstruments(last: Instruments, step: Step): Instruments {
   const { before, flight, viewpoint, layout, labelsOn, elapsedSec } = step;
-  const namedStars = labelsOn ? flight.nearby!.stars : [];
+  const nearbyStars = labelsOn ? flight.nearby!.stars : [];
   const gemOffsetShare = nextGemOffsetShare(last.gemOffsetShare, before, flight);
   const gem = gemIn(viewpoint, flight, gemOffsetShare);
-  const caption = captionAfter(last.caption, step);
-  const kind = cueShown(flight.radar);
-  const cue = kind && { kind, box: pillIn(layout.cuePill, CUE_PILL.width, kind.lines) };
+  const caption = labelsOn && layout.caption ? nextCaption(last.caption, step) : null;
+  const cue = placedCueOf(step);
   const thinSkyNotice = caption ? null : thinSkyNoticeOf(step);
 
   // The gem is drawn over every panel on the canvas, but the caption is a view in front of that.
   const overGem = layout.caption && caption ? [layout.caption] : [];
-  const covers = overGem.concat(cue?.box ?? [], thinSkyNotice ?? []);
+  const temporaryPanels = overGem.concat(cue?.box ?? [], thinSkyNotice ?? []);
   return {
     gem,
     gemOffsetShare,
     pointer: pointerTo(flight.radar.dot, gem, layout, overGem),
     burst: burstAfter(last, step),
-    labels: placeLabels(namedStars, viewpoint, { layout, covers, gem }, last.labels, elapsedSec),
+    labels: placeLabels(
+      nearbyStars,
+      viewpoint,
+      { layout, temporaryPanels, gem },
+      last.labels,
+      elapsedSec,
+    ),
     caption,
     cue,
     thinSkyNotice,

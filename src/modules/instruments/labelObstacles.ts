@@ -13,7 +13,7 @@ import type { Layout } from './layout';
 export const TOUCH_COST = {
   /** Untidy but readable: another label, a star's ring, or the space around an instrument. */
   clutter: 100,
-  /** Drawn over labels: the gem, the boresight and the gauge's track. */
+  /** Drawn over labels: the gem, the boresight, the gauge's track and the destination's line. */
   overlay: 10_000,
   panel: Infinity,
 } as const;
@@ -26,10 +26,10 @@ export interface Obstacle extends Readonly<Record<'left' | 'top' | 'right' | 'bo
   readonly cost: number;
 }
 
-/** What else is on the screen. `covers` are the panels that come and go, such as the cue. */
+/** What else is on the screen. `temporaryPanels` are the panels that come and go, such as the cue. */
 export interface LabelContext {
   readonly layout: Layout;
-  readonly covers: readonly Box[];
+  readonly temporaryPanels: readonly Box[];
   readonly gem: Gem | null;
 }
 
@@ -43,7 +43,7 @@ function squareObstacle({ x, y }: Point, halfPt: number, cost: number): Obstacle
 
 export function obstaclesFor(
   stars: readonly { at: Point }[],
-  { layout, covers, gem }: LabelContext,
+  { layout, temporaryPanels, gem }: LabelContext,
 ): Obstacle[] {
   const { clutter, overlay, panel } = TOUCH_COST;
   const gauge = boxObstacle(layout.gauge, clutter);
@@ -53,7 +53,8 @@ export function obstaclesFor(
     boxObstacle(layout.radar, clutter),
     squareObstacle(layout.viewport.centre, BORESIGHT_RADIUS_PT, overlay),
   ];
-  for (const box of layout.panels.concat(covers)) obstacles.push(boxObstacle(box, panel));
+  for (const box of layout.panels.concat(temporaryPanels)) obstacles.push(boxObstacle(box, panel));
+  if (layout.destination) obstacles.push(boxObstacle(layout.destination, overlay));
   for (const { at } of stars) obstacles.push(squareObstacle(at, STAR_MARK_PT, clutter));
   if (gem) {
     obstacles.push(squareObstacle(gem.at, gem.halfHeightPt + GEM.labelGapPt, clutter));

@@ -4,8 +4,8 @@ import { seededRandom } from '@/models/random';
 import { clamp, lerp } from '@/models/scalar';
 import { contains, inflate, overlaps, screenDistance, squareAround } from '@/models/viewport';
 import { moveCamera } from '@/modules/flight/motion';
-import { startGame } from '@/modules/game/advance';
 import { realCatalog } from '@bench/catalog';
+import { firstGame } from '@bench/flights';
 import { normalize, randomPose } from '@bench/poses';
 import { LANDSCAPE, layoutFor, PORTRAIT } from '@bench/screens';
 import { controlsAt, thumbsAt } from '@bench/thumbs';
@@ -20,8 +20,14 @@ const star = (name, local) => ({ name, ...fromStart(local) });
 const names = ({ shown }) => shown.map(({ name }) => name);
 
 function place(stars, { from = START_CAMERA, last = NO_LABELS, ...around } = {}) {
-  const { layout = PORTRAIT, covers = [], gem = null } = around;
-  return placeLabels(stars, viewpointOf(from, layout), { layout, covers, gem }, last, 1 / 60);
+  const { layout = PORTRAIT, temporaryPanels = [], gem = null } = around;
+  return placeLabels(
+    stars,
+    viewpointOf(from, layout),
+    { layout, temporaryPanels, gem },
+    last,
+    1 / 60,
+  );
 }
 
 /** The labels in each frame of turning on the spot, with this drag for each frame. */
@@ -44,7 +50,10 @@ test('a label needs its star within 15 pc, in front, on the screen and not hidde
     star('Under the cue', { y: 4.4, z: 10 }),
     star('Dead ahead', { z: 10 }),
   ];
-  expect(names(place(stars, { covers: [PORTRAIT.cuePill] }))).toEqual(['Dead ahead', 'Near']);
+  expect(names(place(stars, { temporaryPanels: [PORTRAIT.cuePill] }))).toEqual([
+    'Dead ahead',
+    'Near',
+  ]);
 });
 
 test('in a flight, a star loses its label while the cue hides it', () => {
@@ -99,7 +108,7 @@ describe.each([
   test('no label or tie line in the opening view is under a panel, the gem or the knob', () => {
     for (const layout of layouts) {
       for (let seed = 1; seed <= 8; seed++) {
-        const frames = play(startGame(seed), 1, thumbsAt(0), { ...setupWith(), layout });
+        const frames = play(firstGame(seed), 1, thumbsAt(0), { ...setupWith(), layout });
         const { labels, gem } = frames.at(-1).scene.instruments;
         expect(labels.shown.length).toBeGreaterThan(1);
         const { x, y, width: across, height: down } = layout.gauge;
@@ -130,7 +139,8 @@ test('a label moves when a panel comes over its tie line', () => {
   const last = place(stars);
   const [{ star: at, place: before }] = last.shown;
   const placeWith = (x, y) =>
-    place(stars, { last, covers: [squareAround({ x: at.x + x, y: at.y + y }, 2)] }).shown[0].place;
+    place(stars, { last, temporaryPanels: [squareAround({ x: at.x + x, y: at.y + y }, 2)] })
+      .shown[0].place;
   expect(placeWith(11, 11)).not.toBe(before);
   expect(placeWith(14, 7)).toBe(before);
 });

@@ -64,7 +64,7 @@ function nearestInView(
     const local = toCameraFrame(star, viewpoint.position, viewpoint.axes);
     const at = project(local, viewpoint.viewport);
     if (!at || !isOnScreen(at, viewpoint.viewport, 0)) continue;
-    const clearancePt = clearanceOf(at, context.layout, context.covers);
+    const clearancePt = clearanceOf(at, context.layout, context.temporaryPanels);
     if (clearancePt > 0) {
       visible.push({ name: star.name, at, distanceSq: dot(local, local), clearancePt });
     }

@@ -1,12 +1,13 @@
 import { assert, integer, oneof, property, record } from 'fast-check';
 
+import { THIN_SKY_NOTICE } from '@/constants/cues';
 import { RAD_PER_DEG } from '@/models/scalar';
 import { contains, overlaps, project, squareAround } from '@/models/viewport';
 import { LANDSCAPE, layoutFor, PORTRAIT } from '@bench/screens';
 
 const upTo = (max, min = 0) => integer({ min, max });
 const ALWAYS = ['hud', 'pause', 'radar', 'gauge', 'distancePill', 'cuePill'];
-const PARTS = [...ALWAYS, 'caption', 'steerHint', 'throttleHint'];
+const PARTS = [...ALWAYS, 'destination', 'caption', 'steerHint', 'throttleHint'];
 const HINTS = { steer: true, throttle: true };
 
 /** Small screens are where it is hard, so half the sizes are small. */
@@ -67,11 +68,24 @@ test.each(PHONES)(
     const layout = layoutFor({ width, height }, { hints: HINTS });
     expect(PARTS.filter((part) => !layout[part])).toEqual([]);
     const isLow = (part) => layout[part].y + layout[part].height > 0.56 * height;
-    expect(PARTS.filter(isLow)).toEqual(['radar', 'steerHint', 'throttleHint']);
+    const mustBeRead = PARTS.filter((part) => part !== 'destination');
+    expect(mustBeRead.filter(isLow)).toEqual(['radar', 'steerHint', 'throttleHint']);
     expect(layout.steerHint.x + layout.steerHint.width).toBeLessThan(width / 2);
     expect(layout.throttleHint.x).toBeGreaterThan(width / 2);
   },
 );
+
+test.each([
+  ['buttons', { width: 320, height: 568 }, { top: 24, bottom: 48 }],
+  ['gestures', { width: 320, height: 568 }, { top: 24, bottom: 24 }],
+  ['buttons', { width: 568, height: 320 }, { top: 24, right: 48 }],
+  ['gestures', { width: 568, height: 320 }, { top: 24, bottom: 24 }],
+])("with 1.15× text and Android's bars for %s, every part shows at %j", (_, size, bars) => {
+  const insets = { top: 0, right: 0, bottom: 0, left: 0, ...bars };
+  const layout = layoutFor(size, { insets, hud: { width: 210, height: 57 }, hints: HINTS });
+  expect(PARTS.filter((part) => !layout[part])).toEqual([]);
+  expect(layout.caption.width).toBeGreaterThanOrEqual(THIN_SKY_NOTICE.width);
+});
 
 test('the parts make way for large text', () => {
   const layout = layoutFor(undefined, { hud: { width: 260, height: 190 } });

@@ -1,7 +1,7 @@
 import {
   CAPTION_SIZES,
   CLEAR_MIDDLE,
-  CUE_HEIGHT,
+  CUE_Y_FRACTION,
   CUE_PILL,
   GAP_PT,
   HINT,
@@ -25,7 +25,7 @@ import {
   viewportOf,
 } from '@/models/viewport';
 
-import { type FixedParts, placeFixedParts } from './fixedParts';
+import { destinationCorner, type FixedParts, placeFixedParts } from './fixedParts';
 import { freePlaceNear } from './freePlace';
 import { pointerTrackOf } from './pointerTrack';
 
@@ -44,6 +44,7 @@ export interface Layout extends FixedParts {
   readonly middle: Box;
   readonly distancePill: Box;
   readonly cuePill: Box;
+  readonly destination: Box | null;
   readonly caption: Box | null;
   readonly steerHint: Box | null;
   readonly throttleHint: Box | null;
@@ -78,17 +79,20 @@ export function layOut(input: LayoutInput): Layout {
   const besideHud = hud.x + hud.width + GAP_PT + PILL.width / 2;
   const distanceY = area.y + PAUSE_BUTTON_PT / 2;
   const distancePill = placePill(Math.max(centre.x, besideHud), distanceY, PILL);
-  // Upright, the caption stands above the cue, which leaves it room if it can.
   const isWide = width > height;
-  const topRowBottom = Math.max(hud.y + hud.height, distancePill.y + PILL.height);
-  const belowCaption = topRowBottom + CAPTION_SIZES[0].height + 2 * GAP_PT;
-  const cueY = Math.max(CUE_HEIGHT * height, isWide ? 0 : belowCaption + CUE_PILL.height / 2);
+  const corner = destinationCorner(fixed, distancePill, isWide);
+  // Upright, the caption stands above the cue, which leaves it room if it can.
+  const captionY =
+    GAP_PT + Math.max(...[hud, distancePill, corner].map((box) => box.y + box.height));
+  const belowCaption = captionY + CAPTION_SIZES[0].height + GAP_PT;
+  const cueY = Math.max(CUE_Y_FRACTION * height, isWide ? 0 : belowCaption + CUE_PILL.height / 2);
   const aboveMiddle = middle.y - CUE_PILL.height / 2;
   const cuePill = placePill(centre.x, Math.min(cueY, aboveMiddle), CUE_PILL);
   const caption = CAPTION_SIZES.reduce<Box | null>((found, size) => {
     const x = isWide ? area.x : centre.x - size.width / 2;
-    return found ?? place({ x, y: hud.y + hud.height, ...size }, aboveThumbs);
+    return found ?? place({ x, y: captionY, ...size }, aboveThumbs);
   }, null);
+  const destination = place(corner, area);
 
   // Both hints keep their places, so that one does not move when the other goes.
   const [steerPlace, throttlePlace] = [0, centre.x].map((x) => {
@@ -100,7 +104,7 @@ export function layOut(input: LayoutInput): Layout {
   const throttleHint = input.hints.throttle ? throttlePlace! : null;
 
   const panels = [hud, pause, distancePill, steerHint, throttleHint].filter((box) => !!box);
-  const obstacles = [...panels, gauge, radar, caption].filter((box) => !!box);
+  const obstacles = [...panels, gauge, radar, destination, caption].filter((box) => !!box);
   // The pointer passes outside the cue, unless the caption leaves it no gap.
   const isCueInTheWay = caption && overlaps(inflate(caption, 2 * POINTER.halfPt), cuePill);
   return {
@@ -109,6 +113,7 @@ export function layOut(input: LayoutInput): Layout {
     ...fixed,
     distancePill,
     cuePill,
+    destination,
     caption,
     steerHint,
     throttleHint,

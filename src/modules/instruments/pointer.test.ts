@@ -13,10 +13,10 @@ import { pointerTo } from './pointer';
 
 const SPLIT = layoutFor({ width: 360, height: 370 }, { hints: { steer: true, throttle: true } });
 
-function seen(local, layout = PORTRAIT, covers = []) {
+function seen(local, layout = PORTRAIT, temporaryPanels = []) {
   const flight = flightToward(fromStart(local));
   const gem = gemIn(viewpointOf(undefined, layout), flight, 1);
-  return { gem, pointer: pointerTo(flight.radar.dot, gem, layout, covers) };
+  return { gem, pointer: pointerTo(flight.radar.dot, gem, layout, temporaryPanels) };
 }
 
 test.each([

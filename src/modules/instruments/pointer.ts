@@ -21,9 +21,9 @@ export function pointerTo(
   dot: Point,
   gem: Gem | null,
   layout: Layout,
-  covers: readonly Box[],
+  temporaryPanels: readonly Box[],
 ): Pointer | null {
-  const clearancePt = gem ? clearanceOf(gem.at, layout, covers) : 0;
+  const clearancePt = gem ? clearanceOf(gem.at, layout, temporaryPanels) : 0;
   const alpha = clamp(1 - clearancePt / POINTER.halfPt, 0, 1);
   if (alpha === 0) return null;
 

@@ -5,7 +5,7 @@ import { START_CAMERA, toCameraFrame } from '@/models/camera';
 import { axesOf, facing } from '@/models/quat';
 import { addScaled, scale } from '@/models/vec3';
 import { project } from '@/models/viewport';
-import { startGame } from '@/modules/game/advance';
+import { firstGame } from '@bench/flights';
 import { normalize } from '@bench/poses';
 import { layoutFor, PHONE } from '@bench/screens';
 import { thumbsAt } from '@bench/thumbs';
@@ -28,7 +28,7 @@ function expectImage(frames, name) {
 }
 
 describe('images', () => {
-  test('the start view', () => expectImage(play(startGame(1), 0.6), 'start'));
+  test('the start view', () => expectImage(play(firstGame(1), 0.6), 'start'));
 
   test('warp', () => expectImage(play(toward({ x: 15, y: 5, z: 60 }), 0.33, thumbsAt(1)), 'warp'));
 
@@ -95,6 +95,16 @@ describe('images', () => {
       expectImage(play(gameWith(later), 0.37), `nebula-${name}`);
     },
   );
+});
+
+test("a collection's flash is gold all through, with no boresight over it", () => {
+  const frames = play(toward({ z: 10 }), 0.7, thumbsAt(0.6));
+  const { scene } = frames.find(({ events }) => events.includes('collected'));
+  const { at } = pixelsOf(drawScene(renderer, scene));
+  const { centre } = scene.setup.layout.viewport;
+  const isGold = ([red, , blue]) => red > 180 && blue < 0.85 * red;
+  const pixels = [0, 2, 16].flatMap((x) => [0, 2].map((y) => at(centre.x + x, centre.y + y)));
+  expect(pixels.filter((pixel) => !isGold(pixel))).toEqual([]);
 });
 
 test('Orion is the right way round, with Betelgeuse red-orange and Rigel blue-white', () => {

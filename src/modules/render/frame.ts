@@ -23,10 +23,10 @@ function drawForeground(renderer: Renderer, canvas: SkCanvas, scene: Foreground)
   if (gem && isOnScreen(gem.at, layout.viewport, -GEM_REACH_PT)) {
     renderer.drawPrize(canvas, gem, stats.elapsedSec, motionScale);
   }
+  renderer.drawBoresight(canvas, layout.viewport.centre, radar, gem);
   if (burst) renderer.drawBurst(canvas, burst, flight.sinceCollectionSec);
   renderer.drawRadar(canvas, layout, flight, motionScale);
   if (pointer) renderer.drawPointer(canvas, pointer);
-  renderer.drawBoresight(canvas, layout.viewport.centre, radar, gem);
   if (thumbs.stick) renderer.drawStick(canvas, thumbs.stick);
 }
 
@@ -38,7 +38,7 @@ export function drawScene(renderer: Renderer, scene: Scene): SkPicture {
   return renderer.recorder.finishRecordingAsPicture();
 }
 
-/** The sky that every flight starts with. It covers the `warmup` scenes. */
+/** Draws the warm-up scenes, and then hides them under the sky that a first flight starts with. */
 export function drawStartingSky(
   renderer: Renderer,
   viewport: Viewport,

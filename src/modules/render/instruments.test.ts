@@ -88,7 +88,7 @@ test.each([
   [{ x: 3, z: -4 }, 0, 0, ['5 pc', 'BEHIND']],
   [{ x: 3, z: -4 }, 0.5, 0, ['5 pc', 'SLOW DOWN', 'AND TURN']],
   [{ x: 30, z: 320 }, 0, 280, ['50 pc']],
-  [{ x: 30, z: 440 }, 0, 400, ['50 pc', 'FEW STARS HERE', 'PRIZES LEAD HOME']],
+  [{ x: 30, z: 440 }, 0, 400, ['50 pc', 'FEW STARS HERE', 'FOLLOW PRIZES']],
 ])(
   'with the prize at %j, a throttle of %d and %d pc out, the pills read %j',
   (local, throttle, z, texts) => {
@@ -100,6 +100,16 @@ test.each([
     expect(textsOf(draw)).toEqual(texts);
   },
 );
+
+test('a fading cue lets the sky through, and leaves the next one whole', () => {
+  const draw = pillsPainter(graphics);
+  const box = PORTRAIT.cuePill;
+  const brightness = (alpha) =>
+    rasterise(PHONE, (canvas) =>
+      draw(canvas, PORTRAIT, radarAt({ z: 30 }), { cue: { name: 'onCourse', alpha, box } }),
+    ).at(box.x + 3, box.y + 12)[0];
+  expect([0.5, 1].map(brightness)).toEqual([expect.closeTo(0xe9 / 2, -0.5), 0xe9]);
+});
 
 test("no streak shows through the gauge's WARP", () => {
   const draw = (canvas) => gaugePainter(graphics)(canvas, PORTRAIT.gauge, thumbsAt(1));
@@ -130,8 +140,8 @@ describe('a label', () => {
 
   test('has a contrast of 4.5 on pure white', () => {
     const luminance = (value) => ((value / 255 + 0.055) / 1.055) ** 2.4;
-    const [, ground] = onWhite(draw).at(116, 123);
-    expect((luminance(0xed) + 0.05) / (luminance(ground) + 0.05)).toBeGreaterThan(4.5);
+    const [, background] = onWhite(draw).at(116, 123);
+    expect((luminance(0xed) + 0.05) / (luminance(background) + 0.05)).toBeGreaterThan(4.5);
   });
 
   test('has a glyph for every letter of all 392 names', () => {

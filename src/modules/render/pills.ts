@@ -1,12 +1,13 @@
 'worklet';
 
-import type { SkCanvas, SkPaint, SkPath } from '@shopify/react-native-skia';
+import { type SkCanvas, Skia, type SkPaint, type SkPath } from '@shopify/react-native-skia';
 
 import { CUES, THIN_SKY_NOTICE } from '@/constants/cues';
 import { PILL, PILL_LINE_PT } from '@/constants/instruments';
 import { COLORS, RADAR_COLORS } from '@/constants/theme';
 import type { Box } from '@/models/viewport';
 import { type RadarBand, type RadarReading, wholeParsecs } from '@/modules/flight/radar';
+import type { Cue } from '@/modules/instruments/cue';
 import type { Instruments } from '@/modules/instruments/instruments';
 import type { Layout } from '@/modules/instruments/layout';
 
@@ -31,7 +32,7 @@ export type PillsPainter = (
   shown: Pick<Instruments, 'cue' | 'thinSkyNotice'>,
 ) => void;
 
-type PillPaints = Readonly<Record<'ground' | 'ink', SkPaint>>;
+type PillPaints = Readonly<Record<'background' | 'text', SkPaint>>;
 
 /** The distance, the cue and the thin-sky notice, in the same frame as the radar itself. */
 export function pillsPainter({ semibold }: Graphics): PillsPainter {
@@ -39,9 +40,19 @@ export function pillsPainter({ semibold }: Graphics): PillsPainter {
   const backing = fill(COLORS.backing);
   const light = fill(COLORS.text);
   const cuePaints: Record<string, PillPaints> = {};
-  for (const { when, ground, ink } of CUES)
-    cuePaints[when] = { ground: fill(ground), ink: fill(ink) };
-  const noticePaints = { ground: backing, ink: fill(COLORS.muted) };
+  for (const [name, { background, textColor }] of Object.entries(CUES)) {
+    cuePaints[name] = { background: fill(background), text: fill(textColor) };
+  }
+  const noticePaints = { background: backing, text: fill(COLORS.muted) };
+  const fadingPaints = { background: Skia.Paint(), text: Skia.Paint() };
+  const paintsFor = ({ name, alpha }: Cue): PillPaints => {
+    if (alpha === 1) return cuePaints[name]!;
+    for (const part of ['background', 'text'] as const) {
+      fadingPaints[part].setColor(cuePaints[name]![part].getColor());
+      fadingPaints[part].setAlphaf(alpha);
+    }
+    return fadingPaints;
+  };
 
   const allBars = path(BARS.join(''));
   const unlit = stroke(COLORS.hairline, 3);
@@ -57,7 +68,7 @@ export function pillsPainter({ semibold }: Graphics): PillsPainter {
     lines: readonly string[],
     paints: PillPaints,
   ): void => {
-    drawPanel(canvas, box, paints.ground);
+    drawPanel(canvas, box, paints.background);
     for (let line = 0; line < lines.length; line++) {
       const row = {
         x: box.x,
@@ -65,7 +76,7 @@ export function pillsPainter({ semibold }: Graphics): PillsPainter {
         width: box.width,
         height: PILL.height,
       };
-      drawCentredText(canvas, lines[line]!, row, paints.ink, font);
+      drawCentredText(canvas, lines[line]!, row, paints.text, font);
     }
   };
 
@@ -81,7 +92,7 @@ export function pillsPainter({ semibold }: Graphics): PillsPainter {
     const figure = { x: x + BARS_WIDTH_PT, y, width: width - BARS_WIDTH_PT, height };
     drawCentredText(canvas, `${wholeParsecs(radar)} pc`, figure, light, font);
 
-    if (cue) drawPill(canvas, cue.box, cue.kind.lines, cuePaints[cue.kind.when]!);
+    if (cue) drawPill(canvas, cue.box, CUES[cue.name].lines, paintsFor(cue));
     if (thinSkyNotice) drawPill(canvas, thinSkyNotice, THIN_SKY_NOTICE.lines, noticePaints);
   };
 }

@@ -45,47 +45,50 @@ export function hardestTurnRad(pace: Pace): number {
 }
 
 /** The widest angle, up to `maxRad`, at which a prize on this bearing starts in plain view. */
-function widestInView(maxRad: number, bearingRad: number, clearView: ClearView): number {
+function widestInView(maxRad: number, bearingRad: number, { pace, clearView }: LegLimits): number {
   const { centre, focalLength } = clearView.viewport;
   const rightPt = focalLength * Math.cos(bearingRad);
   const upPt = focalLength * Math.sin(bearingRad);
-  const sidePt = 2 * LEG.gemPt;
+  const { atRestPt, ptPerSpeed, maxPt } = LEG.viewMargin;
+  const marginPt = Math.min(atRestPt + ptPerSpeed * pace.speed, maxPt);
+  const sidePt = 2 * marginPt;
   for (let angleRad = maxRad; angleRad > 0; angleRad -= LEG.stepInDeg * RAD_PER_DEG) {
     const slope = Math.tan(angleRad);
-    const x = centre.x + slope * rightPt - LEG.gemPt;
-    const y = centre.y - slope * upPt - LEG.gemPt;
+    const x = centre.x + slope * rightPt - marginPt;
+    const y = centre.y - slope * upPt - marginPt;
     if (isInPlainView({ x, y, width: sidePt, height: sidePt }, clearView)) return angleRad;
   }
   return 0;
 }
 
 /** The leg on the same bearing as `wanted` that is legal, in plain view, and leaves time to turn. */
-export function fitLeg(wanted: Leg, minPc: number, { pace, clearView }: LegLimits): Leg {
+export function fitLeg(wanted: Leg, minPc: number, limits: LegLimits): Leg {
+  const { pace } = limits;
   const { x, y, z } = wanted;
   const bearingRad = Math.atan2(y, x);
   const maxRad = Math.min(Math.atan2(Math.hypot(x, y), z), hardestTurnRad(pace));
-  const turnRad = widestInView(maxRad, bearingRad, clearView);
+  const turnRad = widestInView(maxRad, bearingRad, limits);
   const rangePc = Math.max(length(wanted), minPc, distanceToTurn(turnRad, pace));
   return legAt(turnRad, bearingRad, clamp(rangePc, SPAWN_RANGE_PC.min, SPAWN_RANGE_PC.max));
 }
 
-/** The straight run that ends a leg. Its x, y and z are a unit vector. */
-export interface Run extends Vec3 {
+/** The part of a leg after its turn. Its x, y and z are a unit vector. */
+export interface StraightSegment extends Vec3 {
   /** It starts this far ahead of the leg's own start. */
   readonly startPc: number;
   readonly lengthPc: number;
 }
 
-export function runOf({ x, y, z }: Leg, startPc: number): Run {
+export function straightSegmentOf({ x, y, z }: Leg, startPc: number): StraightSegment {
   const ahead = z - startPc;
   const lengthPc = Math.sqrt(x * x + y * y + ahead * ahead);
   return { x: x / lengthPc, y: y / lengthPc, z: ahead / lengthPc, startPc, lengthPc };
 }
 
-/** The ship at the end of a leg, having turned onto its run by the shortest way. */
-export function arrivalOf(leg: Leg, run: Run, from: Pose): Pose {
+/** The ship at the end of a leg, having turned onto its straight segment by the shortest way. */
+export function arrivalOf(leg: Leg, straight: StraightSegment, from: Pose): Pose {
   return {
     position: endOf(leg, from),
-    orientation: turn(from.orientation, { x: run.y, y: -run.x, z: 0, w: 1 + run.z }),
+    orientation: turn(from.orientation, { x: straight.y, y: -straight.x, z: 0, w: 1 + straight.z }),
   };
 }

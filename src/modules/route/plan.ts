@@ -1,14 +1,24 @@
 'worklet';
 
 import { SPAWN_RANGE_PC } from '@/constants/prize';
-import { LEG, PLAN } from '@/constants/route';
+import { COST, LEG, PLAN } from '@/constants/route';
 import { nextSeed, seededRandom } from '@/models/random';
 import { lerp } from '@/models/scalar';
-import type { Vec3 } from '@/models/vec3';
+import { length, ORIGIN, type Vec3 } from '@/models/vec3';
 
-import { hardTurns, legsPast } from './candidates';
-import { landmarksFrom, loopRadiusPc, sameTurnCost, thinSkyCost, turnHomeCost } from './costs';
-import { arrivalOf, fitLeg, type Leg, type LegLimits, type Pose, type Run, runOf } from './leg';
+import { arrivalPoints } from './approach';
+import { hardTurns, legsPast, legsToGoal } from './candidates';
+import { landmarksFrom, sameTurnCost, thinSkyCost } from './costs';
+import type { Destination } from './destination';
+import { flyingDistancePc, loopRadiusPc } from './flyingDistance';
+import {
+  arrivalOf,
+  type Leg,
+  type LegLimits,
+  type Pose,
+  type StraightSegment,
+  straightSegmentOf,
+} from './leg';
 import { turnDelayPc } from './pace';
 import { type StarInterest, starTargetsFrom, worthAlong } from './starTargets';
 
@@ -16,6 +26,7 @@ import { type StarInterest, starTargetsFrom, worthAlong } from './starTargets';
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 export interface PlanContext extends StarInterest, LegLimits {
+  readonly destination: Destination;
   /** How many prizes the flight has had, with the one being chased. */
   readonly legCount: number;
 }
@@ -26,6 +37,8 @@ interface Node {
   /** The leg that led here. */
   readonly leg: Leg;
   readonly score: number;
+  /** This route has passed the destination, so its goal is now the Sun. */
+  readonly hasArrived: boolean;
   /** This route's first prize after the one being chased. It is null at the search's root. */
   readonly nextPrize: Vec3 | null;
 }
@@ -34,9 +47,10 @@ interface Node {
 interface Branch {
   readonly from: Node;
   readonly leg: Leg;
-  readonly run: Run;
+  readonly straight: StraightSegment;
   readonly score: number;
-  /** The score, less what the way home from its end would cost. */
+  readonly hasArrived: boolean;
+  /** The score, less the estimated cost of the rest of the way. */
   readonly rank: number;
 }
 
@@ -51,16 +65,16 @@ export interface Plan {
   /** Shared by all the nodes of one depth. */
   readonly turns: readonly Leg[] | null;
   /** Where the best route so far puts the next prize. */
-  readonly choice: Vec3 | null;
+  readonly bestNextPrize: Vec3 | null;
 }
 
-export function startPlan(pose: Pose, leg: Leg, seed: number): Plan {
-  const open = [{ pose, leg, score: 0, nextPrize: null }];
-  return { seed, depth: 0, open, best: [], turns: null, choice: null };
+export function startPlan(pose: Pose, leg: Leg, hasArrived: boolean, seed: number): Plan {
+  const open = [{ pose, leg, score: 0, hasArrived, nextPrize: null }];
+  return { seed, depth: 0, open, best: [], turns: null, bestNextPrize: null };
 }
 
 /** The minimum length of the leg that lies `depth` legs after the next one. */
-export function minLengthPc({ legCount, variation }: PlanContext, depth: number): number {
+function minLengthPc({ legCount, variation }: PlanContext, depth: number): number {
   const draw = (variation + (legCount + depth) * GOLDEN_RATIO) % 1;
   return lerp(SPAWN_RANGE_PC.min, SPAWN_RANGE_PC.max, draw ** LEG.shortBias);
 }
@@ -73,37 +87,47 @@ function insertByRank(best: Branch[], branch: Branch): void {
   if (best.length > PLAN.width) best.pop();
 }
 
-function nodeAfter({ from, leg, run, score }: Branch): Node {
-  const pose = arrivalOf(leg, run, from.pose);
-  return { pose, leg, score, nextPrize: from.nextPrize ?? pose.position };
+function nodeAfter({ from, leg, straight, score, hasArrived }: Branch): Node {
+  const pose = arrivalOf(leg, straight, from.pose);
+  return { pose, leg, score, hasArrived, nextPrize: from.nextPrize ?? pose.position };
 }
 
 /** One frame's share of the search: it tries the legs from one node. */
 export function extendPlan(plan: Plan, context: PlanContext): Plan {
-  const { depth, choice } = plan;
+  const { depth, bestNextPrize } = plan;
   const random = seededRandom(plan.seed);
   const from = plan.open[0]!;
   const minPc = minLengthPc(context, depth);
   const targets = starTargetsFrom(from.pose, context);
-  const landmarks = landmarksFrom(from.pose);
+  const landmarks = landmarksFrom(from.pose, from.hasArrived ? ORIGIN : context.destination);
   const turns = plan.turns ?? hardTurns(minPc, context, random);
-  const legHome = fitLeg(landmarks.sun, minPc, context);
+  const legs = turns.concat(
+    legsPast(targets, minPc, context, random),
+    legsToGoal(landmarks.goal, context),
+  );
 
   const best = plan.best.slice();
   const delayPc = turnDelayPc(context.pace);
   const loopPc = loopRadiusPc(context.pace);
-  for (const leg of turns.concat(legsPast(targets, minPc, context, random), legHome)) {
-    const run = runOf(leg, delayPc);
-    const cost = sameTurnCost(leg, from.leg) + thinSkyCost(leg, run, landmarks, loopPc);
-    const score = from.score + worthAlong(run, targets) - cost;
+  for (const leg of legs) {
+    const straight = straightSegmentOf(leg, delayPc);
+    const arrival = from.hasArrived ? null : arrivalPoints(straight, landmarks.goal, context.pace);
+    const hasArrived = from.hasArrived || arrival !== null;
+    const cost =
+      COST.perPcFlown * length(leg) +
+      sameTurnCost(leg, from.leg) +
+      thinSkyCost(leg, straight, landmarks);
+    const score = from.score + worthAlong(straight, targets) + (arrival ?? 0) - cost;
     const toBeat = best[PLAN.width - 1]?.rank ?? -Infinity;
-    if (score <= toBeat) continue;
-    const rank = score - turnHomeCost(leg, run, landmarks, loopPc);
-    if (rank > toBeat) insertByRank(best, { from, leg, run, score, rank });
+    const goal = hasArrived ? landmarks.sun : landmarks.goal;
+    const restPc = flyingDistancePc(leg, straight, goal, loopPc);
+    const rank = score - COST.perPcLeft * restPc;
+    if (rank > toBeat) insertByRank(best, { from, leg, straight, score, hasArrived, rank });
   }
 
   const seed = nextSeed(random);
-  if (plan.open.length > 1) return { seed, depth, open: plan.open.slice(1), best, turns, choice };
+  if (plan.open.length > 1)
+    return { seed, depth, open: plan.open.slice(1), best, turns, bestNextPrize };
   const open = best.map(nodeAfter);
-  return { seed, depth: depth + 1, open, best: [], turns: null, choice: open[0]!.nextPrize };
+  return { seed, depth: depth + 1, open, best: [], turns: null, bestNextPrize: open[0]!.nextPrize };
 }

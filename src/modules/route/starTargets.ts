@@ -7,14 +7,16 @@ import { lerp, RAD_PER_DEG } from '@/models/scalar';
 import type { NamedStar } from '@/models/star';
 import type { Vec3 } from '@/models/vec3';
 
-import type { Pose, Run } from './leg';
+import type { Pose, StraightSegment } from './leg';
 
 const CONE_TAN = Math.tan(SPAWN_CONE_DEG * RAD_PER_DEG);
 
 /** The named stars, and what they are worth to this flight. */
 export interface StarInterest {
   readonly namedStars: readonly NamedStar[];
+  /** The names passed in this flight, and in the player's earlier ones. */
   readonly passed: readonly string[];
+  readonly seenBefore: Readonly<Record<string, true>>;
   /** From 0 to 1, and fixed for a flight. It varies each star's worth. */
   readonly variation: number;
 }
@@ -24,20 +26,21 @@ export interface StarTarget extends Vec3 {
   readonly worth: number;
 }
 
-function worthOf({ id, mag }: NamedStar, variation: number): number {
+function worthOf({ id, name, mag }: NamedStar, { seenBefore, variation }: StarInterest): number {
   const preference = lerp(
     STAR_POINTS.preference.min,
     STAR_POINTS.preference.max,
     (id * variation) % 1,
   );
-  return preference * (mag < STAR_POINTS.brightMag ? STAR_POINTS.bright : STAR_POINTS.plain);
+  const novelty = seenBefore[name] ? STAR_POINTS.seenBeforeShare : 1;
+  return (
+    novelty * preference * (mag < STAR_POINTS.brightMag ? STAR_POINTS.bright : STAR_POINTS.plain)
+  );
 }
 
 /** The unpassed named stars that some leg from `pose` could lead past. */
-export function starTargetsFrom(
-  pose: Pose,
-  { namedStars, passed, variation }: StarInterest,
-): StarTarget[] {
+export function starTargetsFrom(pose: Pose, interest: StarInterest): StarTarget[] {
+  const { namedStars, passed } = interest;
   const { right, up, forward } = axesOf(pose.orientation);
   const { x: fromX, y: fromY, z: fromZ } = pose.position;
   const { x: aheadX, y: aheadY, z: aheadZ } = forward;
@@ -57,20 +60,20 @@ export function starTargetsFrom(
     if (passed.includes(star.name)) continue;
     const x = dx * right.x + dy * right.y + dz * right.z;
     const y = dx * up.x + dy * up.y + dz * up.z;
-    targets.push({ x, y, z, worth: worthOf(star, variation) });
+    targets.push({ x, y, z, worth: worthOf(star, interest) });
   }
   return targets;
 }
 
-/** What the stars along a run are worth together. */
-export function worthAlong(run: Run, targets: readonly StarTarget[]): number {
-  const { x: runX, y: runY, z: runZ, startPc, lengthPc } = run;
+/** What the stars along a straight segment are worth together. */
+export function worthAlong(straight: StraightSegment, targets: readonly StarTarget[]): number {
+  const { x: headingX, y: headingY, z: headingZ, startPc, lengthPc } = straight;
   const { corridorPc } = LEG;
   let total = 0;
   for (let index = 0, count = targets.length; index < count; index++) {
     const { x, y, z, worth } = targets[index]!;
     const ahead = z - startPc;
-    const along = x * runX + y * runY + ahead * runZ;
+    const along = x * headingX + y * headingY + ahead * headingZ;
     const missSq = x * x + y * y + ahead * ahead - along * along;
     if (along <= lengthPc && missSq <= corridorPc * corridorPc) total += worth;
   }
