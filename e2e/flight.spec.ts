@@ -24,6 +24,28 @@ test('acceptance 7 and 10: two thumbs collect three prizes, which outlast a rela
   await expect(page.getByTestId('history-row')).toContainText(['3 prizes']);
 });
 
+test('the prizes lead a first flight past Betelgeuse, and the next goes where its summary says', async ({
+  game,
+  page,
+}) => {
+  const destination = page.getByTestId('destination');
+  await game.open();
+  await game.fly();
+  await expect(destination).toHaveText('To Betelgeuse, 153 pc');
+  await game.setThrottle(0.55);
+  await game.chaseUntil(async () => !(await destination.innerText()).includes('Betelgeuse'));
+  await expect(page.getByTestId('star-passed')).toHaveText(
+    'BetelgeuseRed supergiant About 150 pc from the Sun',
+  );
+  await game.fingers.lift('right');
+  await game.end();
+
+  const next = (await page.getByText(/^Next: /).innerText()).replace('Next: ', '');
+  await game.fly('Fly Again');
+  await expect(destination).toContainText(`To ${next}, `);
+  expect(next).not.toBe('Betelgeuse');
+});
+
 test('acceptance 2: the starfield renders with the network off', async ({ game, context }) => {
   await game.open();
   await context.setOffline(true);
@@ -94,6 +116,8 @@ test('after a miss, the player is told to slow down and turn, and then to speed 
   await game.run(READOUT_MS);
   expect(await cues()).toContain('slow down and turn');
   await game.chaseUntil(async () => (await cues()).includes('on course'));
+  expect(await cues()).toBe(', on course, slow down and turn');
+  await game.run(500 + READOUT_MS);
   expect(await cues()).toBe(', on course, speed up');
   await game.setThrottle(1);
   await game.run(1500);

@@ -101,9 +101,9 @@ describe('the prize', () => {
   test('a new one is not on course just because the last one was', () => {
     const flight = flightToward(fromStart({ z: 1.6 }));
     // 1.3 pc off the line is enough to stay on course, and not enough to come on course.
-    const plan = { bestNextPrize: fromStart({ x: 1.3, z: 80.8 }) };
+    const plan = { bestNextPrize: fromStart({ x: 1.3, z: 80 }) };
     const { prize, radar } = flownFor(
-      { ...flight, route: { ...flight.route, plan } },
+      { ...flight, route: { ...flight.route, plan }, pace: { ...flight.pace, extraSec: 0 } },
       FULL,
       1 / 60,
     );
