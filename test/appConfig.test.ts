@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { copyFileSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
@@ -38,11 +38,24 @@ test('a build asks for nothing and can send nothing', () => {
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
   expect(permissions.sort()).toEqual(['MODIFY_AUDIO_SETTINGS', 'VIBRATE']);
-  expect(application.$['android:allowBackup']).toBe('false');
   expect(application.service ?? []).toEqual([]);
   expect(
     Object.keys(infoPlist).filter((key) => /UsageDescription|BackgroundModes|Bonjour/.test(key)),
   ).toEqual([]);
+});
+
+// On iOS, AsyncStorage stays out of backups unless a key says otherwise, and the cache always does.
+test("neither copy of the history is backed up, or shown in the system's file browser", () => {
+  expect(application.$['android:allowBackup']).toBe('false');
+  expect(Object.keys(infoPlist).filter((key) => /Backup|FileSharing|Document/.test(key))).toEqual(
+    [],
+  );
+});
+
+test("every permission in the file system library's own manifest is blocked", () => {
+  const path = 'node_modules/expo-file-system/android/src/main/AndroidManifest.xml';
+  const asked = readFileSync(path, 'utf8').match(/android\.permission\.\w+/g);
+  expect(config.android.blockedPermissions).toEqual(expect.arrayContaining(asked));
 });
 
 test("a build has the app's name and background colour", () => {

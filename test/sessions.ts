@@ -38,8 +38,8 @@ export function sessionNumber(number: number, changes: Partial<Session> = {}): S
 export const manySessions = (count: number): Session[] =>
   Array.from({ length: count }, (_, number) => sessionNumber(number));
 
-/** As many flights as there is room for. */
-export function fullHistory(): Session[] {
+/** The fewest flights that fill this share of the history's 1.8 MB. */
+export function fullHistory(share = 1): Session[] {
   const bytesEach = Buffer.byteLength(JSON.stringify(sessionNumber(0))) + 1;
-  return manySessions(Math.floor(1_799_999 / bytesEach));
+  return manySessions(Math.ceil((share * 1_800_000) / bytesEach));
 }

@@ -4,6 +4,7 @@ export function fail() {
 
 export const hang = () => new Promise(() => undefined);
 export const onlyFor = (wanted, fault) => (key) => key === wanted && fault();
+export const once = (fault) => jest.fn().mockImplementationOnce(fault);
 export const after = (ms) => () => new Promise((resolve) => setTimeout(resolve, ms));
 
 /**
@@ -17,7 +18,7 @@ export function faultyStore(initial = {}) {
   return {
     items,
     faults,
-    mend: () => Object.assign(faults, { read: undefined, write: undefined }),
+    mend: () => Object.assign(faults, { open: undefined, read: undefined, write: undefined }),
     async getItem(key) {
       const text = items.get(key) ?? null;
       await faults.read?.(key);

@@ -9,26 +9,23 @@ export const MESSAGES = {
   flightsKept: 'Your history is kept, along with any flight that was under way.',
   launchFailed: 'The game could not be loaded — reload the page',
   historyEmpty: 'No flights yet — tap Fly to start.',
-  historyUnknown: 'Your flights will show here once they load.',
+  historyUnknown: 'Any saved flights will show here once they load.',
+  historyNearlyFull: 'History is nearly full. Delete some old flights to make room.',
   tooShort: 'This flight was too short to save.',
 } as const;
 
-/** None of these advises deleting anything, since the data may well be good. */
+/** Only a full history advises deleting, since after a failure the data may well be good. */
 export const STORAGE_NOTICES = {
   deletionUnsaved:
-    "The deletion couldn't be saved, so those flights may return at the next launch. Until storage works, history won't be saved.",
-  resetUnfinished:
-    "The reset couldn't be saved in full, so some old data may return at the next launch.",
+    "The deletion couldn't be saved, so what you deleted may return at the next launch. The game will keep trying.",
   historyUnread:
-    "Your earlier flights couldn't be loaded, but they are still on this device. Until they load, new history won't be saved.",
+    "Storage couldn't be read, so history won't be saved or counted for now. The game will keep trying.",
   historyUnsaved:
     "Storage isn't working, so history won't be saved for now. The game will keep trying.",
   historyDamaged:
-    'Your earlier history was damaged. It has been kept aside, and a new one has begun.',
-  historyFull:
-    "History is full, so new flights won't be saved until there is room. Every earlier flight is kept.",
-  settingsUnread: "Your settings couldn't be loaded, so the defaults apply for now.",
-  settingsUnsaved: "Your settings couldn't be saved. The game will keep trying.",
+    'Your history was damaged, and has been kept aside. Any flight with a spare copy is restored.',
+  historyFull: "History is full, so new flights won't be saved until you delete some old ones.",
+  settingsUnsaved: "Your settings couldn't be saved or loaded. The game will keep trying.",
 } as const;
 
 export const STAR_DATA_CREDIT =

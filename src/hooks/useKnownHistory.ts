@@ -2,8 +2,8 @@ import type { Session } from '@/models/session';
 
 import { useStored } from './useLogbook';
 
-/** The completed flights. Null while the stored ones can't be read, so no record can be claimed. */
+/** The other flights. Null while the stored ones can't be read, so no record can be claimed. */
 export function useKnownHistory(): readonly Session[] | null {
   const sessions = useStored('sessions');
-  return useStored('notice') === 'historyUnread' ? null : sessions;
+  return useStored('isHistoryLoaded') ? sessions : null;
 }

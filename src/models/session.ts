@@ -67,6 +67,13 @@ export function isTooShort({
   return durationSec < MIN_SESSION_SEC && prizes === 0;
 }
 
+/** Compares two saves of one flight. Duration comes first, since the clock can be set back. */
+export function isLaterSave(save: Session, other: Session | undefined): boolean {
+  if (!other) return true;
+  if (save.durationSec !== other.durationSec) return save.durationSec > other.durationSec;
+  return Date.parse(save.endedAt) > Date.parse(other.endedAt);
+}
+
 export function lifetimeStats(sessions: readonly Session[]): LifetimeStats {
   return {
     totalSessions: sessions.length,

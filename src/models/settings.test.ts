@@ -1,9 +1,9 @@
 import { DEFAULT_SETTINGS } from '@/constants/settings';
 
-import { settingsSchema } from './settings';
+import { parseSettings } from './settings';
 
 test('an invalid setting takes its default and the others are kept', () => {
-  expect(settingsSchema.parse({ volume: 7, invertPitch: true })).toEqual({
+  expect(parseSettings('{"volume":7,"invertPitch":true}')).toEqual({
     ...DEFAULT_SETTINGS,
     invertPitch: true,
   });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { DEFAULT_SETTINGS, SENSITIVITY_RANGE, VOLUME_RANGE } from '@/constants/settings';
 
 /** A missing or invalid value takes its default, and leaves the others alone. */
-export const settingsSchema = z.object({
+const settingsSchema = z.object({
   soundOn: z.boolean().catch(DEFAULT_SETTINGS.soundOn),
   hapticsOn: z.boolean().catch(DEFAULT_SETTINGS.hapticsOn),
   labelsOn: z.boolean().catch(DEFAULT_SETTINGS.labelsOn),
@@ -18,3 +18,12 @@ export const settingsSchema = z.object({
 });
 
 export type Settings = Readonly<z.infer<typeof settingsSchema>>;
+
+/** Text that is missing or cannot be parsed gives the defaults. */
+export function parseSettings(text: string | null): Settings {
+  try {
+    return settingsSchema.parse(JSON.parse(text ?? '{}'));
+  } catch {
+    return DEFAULT_SETTINGS;
+  }
+}

@@ -5,12 +5,10 @@ import './feedback';
 import './frames';
 import './gestures';
 import './screen';
+import './storage';
 
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 jest.mock('expo-font', () => ({ __esModule: true, loadAsync: async () => undefined }));
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('../stores').faultyStore(),
-);
 jest.mock('@/modules/render/graphics', () => ({
   __esModule: true,
   loadGraphics: async () => jest.requireActual('../drawing').graphics,

@@ -11,6 +11,7 @@ import { device } from './device';
 import { input } from './input';
 import { pilot, touches } from './pilot';
 import { settle } from './settle';
+import { install } from './storage';
 
 export const listeners = new Set();
 
@@ -26,14 +27,19 @@ export const player = {
   ...input,
   renders: 0,
 
+  /** Installs the app afresh with this data, and opens it. */
   async launch(settings = {}, { sessions = [], faults = {} } = {}) {
+    install({ sessions: JSON.stringify(sessions), settings: JSON.stringify(settings) });
+    await player.open(faults);
+  },
+
+  /** Opens the app on whatever is stored, with these faults in AsyncStorage. */
+  async open(faults = {}) {
     Object.assign(device, { log: [], isBroken: false });
     touches.clear();
     jest.spyOn(AppState, 'addEventListener').mockImplementation(listen);
     jest.spyOn(BackHandler, 'addEventListener').mockImplementation(listen);
-    AsyncStorage.items.set('sessions', JSON.stringify(sessions));
-    AsyncStorage.items.set('settings', JSON.stringify(settings));
-    Object.assign(AsyncStorage.mend(), faults);
+    AsyncStorage.restart(faults);
     await render(
       <Profiler id="app" onRender={() => player.renders++}>
         <App />

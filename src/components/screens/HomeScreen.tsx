@@ -5,6 +5,7 @@ import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 import { CATALOG_COUNTS } from '@/constants/catalog';
 import { APP_NAME, MESSAGES } from '@/constants/texts';
 import { SPACE } from '@/constants/theme';
+import { useKnownHistory } from '@/hooks/useKnownHistory';
 import { useStored } from '@/hooks/useLogbook';
 import { useRenderer } from '@/hooks/useRenderer';
 import { useStartingSky } from '@/hooks/useStartingSky';
@@ -20,6 +21,8 @@ import { SkyCanvas } from '../ui/SkyCanvas';
 import { Stat } from '../ui/Stat';
 import { StorageNotice } from '../ui/StorageNotice';
 import { Text } from '../ui/Text';
+
+const UNKNOWN = '—';
 
 const styles = StyleSheet.create({
   tall: { justifyContent: 'space-between', paddingTop: SPACE.xl },
@@ -40,9 +43,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const size = useSafeAreaFrame();
   const picture = useStartingSky(size);
   const { status } = useRenderer();
-  const sessions = useStored('sessions');
-  const totals = useMemo(() => lifetimeStats(sessions), [sessions]);
-  const starCount = useMemo(() => starsEverPassed(sessions).size, [sessions]);
+  const sessions = useKnownHistory();
+  const totals = useMemo(() => sessions && lifetimeStats(sessions), [sessions]);
+  const starCount = useMemo(() => sessions && starsEverPassed(sessions).size, [sessions]);
+  const notice = useStored('notice');
+  const isNearlyFull = useStored('isHistoryNearlyFull');
   const isWide = size.width > size.height;
 
   return (
@@ -55,12 +60,20 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
               {APP_NAME}
             </Text>
             <View style={[shared.labelAndValue, shared.darkBacking, styles.totals]}>
-              <Stat caption="Prizes" value={totals.totalPrizes} testID="total-prizes" />
-              <Stat caption="Sessions" value={totals.totalSessions} testID="total-sessions" />
-              <Stat caption="Best session" value={totals.bestPrizes} testID="best-session" />
+              <Stat caption="Prizes" value={totals?.totalPrizes ?? UNKNOWN} testID="total-prizes" />
+              <Stat
+                caption="Sessions"
+                value={totals?.totalSessions ?? UNKNOWN}
+                testID="total-sessions"
+              />
+              <Stat
+                caption="Best session"
+                value={totals?.bestPrizes ?? UNKNOWN}
+                testID="best-session"
+              />
               <Stat
                 caption="Named stars passed"
-                value={`${starCount} of ${CATALOG_COUNTS.named}`}
+                value={`${starCount ?? UNKNOWN} of ${CATALOG_COUNTS.named}`}
                 testID="named-stars-passed"
               />
             </View>
@@ -68,6 +81,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           <View style={[shared.stack, isWide && styles.half]}>
             {status !== 'loading' && status !== 'ready' && <Notice>{MESSAGES[status]}</Notice>}
             <StorageNotice />
+            {isNearlyFull && !notice && <Notice>{MESSAGES.historyNearlyFull}</Notice>}
             <Button
               title="Fly"
               tone="primary"

@@ -3,8 +3,6 @@ import { active, flightsIn, launch, storing, wait } from '@test/logbooks';
 import { manySessions, sessionNumber } from '@test/sessions';
 import { after, fail } from '@test/stores';
 
-jest.useFakeTimers();
-
 const [first, second, third] = manySessions(3);
 const CUT_SHORT = JSON.stringify([first, second]).slice(0, -40);
 
@@ -78,10 +76,10 @@ describe('a history that cannot be parsed', () => {
     const { logbook } = await launch(store);
     store.faults.write = (key) => key.includes('damaged') && fail();
     await logbook.reset();
-    expect(logbook.getState().notice).toBe('resetUnfinished');
+    expect(logbook.getState().notice).toBe('deletionUnsaved');
     store.mend();
     await wait(5000);
-    expect([logbook.getState().notice, ...store.items.keys()]).toEqual([null]);
+    expect([logbook.getState().notice, ...store.items.values()]).toEqual([null, '[]']);
   });
 
   test.each([
@@ -97,7 +95,7 @@ describe('a history that cannot be parsed', () => {
     store.mend().write = (key) => key === 'sessions' && after(1500)();
     void logbook.reset();
     await wait(2000);
-    expect([logbook.getState().notice, ...store.items.keys()]).toEqual([null]);
+    expect([logbook.getState().notice, ...store.items.values()]).toEqual([null, '[]']);
   });
 });
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { LONG_FLIGHT_BYTES, MAX_HISTORY_BYTES } from '@/constants/storage';
-import { isTooShort, type Session, sessionSchema } from '@/models/session';
+import { HISTORY_BYTES } from '@/constants/storage';
+import { isLaterSave, isTooShort, type Session, sessionSchema } from '@/models/session';
 
 /** One element of the stored array. Unknown fields and invalid sessions stay in its `json`. */
 interface Entry {
   readonly json: string;
-  /** Includes the comma after it, and room for an active status to become `completed`. */
+  /** Includes the comma after it. */
   readonly bytes: number;
   readonly session: Session | null;
 }
@@ -14,34 +14,44 @@ interface Entry {
 export type History = readonly Entry[];
 
 const utf8 = new TextEncoder();
-const COMPLETION_BYTES = 'completed'.length - 'active'.length;
 
-function entryOf(stored: unknown): Entry {
+export function entryOf(stored: unknown): Entry {
   const session = sessionSchema.safeParse(stored).data ?? null;
   const json = JSON.stringify(session ? { ...(stored as object), ...session } : stored);
-  const spare = session?.status === 'active' ? COMPLETION_BYTES : 0;
-  return { json, bytes: utf8.encode(json).length + 1 + spare, session };
+  return { json, bytes: utf8.encode(json).length + 1, session };
 }
 
 /** Throws unless the text is a JSON array. */
-export function parseHistory(text: string): History {
-  return z.array(z.unknown()).parse(JSON.parse(text)).map(entryOf);
-}
+export const parse = (text: string): History =>
+  z.array(z.unknown()).parse(JSON.parse(text)).map(entryOf);
 
-export function historyText(history: History): string {
-  return `[${history.map(({ json }) => json).join(',')}]`;
-}
+export const stringify = (history: History): string =>
+  `[${history.map(({ json }) => json).join(',')}]`;
 
-const bytesOf = (history: History): number => history.reduce((sum, { bytes }) => sum + bytes, 1);
-const fits = (history: History): boolean => bytesOf(history) <= MAX_HISTORY_BYTES;
+export const bytesOf = (history: History): number =>
+  history.reduce((sum, { bytes }) => sum + bytes, 0);
+
+export function sessionsById(history: History): Map<string, Session> {
+  const byId = new Map<string, Session>();
+  for (const { session } of history) if (session) byId.set(session.id, session);
+  return byId;
+}
 
 /** Entries that are not valid sessions are never removed. */
-export function without(history: History, ids: ReadonlySet<string>): History {
-  return history.filter(({ session }) => !session || !ids.has(session.id));
+export const without = (history: History, isRemoved: (session: Session) => boolean): History =>
+  history.filter(({ session }) => !session || !isRemoved(session));
+
+export function upsert(history: History, entries: History): History {
+  const added = sessionsById(entries);
+  return added.size > 0 ? [...without(history, ({ id }) => added.has(id)), ...entries] : history;
 }
 
-function upsert(history: History, session: Session): History {
-  return [...without(history, new Set([session.id])), entryOf(session)];
+/** The completed flights of `source` that `history` lacks, or has only an earlier save of. */
+export function missingFrom(history: History, source: History): History {
+  const known = sessionsById(history);
+  return source.filter(
+    ({ session }) => session?.status === 'completed' && isLaterSave(session, known.get(session.id)),
+  );
 }
 
 /** An active session ends with the values that it last saved. */
@@ -54,40 +64,30 @@ export function closeActive(history: History): History {
   });
 }
 
-export const hasRoomFor = (history: History, session: Session): boolean =>
-  fits(upsert(history, session));
-
-/** Whether the history has this flight with exactly these figures. */
-export function includes(history: History, session: Session): boolean {
-  const { json } = entryOf(session);
-  return history.some((entry) => entry.json === json);
+/** Leaves out new flights that would start past the limit, and gives the change that adds them. */
+export function fit(history: History, stored: History): [History, ((to: History) => History)?] {
+  if (bytesOf(history) < HISTORY_BYTES.full) return [history];
+  const known = sessionsById(stored);
+  const [fitting, waiting]: [Entry[], Entry[]] = [[], []];
+  let start = 0;
+  for (const entry of history) {
+    const isNew = entry.session && !known.has(entry.session.id);
+    (isNew && start >= HISTORY_BYTES.full ? waiting : fitting).push(entry);
+    start += entry.bytes;
+  }
+  return waiting.length > 0 ? [fitting, (to) => upsert(to, waiting)] : [history];
 }
 
-/** Adds or updates a flight. One that no longer fits keeps the figures of its last save. */
-export function withSession(history: History, session: Session): History {
-  const updated = upsert(history, session);
-  if (fits(updated)) return updated;
-  return session.status === 'completed' ? closeActive(history) : history;
-}
-
-/** Whether there is no room for one more flight of this player's usual size. */
-export function isFull(history: History): boolean {
-  const bytes = bytesOf(history);
-  const usualBytes = Math.min((bytes - 1) / history.length, LONG_FLIGHT_BYTES);
-  return bytes + usualBytes > MAX_HISTORY_BYTES;
-}
-
-/** Newest first, and each id once. Returns `listed` itself if nothing in it has changed. */
-export function completedSessions(
+/** All but the current flight, newest first. Returns `listed` itself if nothing has changed. */
+export function listSessions(
   history: History,
+  currentId: string | null,
   listed: readonly Session[],
 ): readonly Session[] {
-  const byId = new Map<string, Session>();
-  for (const { session } of history) {
-    if (session?.status === 'completed') byId.set(session.id, session);
-  }
-  const isCurrent = (session: Session): boolean => byId.get(session.id) === session;
-  if (listed.length === byId.size && listed.every(isCurrent)) return listed;
+  const isHidden = (session: Session): boolean =>
+    session.id === currentId || (session.status === 'active' && isTooShort(session));
+  const byId = sessionsById(without(history, isHidden));
+  if (listed.length === byId.size && listed.every((one) => byId.get(one.id) === one)) return listed;
   return [...byId.values()]
     .map((session) => ({ session, startedMs: Date.parse(session.startedAt) }))
     .sort((a, b) => b.startedMs - a.startedMs)

@@ -2,17 +2,15 @@ import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { lifetimeStats } from '@/models/session';
 import release10 from '@test/fixtures/storage-1.0.json';
 import release11 from '@test/fixtures/storage-1.1.json';
-import { active, flightsIn, launch, storing } from '@test/logbooks';
+import release12 from '@test/fixtures/storage-1.2.json';
+import { active, flightsIn, fly, launch, relaunch, storing, wait, withSpare } from '@test/logbooks';
 import { manySessions } from '@test/sessions';
-import { faultyStore } from '@test/stores';
-
-jest.useFakeTimers();
 
 const [first, second, third] = manySessions(3);
 
 describe('launching', () => {
   test('is the first launch once', async () => {
-    const store = faultyStore();
+    const store = withSpare();
     expect(await launch(store)).toMatchObject({
       isFirstLaunch: true,
       sessions: [],
@@ -24,8 +22,9 @@ describe('launching', () => {
   test.each([
     ['1.0', release10],
     ['1.1', release11],
-  ])('opens all that release %s stored', async (_, released) => {
-    const store = faultyStore(released);
+    ['1.2', release12],
+  ])('opens all that release %s stored, and makes a spare of it', async (_, released) => {
+    const store = withSpare(released);
     const { sessions, settings, notice } = await launch(store);
     const stored = JSON.parse(released.sessions);
     expect(sessions).toEqual([{ ...stored[1], status: 'completed' }, stored[0]]);
@@ -34,7 +33,7 @@ describe('launching', () => {
       ...released,
       sessions: released.sessions.replace('active', 'completed'),
     });
-    expect(notice).toBeNull();
+    expect([notice, flightsIn(store.spare)]).toEqual([null, flightsIn(store)]);
   });
 
   test('makes the figures of an old flight agree, and stores that with the next change', async () => {
@@ -48,11 +47,26 @@ describe('launching', () => {
     expect(flightsIn(store)).toEqual([agreeing, second]);
   });
 
-  test('writes nothing when there is nothing to mend', async () => {
+  test('writes nothing, and parses one copy, when the two agree', async () => {
     const store = storing([first]);
-    store.faults.write = jest.fn();
-    await launch(store);
+    await fly((await launch(store)).logbook, second);
+    store.faults.write = store.spare.faults.write = jest.fn();
+    const parse = jest.spyOn(JSON, 'parse');
+    await relaunch(store);
+    expect(parse.mock.calls.filter(([text]) => text.includes(first.id))).toHaveLength(1);
     expect(store.faults.write).not.toHaveBeenCalled();
+    parse.mockRestore();
+  });
+
+  test('is the only time that anything is read', async () => {
+    const store = storing([first]);
+    const { logbook } = await launch(store);
+    store.faults.read = store.spare.faults.read = jest.fn();
+    for (let step = 1; step <= 20; step++) await logbook.changeSettings({ volume: step / 20 });
+    await fly(logbook, second);
+    await logbook.deleteSession(first.id);
+    await wait(60_000);
+    expect(store.faults.read).not.toHaveBeenCalled();
   });
 
   test('closes an active session with its last values, and discards one that is too short', async () => {

@@ -1,41 +1,50 @@
-import { DEFAULT_SETTINGS } from '@/constants/settings';
-import { STORE_RETRY_MS } from '@/constants/storage';
-import type { Session } from '@/models/session';
-import type { Settings } from '@/models/settings';
+import pTimeout from 'p-timeout';
 
-import { Backups } from './backups';
-import { historyFormat, SETTINGS_FORMAT } from './formats';
-import { closeActive, completedSessions } from './history';
-import { type Notice, noticeOf } from './notice';
+import { DEFAULT_SETTINGS } from '@/constants/settings';
+import { HISTORY_BYTES, STORAGE_KEYS, STORE_TIMEOUT_MS } from '@/constants/storage';
+import type { STORAGE_NOTICES } from '@/constants/texts';
+import type { Session } from '@/models/session';
+import { parseSettings, type Settings } from '@/models/settings';
+
+import { bytesOf, listSessions } from './history';
+import { keySlot, type Slot, type Store } from './slot';
 import { StoredHistory } from './storedHistory';
-import { type Store, StoredValue } from './storedValue';
+import { StoredValue } from './storedValue';
 
 export interface LogbookState {
-  /** Completed flights, newest first. */
+  /** Every flight but the one under way in this tab, newest first. */
   readonly sessions: readonly Session[];
   readonly settings: Settings;
-  readonly notice: Notice | null;
+  readonly notice: keyof typeof STORAGE_NOTICES | null;
+  readonly isHistoryLoaded: boolean;
+  readonly isHistoryNearlyFull: boolean;
+  readonly isFlightUnsaved: boolean;
 }
 
 /**
- * The player's history and settings. A change shows at once, and is retried until it is stored.
+ * The player's history and settings. A change shows at once, and is kept until it is stored.
  * No method rejects or hangs: the state's notice tells what has gone wrong.
  */
 export class Logbook {
-  private state: LogbookState = { sessions: [], settings: DEFAULT_SETTINGS, notice: null };
+  private state: LogbookState;
   private readonly history: StoredHistory;
   private readonly settings: StoredValue<Settings>;
-  private readonly backups: Backups;
-  private latestFlightId: string | null = null;
-  private retryTimer?: ReturnType<typeof setTimeout>;
-  private shouldRetry = true;
   private readonly listeners = new Set<() => void>();
 
-  constructor(store: Store) {
-    const publish = (): void => this.publish();
-    this.backups = new Backups(store, publish);
-    this.settings = new StoredValue(store, SETTINGS_FORMAT, publish);
-    this.history = new StoredHistory(store, historyFormat(this.backups.add), publish);
+  constructor(store: Store, spareSlot: Slot) {
+    const onUpdate = (): void => {
+      this.state = this.deriveState(this.state.sessions);
+      this.listeners.forEach((listener) => listener());
+    };
+    this.history = new StoredHistory(store, spareSlot, onUpdate);
+    this.settings = new StoredValue<Settings>({
+      slot: keySlot(store, STORAGE_KEYS.settings),
+      empty: DEFAULT_SETTINGS,
+      parse: parseSettings,
+      stringify: JSON.stringify,
+      onUpdate,
+    });
+    this.state = this.deriveState([]);
   }
 
   readonly getState = (): LogbookState => this.state;
@@ -45,48 +54,38 @@ export class Logbook {
     return () => this.listeners.delete(listener);
   };
 
-  /** Reads the store. Call it once, before anything else. */
+  /** Waits for one attempt to read everything. Call it once, before anything else. */
   async open(): Promise<{ isFirstLaunch: boolean }> {
-    this.history.change(closeActive);
-    await this.sync();
-    const isFirstLaunch = this.settings.saved?.text === null;
+    void Promise.all([this.history.open(), this.settings.load()]);
+    await pTimeout(this.sync(), { milliseconds: STORE_TIMEOUT_MS, message: false });
+    const isFirstLaunch = this.settings.stored?.text === null;
     if (isFirstLaunch) void this.changeSettings({});
     return { isFirstLaunch };
   }
 
-  /** Stops retrying. */
-  close(): void {
-    this.shouldRetry = false;
-    clearTimeout(this.retryTimer);
+  /** Tries whatever has yet to be read or stored. */
+  async sync(): Promise<void> {
+    await Promise.all([this.history.sync(), this.settings.sync()]);
   }
 
-  /** Loads what another tab has stored, and stores every pending change. */
-  async sync(): Promise<void> {
-    this.publish();
-    const { removal } = this.backups;
-    await Promise.all([
-      this.history.sync(),
-      this.settings.sync(),
-      removal.hasFailed && removal.request(),
-    ]);
+  /** Reads a key that another tab may have written, or both keys if none is named. */
+  reload(key: string | null = null): void {
+    if (key === null || key === STORAGE_KEYS.sessions) void this.history.main.load();
+    if (key === null || key === STORAGE_KEYS.settings) void this.settings.load();
   }
 
   saveSession(session: Session): Promise<void> {
-    // The notice of a damaged history lasts until the next flight starts.
-    if (session.id !== this.latestFlightId) this.backups.hasNew = false;
-    this.latestFlightId = session.id;
     this.history.save(session);
     return this.sync();
   }
 
   deleteSession(id: string): Promise<void> {
-    this.history.remove([id]);
+    this.history.remove((other) => other === id);
     return this.sync();
   }
 
-  /** Spares flights that have not been loaded, since the player has not seen them. */
   clearSessions(): Promise<void> {
-    this.history.remove(this.history.ids);
+    this.history.remove(() => true);
     return this.sync();
   }
 
@@ -96,29 +95,31 @@ export class Logbook {
   }
 
   /** Removes everything, even what could not be read. */
-  async reset(): Promise<void> {
+  reset(): Promise<void> {
     this.history.reset();
-    this.settings.reset();
-    await Promise.all([this.backups.removeAll(), this.sync()]);
+    this.settings.change(() => DEFAULT_SETTINGS, 'reset');
+    return this.sync();
   }
 
-  private publish(): void {
-    const { history, settings, backups } = this;
-    clearTimeout(this.retryTimer);
-    if (this.shouldRetry && (history.fault || settings.fault || backups.removal.hasFailed)) {
-      this.retryTimer = setTimeout(() => void this.sync(), STORE_RETRY_MS);
-    }
-    this.state = {
-      sessions: completedSessions(history.value, this.state.sessions),
-      settings: settings.value,
-      notice: noticeOf({
-        history: history.fault,
-        settings: settings.fault,
-        areBackupsLeft: backups.removal.hasFailed,
-        wasDamaged: backups.hasNew,
-        isFull: history.isFull,
-      }),
+  private deriveState(listed: readonly Session[]): LogbookState {
+    const { main, currentId } = this.history;
+    return {
+      sessions: listSessions(main.value, currentId, listed),
+      settings: this.settings.value,
+      notice: this.mostSeriousNotice(),
+      isHistoryLoaded: main.stored !== null,
+      isHistoryNearlyFull: bytesOf(main.value) >= HISTORY_BYTES.nearlyFull,
+      isFlightUnsaved: currentId !== null && main.fault !== null,
     };
-    this.listeners.forEach((listener) => listener());
+  }
+
+  private mostSeriousNotice(): LogbookState['notice'] {
+    const { history, settings } = this;
+    const { main, spare } = history;
+    if ([main, spare, settings].some(({ fault }) => fault === 'delete')) return 'deletionUnsaved';
+    if (main.fault === 'read') return 'historyUnread';
+    if (bytesOf(main.value) >= HISTORY_BYTES.full) return 'historyFull';
+    if (main.fault) return 'historyUnsaved';
+    return history.wasDamaged ? 'historyDamaged' : settings.fault && 'settingsUnsaved';
   }
 }

@@ -1,11 +1,10 @@
 import { array, assert, asyncProperty, constantFrom, nat, record } from 'fast-check';
 
 import { DEFAULT_SETTINGS } from '@/constants/settings';
-import { active, flightsIn, launch, storing, wait } from '@test/logbooks';
+import { browserWith } from '@test/browser';
+import { active, flightsIn, relaunch, storing, wait } from '@test/logbooks';
 import { manySessions, sessionNumber } from '@test/sessions';
-import { after, fail, faultyStore, hang } from '@test/stores';
-
-jest.useFakeTimers();
+import { after, fail, hang } from '@test/stores';
 
 const LATE_MS = 7000;
 const FAULTS = {
@@ -73,75 +72,83 @@ function expectToShow(logbook, model) {
   expect([modelOf(state), state.notice]).toEqual([model, null]);
 }
 
-test('after any faults, a store that works again catches up while the player is idle', async () => {
+test('after any faults, both copies catch up while the player is idle', async () => {
   const fault = constantFrom('none', ...Object.keys(FAULTS));
+  const faults = record({ read: fault, write: fault });
   const steps = stepsOf({
-    read: fault,
-    write: fault,
+    main: faults,
+    spare: faults,
     relaunches: constantFrom(false, false, false, false, false, true),
     thenMs: constantFrom(0, 200, 2500, LATE_MS, 20_000),
   });
+  const inject = (copy, { read, write }) =>
+    Object.assign(copy.faults, { read: FAULTS[read], write: FAULTS[write] });
   const catchesUp = async (script) => {
-    jest.clearAllTimers();
     const store = storing(manySessions(3));
     let model = modelIn(store);
-    let { logbook } = await launch(store);
+    let { logbook } = await relaunch(store);
     for (const [number, step] of script.entries()) {
-      Object.assign(store.faults, { read: FAULTS[step.read], write: FAULTS[step.write] });
+      inject(store, step.main);
+      inject(store.spare, step.spare);
       if (step.relaunches) {
-        // What the last process had under way dies with it.
-        jest.clearAllTimers();
-        model = modelIn(store);
-        ({ logbook } = await launch(store));
+        // What the last process had under way dies with it, and what either copy has is kept.
+        const { ids, settings } = modelIn(store);
+        model = { settings, ids: [...new Set([...ids, ...modelIn(store.spare).ids])].sort() };
+        ({ logbook } = await relaunch(store));
       }
       model = ACTIONS[step.action](logbook, step.pick, number)(model);
       await wait(step.thenMs);
     }
     store.mend();
+    store.spare.mend();
     await wait(LATE_MS + IDLE_MS);
 
     expectToShow(logbook, model);
-    expect([modelIn(store), jest.getTimerCount()]).toEqual([model, 0]);
+    expect([modelIn(store), modelIn(store.spare).ids]).toEqual([model, model.ids]);
   };
   await assert(asyncProperty(steps, catchesUp), { numRuns: 300 });
 });
 
-test('with two tabs, the store holds every change in the order that it could be written', async () => {
-  // A browser's store answers at once, so no write lands late.
+// A browser's stores keep their calls in order, so no write lands late.
+const MAIN = ['sessions', 'settings'];
+const MAIN_FAULTS = [{ write: MAIN }, { read: MAIN, write: MAIN }];
+const MIXED_FAULTS = [{ read: ['spare'] }, { write: ['spare'] }, { write: [...MAIN, 'spare'] }];
+
+test.each([
+  ['localStorage fails', MAIN_FAULTS],
+  ['the spare and writes fail', [{ write: MAIN }, ...MIXED_FAULTS]],
+])('with two tabs, changes are stored in the order that they can be, when %s', async (_, kinds) => {
   const steps = stepsOf({
     tab: nat(1),
-    access: constantFrom('read', 'write'),
-    fault: constantFrom('none', 'none', 'none', 'throws', 'hangs'),
+    fault: constantFrom('throws', 'hangs'),
+    failing: constantFrom({}, {}, {}, ...kinds),
   });
   const holdsEveryChange = async (script) => {
     jest.clearAllTimers();
-    const shared = storing(manySessions(3));
-    let model = modelIn(shared);
+    const browser = browserWith(manySessions(3));
+    let model = modelIn(browser);
     const tabs = [];
-    for (const store of [faultyStore(shared.items), faultyStore(shared.items)]) {
-      tabs.push({ store, logbook: (await launch(store)).logbook, unwritten: [] });
-    }
+    while (tabs.length < 2) tabs.push({ ...(await browser.openTab()), unwritten: [] });
     const expectWritten = async (changes) => {
       await wait(IDLE_MS);
       model = changes.splice(0).reduce((changed, change) => change(changed), model);
-      expect(modelIn(shared)).toEqual(model);
+      expect(modelIn(browser)).toEqual(model);
     };
 
     for (const [number, step] of script.entries()) {
-      const { store, logbook, unwritten } = tabs[step.tab];
-      const fault = FAULTS[step.fault];
-      Object.assign(store.mend(), { write: fault, [step.access]: fault });
+      const { mend, logbook, unwritten } = tabs[step.tab];
+      const { read = [], write = [] } = step.failing;
+      const failingFor = (keys) => (key) => keys.includes(key) && FAULTS[step.fault]();
+      Object.assign(mend(), { read: failingFor(read), write: failingFor(write) });
       unwritten.push(ACTIONS[step.action](logbook, step.pick, number));
-      await expectWritten(fault ? [] : unwritten);
+      await expectWritten(write.includes('sessions') ? [] : unwritten);
     }
-    for (const { store, unwritten } of tabs) {
-      store.mend();
+    for (const { mend, unwritten } of tabs) {
+      mend();
       await expectWritten(unwritten);
     }
-    for (const { logbook } of tabs) {
-      await logbook.sync();
-      expectToShow(logbook, model);
-    }
+    // A new tab would show any deleted flight that the spare still had.
+    for (const { logbook } of [...tabs, await browser.openTab()]) expectToShow(logbook, model);
   };
   await assert(asyncProperty(steps, holdsEveryChange), { numRuns: 200 });
 });

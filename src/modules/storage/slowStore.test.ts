@@ -2,9 +2,6 @@ import { active, flightsIn, opened, wait } from '@test/logbooks';
 import { manySessions } from '@test/sessions';
 import { after, fail, hang, onlyFor } from '@test/stores';
 
-jest.useFakeTimers();
-afterEach(() => jest.clearAllTimers());
-
 const [old, a] = manySessions(2);
 
 describe('a slow store', () => {
@@ -18,12 +15,18 @@ describe('a slow store', () => {
     expect([notice(), flightsIn(store)]).toEqual([null, [a]]);
   });
 
-  test('clears the notice when it catches up, and is then left alone', async () => {
-    const { store, logbook, notice } = await opened({ read: after(5000), write: after(5000) });
-    void logbook.saveSession(a);
-    await wait(30_000);
-    expect([notice(), flightsIn(store), jest.getTimerCount()]).toEqual([null, [old, a], 0]);
-  });
+  test.each([3000, 5000, 12_000])(
+    'that takes %d ms clears the notice when it catches up, and is then left alone',
+    async (ms) => {
+      const { store, logbook, notice } = await opened({ read: after(ms), write: after(ms) });
+      void logbook.saveSession(a);
+      await wait(60_000);
+      expect([notice(), flightsIn(store)]).toEqual([null, [old, a]]);
+      store.faults.read = store.faults.write = jest.fn();
+      await wait(60_000);
+      expect(store.faults.write).not.toHaveBeenCalled();
+    },
+  );
 
   test('shows the flights that it has read at last, before it has written', async () => {
     const { store, logbook } = await opened({ read: fail, write: hang });
@@ -38,15 +41,15 @@ describe('a slow store', () => {
     store.mend();
     void logbook.reset();
     await wait(60_000);
-    expect([logbook.getState().sessions, store.items.size]).toEqual([[], 0]);
+    expect([logbook.getState().sessions, flightsIn(store)]).toEqual([[], []]);
   });
 
-  test('is given only the newest of 40 slider steps, and a flight does not wait for them', async () => {
+  test('is given only the first and last of 40 slider steps, and a flight does not wait for them', async () => {
     const write = jest.fn(after(100));
-    const { store, logbook } = await opened({ write });
+    const { store, logbook } = await opened({ write: onlyFor('settings', write) });
     for (let step = 1; step <= 40; step++) void logbook.changeSettings({ volume: step / 40 });
     void logbook.saveSession(a);
-    await wait(100);
+    await wait();
     expect(flightsIn(store)).toEqual([old, a]);
     await wait(5000);
     expect(write).toHaveBeenCalledTimes(2);
@@ -61,6 +64,7 @@ describe('a slow store', () => {
   ])('lets no autosave undo %s', async (rival, argument, expected) => {
     const { store, logbook } = await opened({ write: after(100) });
     void logbook.saveSession(active(a));
+    void logbook.saveSession(a);
     void logbook[rival](argument);
     void logbook.saveSession(active(a));
     await wait(1000);

@@ -1,113 +1,127 @@
-import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import pTimeout from 'p-timeout';
 
-import { CoalescingTask } from './coalescingTask';
+import { STORE_TIMEOUT_MS } from '@/constants/storage';
 
-export type Store = Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem' | 'getAllKeys'>;
+import type { Slot } from './slot';
 
-export interface Format<T> {
-  readonly key: string;
-  /** The value of a key that does not exist. Saving this very object removes the key. */
+interface Options<T> {
+  readonly slot: Slot;
+  /** The value until the slot is read. Saving this very object empties the slot. */
   readonly empty: T;
-  /** Null means that the text is unusable, and should be replaced. */
-  readonly parse: (text: string) => Promise<T | null>;
+  readonly parse: (text: string | null, lastStored: T) => T | Promise<T>;
   readonly stringify: (value: T) => string;
+  /** Gives the part of a value that there is room for, and a change that adds any other part. */
+  readonly fit?: (value: T, lastStored: T) => [T, Change<T>['apply']?];
+  readonly beforeReset?: () => Promise<void>;
+  readonly onUpdate: () => void;
 }
-
-/** What the store has failed to do. `delete` is a write that holds a deletion or a reset. */
-export type Fault = 'read' | 'write' | 'delete';
 
 interface Change<T> {
   readonly apply: (value: T) => T;
   readonly kind: 'write' | 'delete' | 'reset';
+  hasFailed?: boolean;
 }
 
-/**
- * One key's value: what the store last held, with this app's pending changes applied. Every write
- * starts with a read, since another browser tab may have written meanwhile.
- */
+/** One slot's value: what the slot last held, with the changes that it has yet to confirm. */
 export class StoredValue<T> {
   value: T;
-  /** The key as last read or written. Null until one of those succeeds. */
-  saved: { readonly text: string | null; readonly value: T } | null = null;
+  /** As last read or written. After a write that was not confirmed, the text is unknown. */
+  stored: { text?: string | null; readonly value: T } | null = null;
   private readonly pending: Change<T>[] = [];
-  private readonly task: CoalescingTask;
+  private readonly awaitingRead: (() => void)[] = [];
+  private attempt?: Promise<void>;
 
-  constructor(
-    private readonly store: Store,
-    private readonly format: Format<T>,
-    private readonly onUpdate: () => void,
-  ) {
-    this.value = format.empty;
-    this.task = new CoalescingTask(async () => {
-      // A reset must work even on a key that cannot be read.
-      if (!this.isPending('reset')) await this.read();
-      await this.write();
-    }, onUpdate);
+  constructor(private readonly options: Options<T>) {
+    this.value = options.empty;
   }
 
-  get fault(): Fault | null {
-    if (!this.task.hasFailed) return null;
-    if (this.isPending('reset')) return 'delete';
-    if (!this.saved) return 'read';
-    if (this.isPending('delete')) return 'delete';
-    return this.isPending('write') ? 'write' : null;
+  /** What the slot has failed to do. `delete` covers a reset. */
+  get fault(): 'read' | 'write' | 'delete' | null {
+    const failed = this.pending.filter(({ hasFailed }) => hasFailed);
+    if (failed.some(({ kind }) => kind !== 'write')) return 'delete';
+    if (!this.stored) return 'read';
+    return failed.length > 0 ? 'write' : null;
   }
 
-  /** Changes the value at once. `apply` runs again if the key changes before this is saved. */
+  /** Changes the value at once. `apply` runs again if the slot is read before this is stored. */
   change(apply: Change<T>['apply'], kind: Change<T>['kind'] = 'write'): void {
     this.pending.push({ apply, kind });
     this.value = apply(this.value);
+    this.options.onUpdate();
   }
 
-  reset(): void {
-    this.change(() => this.format.empty, 'reset');
+  /** Reads the slot. Resolves only once that succeeds, which may take later calls to `sync`. */
+  load(): Promise<void> {
+    const loaded = new Promise<void>((resolve) => this.awaitingRead.push(resolve));
+    void this.sync();
+    return loaded;
   }
 
-  /** Reads the key, and writes the pending changes to it. */
-  sync(): Promise<void> {
-    return this.task.request();
+  /** Stops at the first failure. An attempt that times out counts as one, but may still finish. */
+  async sync(): Promise<void> {
+    const limit = { milliseconds: STORE_TIMEOUT_MS };
+    try {
+      while (this.pending.length + this.awaitingRead.length > 0) {
+        this.attempt ??= pTimeout(this.readAndWrite(), limit).finally(() => delete this.attempt);
+        await this.attempt;
+      }
+    } catch {
+      for (const change of this.pending) change.hasFailed = true;
+      this.options.onUpdate();
+    }
   }
 
-  private isPending(kind: Change<T>['kind']): boolean {
-    return this.pending.some((change) => change.kind === kind);
+  isPending(...kinds: Change<T>['kind'][]): boolean {
+    return this.pending.some(({ kind }) => kinds.includes(kind));
   }
 
-  private setSaved(text: string | null, value: T): void {
-    this.saved = { text, value };
-    this.value = this.pending.reduce((changed, { apply }) => apply(changed), value);
+  private async readAndWrite(): Promise<void> {
+    const { slot, empty, beforeReset } = this.options;
+    const mustRead = !this.stored || slot.isShared || this.awaitingRead.length > 0;
+    // A reset must work even on a slot that cannot be read.
+    if (mustRead && !this.isPending('reset')) await this.read();
+    if (this.isPending('reset')) await beforeReset?.();
+    // An attempt that began later may have stored the reset meanwhile.
+    if (this.isPending('reset')) this.setStored(undefined, empty);
+    if (this.pending.length > 0) await this.write();
   }
 
   private async read(): Promise<void> {
-    const { key, empty, parse } = this.format;
-    const { saved } = this;
-    const isStale = (): boolean => this.saved !== saved || this.isPending('reset');
-    const text = await this.store.getItem(key);
-    if (isStale() || text === saved?.text) return;
-    const value = text === null ? empty : await parse(text);
-    if (isStale()) return;
-    // Any pending change makes the next write replace the unusable text.
-    if (value === null) this.change((unchanged) => unchanged);
-    this.setSaved(text, value ?? empty);
-    this.onUpdate();
+    const { slot, parse, empty } = this.options;
+    const { stored } = this;
+    const isOvertaken = (): boolean => this.stored !== stored || this.isPending('reset');
+    const text = await slot.read();
+    if (isOvertaken()) return;
+    const value = text === stored?.text ? stored.value : await parse(text, stored?.value ?? empty);
+    if (isOvertaken()) return;
+    for (const resolve of this.awaitingRead.splice(0)) resolve();
+    this.setStored(text, value);
   }
 
-  protected async write(): Promise<void> {
-    const lastChange = this.pending.at(-1);
-    if (!lastChange) return;
-    const { key, empty, stringify } = this.format;
-    const { value } = this;
+  private async write(): Promise<void> {
+    const { slot, empty, stringify, fit } = this.options;
+    const { stored, pending } = this;
+    const [lastChange, oldText] = [pending.at(-1)!, stored!.text];
+    const [value, addRest] = fit?.(this.value, stored!.value) ?? [this.value];
     const text = value === empty ? null : stringify(value);
-    if (this.isPending('reset') || text !== this.saved?.text) {
-      await (text === null ? this.store.removeItem(key) : this.store.setItem(key, text));
-    }
-    if (this.pending.includes(lastChange)) {
-      this.pending.splice(0, this.pending.indexOf(lastChange) + 1);
-      this.setSaved(text, value);
-    } else {
+    delete stored!.text;
+    if (text !== oldText) await slot.write(text, oldText);
+    if (pending.includes(lastChange)) {
+      pending.splice(0, pending.indexOf(lastChange) + 1);
+      if (addRest) pending.unshift({ apply: addRest, kind: 'write', hasFailed: true });
+      this.setStored(text, value);
+      if (addRest && pending.length === 1) throw new Error('There is no room for the rest.');
+    } else if (text !== this.stored?.text) {
       // This write timed out, and has now landed on top of a newer one.
-      const newest = this.value;
-      this.change(() => newest);
+      delete this.stored?.text;
+      this.change((newest) => newest);
       void this.sync();
     }
+  }
+
+  private setStored(text: string | null | undefined, value: T): void {
+    this.stored = { text, value };
+    this.value = this.pending.reduce((changed, { apply }) => apply(changed), value);
+    this.options.onUpdate();
   }
 }
