@@ -55,8 +55,8 @@ const ACTIONS = {
     void logbook.reset();
     return () => ({ ids: [], settings: DEFAULT_SETTINGS });
   },
-  set(logbook, pick) {
-    const change = pick % 2 ? { volume: pick / 100 } : { sensitivity: 1 + pick / 100 };
+  set(logbook, pick, stepNumber) {
+    const change = pick % 2 ? { volume: stepNumber / 100 } : { sensitivity: 2 - stepNumber / 100 };
     void logbook.changeSettings(change);
     return (model) => ({ ...model, settings: { ...model.settings, ...change } });
   },

@@ -1,3 +1,5 @@
+import '@test/phone/nativeLibraries';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 

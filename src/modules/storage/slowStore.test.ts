@@ -44,6 +44,18 @@ describe('a slow store', () => {
     expect([logbook.getState().sessions, flightsIn(store)]).toEqual([[], []]);
   });
 
+  test('keeps a change that a late reset lands on top of, even if it was never read', async () => {
+    const { store, logbook } = await opened({ read: hang, write: after(20_000) });
+    void logbook.reset();
+    await wait();
+    store.faults.write = undefined;
+    void logbook.changeSettings({ volume: 0.1 });
+    await wait(30_000);
+    store.mend();
+    await wait(7000);
+    expect(JSON.parse(store.items.get('settings')).volume).toBe(0.1);
+  });
+
   test('is given only the first and last of 40 slider steps, and a flight does not wait for them', async () => {
     const write = jest.fn(after(100));
     const { store, logbook } = await opened({ write: onlyFor('settings', write) });

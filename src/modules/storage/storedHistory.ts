@@ -88,9 +88,8 @@ export class StoredHistory {
       const seen = isChosen(flight.id) && loaded.get(flight.id);
       return !!seen && !(isLaterSave(flight, seen) && Date.parse(flight.endedAt) > nowMs);
     };
-    for (const copy of [this.main, this.spare]) {
-      copy.change((entries) => history.without(entries, isRemoved), 'delete');
-    }
+    this.main.change((all) => history.without(all, isRemoved), 'delete');
+    this.spare.change((all) => history.without(all, isRemoved), 'delete');
   }
 
   reset(): void {

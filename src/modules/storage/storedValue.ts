@@ -83,6 +83,7 @@ export class StoredValue<T> {
     if (this.isPending('reset')) await beforeReset?.();
     // An attempt that began later may have stored the reset meanwhile.
     if (this.isPending('reset')) this.setStored(undefined, empty);
+    for (const resolve of this.awaitingRead.splice(0)) resolve();
     if (this.pending.length > 0) await this.write();
   }
 
@@ -94,15 +95,15 @@ export class StoredValue<T> {
     if (isOvertaken()) return;
     const value = text === stored?.text ? stored.value : await parse(text, stored?.value ?? empty);
     if (isOvertaken()) return;
-    for (const resolve of this.awaitingRead.splice(0)) resolve();
     this.setStored(text, value);
   }
 
   private async write(): Promise<void> {
     const { slot, empty, stringify, fit } = this.options;
     const { stored, pending } = this;
-    const [lastChange, oldText] = [pending.at(-1)!, stored!.text];
-    const [value, addRest] = fit?.(this.value, stored!.value) ?? [this.value];
+    const lastChange = pending.at(-1)!;
+    const { text: oldText, value: oldValue } = stored!;
+    const [value, addRest] = fit?.(this.value, oldValue) ?? [this.value];
     const text = value === empty ? null : stringify(value);
     delete stored!.text;
     if (text !== oldText) await slot.write(text, oldText);
