@@ -83,16 +83,17 @@ describe('a history that cannot be parsed', () => {
   });
 
   test.each([
-    ['read', 'sessions'],
-    ['read', 'sessions-damaged-2'],
-    ['write', 'sessions-damaged-2'],
-  ])('leaves no copy or notice after a reset during the %s of %s', async (access, slowKey) => {
+    [1500, 'read', 'sessions'],
+    [1500, 'read', 'sessions-damaged-2'],
+    [1500, 'write', 'sessions-damaged-2'],
+    [0, 'write', 'sessions-damaged-2'],
+  ])('leaves no trace after a reset of %d ms during the %s of %s', async (ms, access, slowKey) => {
     const store = storing(CUT_SHORT);
     store.items.set('sessions-damaged-1', '[{');
     store.faults[access] = (key) => key === slowKey && after(4000)();
     const { logbook } = await launch(store);
-    // The reset itself is still being written when the slow step ends.
-    store.mend().write = (key) => key === 'sessions' && after(1500)();
+    // The slow step ends 1000 ms from now.
+    store.mend().write = (key) => key === 'sessions' && after(ms)();
     void logbook.reset();
     await wait(2000);
     expect([logbook.getState().notice, ...store.items.values()]).toEqual([null, '[]']);

@@ -118,6 +118,16 @@ describe.each([
   });
 });
 
+test('a deletion also removes a later save that only an unread spare has', async () => {
+  const store = await played();
+  store.items.set('sessions', JSON.stringify([first, active(second, { durationSec: 20 })]));
+  store.spare.faults.read = fail;
+  await (await relaunch(store)).logbook.deleteSession(second.id);
+  store.spare.mend();
+  await wait(5000);
+  expect(copiesIn(store)).toEqual(both([first]));
+});
+
 test('a launch waits for the spare, so that a lost history never shows as empty', async () => {
   const store = await played();
   store.items.delete('sessions');
