@@ -3,8 +3,6 @@ import { active, flightsIn, launch, storing, wait } from '@test/logbooks';
 import { manySessions, sessionNumber } from '@test/sessions';
 import { after, fail } from '@test/stores';
 
-jest.useFakeTimers();
-
 const [first, second, third] = manySessions(3);
 const CUT_SHORT = JSON.stringify([first, second]).slice(0, -40);
 
@@ -78,26 +76,27 @@ describe('a history that cannot be parsed', () => {
     const { logbook } = await launch(store);
     store.faults.write = (key) => key.includes('damaged') && fail();
     await logbook.reset();
-    expect(logbook.getState().notice).toBe('resetUnfinished');
+    expect(logbook.getState().notice).toBe('deletionUnsaved');
     store.mend();
     await wait(5000);
-    expect([logbook.getState().notice, ...store.items.keys()]).toEqual([null]);
+    expect([logbook.getState().notice, ...store.items.values()]).toEqual([null, '[]']);
   });
 
   test.each([
-    ['read', 'sessions'],
-    ['read', 'sessions-damaged-2'],
-    ['write', 'sessions-damaged-2'],
-  ])('leaves no copy or notice after a reset during the %s of %s', async (access, slowKey) => {
+    [1500, 'read', 'sessions'],
+    [1500, 'read', 'sessions-damaged-2'],
+    [1500, 'write', 'sessions-damaged-2'],
+    [0, 'write', 'sessions-damaged-2'],
+  ])('leaves no trace after a reset of %d ms during the %s of %s', async (ms, access, slowKey) => {
     const store = storing(CUT_SHORT);
     store.items.set('sessions-damaged-1', '[{');
     store.faults[access] = (key) => key === slowKey && after(4000)();
     const { logbook } = await launch(store);
-    // The reset itself is still being written when the slow step ends.
-    store.mend().write = (key) => key === 'sessions' && after(1500)();
+    // The slow step ends 1000 ms from now.
+    store.mend().write = (key) => key === 'sessions' && after(ms)();
     void logbook.reset();
     await wait(2000);
-    expect([logbook.getState().notice, ...store.items.keys()]).toEqual([null]);
+    expect([logbook.getState().notice, ...store.items.values()]).toEqual([null, '[]']);
   });
 });
 
