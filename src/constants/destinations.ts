@@ -28,7 +28,7 @@ export const APPROACH = {
   besidePc: 2.5,
   corridorPc: 3.3,
   /** The pass should come this long after the turn, and this distance and time before the prize. */
-  afterTurnSec: 0.5,
+  afterTurnSec: 1.2,
   beforePrize: { pc: 8, sec: 0.2 },
 } as const;
 
