@@ -11,6 +11,7 @@ export const MESSAGES = {
   historyEmpty: 'No flights yet — tap Fly to start.',
   historyUnknown: 'Any saved flights will show here once they load.',
   historyNearlyFull: 'History is nearly full. Delete some old flights to make room.',
+  flightUnsaved: "History won't be saved",
   tooShort: 'This flight was too short to save.',
 } as const;
 

@@ -3,8 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { WARP_BADGE } from '@/constants/cues';
 import { GAP_PT } from '@/constants/instruments';
+import { MESSAGES } from '@/constants/texts';
 import { COLORS, FONTS, SPACE } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsFlightUnsaved } from '@/hooks/useIsFlightUnsaved';
 import { useKnownHistory } from '@/hooks/useKnownHistory';
 import { isNewBest } from '@/models/achievements';
 import type { Size } from '@/models/viewport';
@@ -22,14 +24,9 @@ const MIN_WIDTH_PT = { speed: 50, time: 38 };
 
 const styles = StyleSheet.create({
   room: { alignItems: 'flex-start', height: 'auto' },
-  hud: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    maxWidth: '100%',
-    columnGap: SPACE.m,
-    paddingHorizontal: SPACE.s,
-    paddingVertical: SPACE.xs,
-  },
+  hud: { maxWidth: '100%', paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.m },
+  unsaved: { color: COLORS.caution },
   // Its two lines are as tall as the count beside them.
   newBest: { color: COLORS.gold, fontSize: 11, lineHeight: 12 },
   warp: {
@@ -68,6 +65,8 @@ export const Hud = memo(function Hud(props: Props): ReactElement {
       {'New\nbest'}
     </Text>
   );
+  const isUnsaved = useIsFlightUnsaved();
+  useAnnouncement(isUnsaved && MESSAGES.flightUnsaved);
   return (
     <CanvasOverlay box={{ ...hud, width: pause.x - 2 * GAP_PT - hud.x }} style={styles.room}>
       <View
@@ -78,15 +77,22 @@ export const Hud = memo(function Hud(props: Props): ReactElement {
           },
         }) => onResize({ width, height })}
       >
-        <View style={{ minWidth: MIN_WIDTH_PT.speed * fontScale }}>
-          <Stat caption="Speed" badge={warpBadge} value={`${speedPercent}%`} testID="hud-speed" />
+        <View style={styles.figures}>
+          <View style={{ minWidth: MIN_WIDTH_PT.speed * fontScale }}>
+            <Stat caption="Speed" badge={warpBadge} value={`${speedPercent}%`} testID="hud-speed" />
+          </View>
+          <Pulse count={prizes} motionScale={motionScale}>
+            <Stat caption="Prizes" note={bestNote} value={prizes} testID="hud-prizes" />
+          </Pulse>
+          <View style={{ minWidth: MIN_WIDTH_PT.time * fontScale }}>
+            <Stat caption="Time" value={`${seconds}s`} testID="hud-time" />
+          </View>
         </View>
-        <Pulse count={prizes} motionScale={motionScale}>
-          <Stat caption="Prizes" note={bestNote} value={prizes} testID="hud-prizes" />
-        </Pulse>
-        <View style={{ minWidth: MIN_WIDTH_PT.time * fontScale }}>
-          <Stat caption="Time" value={`${seconds}s`} testID="hud-time" />
-        </View>
+        {isUnsaved && (
+          <Text variant="small" role="alert" style={styles.unsaved}>
+            {MESSAGES.flightUnsaved}
+          </Text>
+        )}
       </View>
     </CanvasOverlay>
   );

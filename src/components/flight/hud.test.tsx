@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { device } from '@test/phone/device';
 import { player } from '@test/phone/player';
 import { takeOff, withSmallSky } from '@test/phone/takeOff';
+import { fail } from '@test/stores';
 
 import * as statModule from '../ui/Stat';
 
@@ -36,6 +37,15 @@ test.each([
   await player.collect(1);
   const [, { animationName }] = screen.getByTestId('hud-pulse').props.style;
   expect(animationName.to.transform).toEqual([{ scale: expect.closeTo(scale) }]);
+});
+
+test.each([
+  [{}, false],
+  [{ write: fail }, true],
+])('with the faults %p, the HUD warns from the start of a flight: %s', async (faults, warns) => {
+  await player.launch({}, { faults });
+  await player.tap('Fly');
+  expect(screen.queryByText("History won't be saved") !== null).toBe(warns);
 });
 
 test('the figures render when one of them changes, and not for every readout', async () => {

@@ -39,7 +39,7 @@ test('one flight of varied speed is stored, and summed up, with the exact figure
   const aimingSec = await aimAtThePrize();
   await player.fly(3 - aimingSec, 125);
 
-  // Throttles of 0.5, 0.9 and 0.2 are 12.5, 40.5 and 2 pc/s. The prize is 45 to 60 pc ahead.
+  // Throttles of 0.5, 0.9 and 0.2 are 12.5, 40.5 and 2 pc/s. The prize is 40 pc ahead.
   for (const [upPt, seconds] of [
     [100, 2],
     [180, 1.5],
@@ -65,7 +65,7 @@ test('one flight of varied speed is stored, and summed up, with the exact figure
       distancePc: 25 + 60.75 + 6.5,
       topSpeedPc: 40.5,
       warpSec: 1.5,
-      namedStarsPassed: [],
+      namedStarsPassed: ['Sirius'],
     },
   ]);
   for (const [name, value] of [
@@ -74,7 +74,7 @@ test('one flight of varied speed is stored, and summed up, with the exact figure
     ['Distance flown', '92.3 pc'],
     ['Top speed', '40.5 pc/s'],
     ['Warp time', '1.5 s'],
-    ['Named stars passed', '0'],
+    ['Named stars passed', '1'],
   ]) {
     expect(screen.getByText(name).parent).toHaveTextContent(name + value);
   }
