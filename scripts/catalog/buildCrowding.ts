@@ -49,10 +49,10 @@ function affordableMag(distancePc: number, screen: Size): number {
   let limitMag = FAINT_LIMIT_MAG + exposureMag;
   for (let trial = 0; trial < VIEWS_PER_DISTANCE; trial++) {
     const { camera, turn } = crowdedFlight(random, distancePc);
-    const near = glareCandidatesAt(index, camera.position, undefined);
+    const glareCandidates = glareCandidatesAt(index, camera.position, undefined);
     const fits = (): boolean => {
       const view = skyViewOf(camera, viewport, { turn, exposureMag, limitMag, motionScale: 1 });
-      return starPass(index, view, batch, addGlares(batch, near.stars, view)) === 1;
+      return starPass(index, view, batch, addGlares(batch, glareCandidates.stars, view)) === 1;
     };
     while (!fits()) limitMag -= STEP_MAG;
   }

@@ -33,21 +33,21 @@ test('a star just off the screen still lights it', () => {
   expect([kinds.includes('halo'), kinds.includes('core')]).toEqual([true, false]);
 });
 
-test('along a flight, the list of near stars holds every star that is bright enough to glare', () => {
+test('along a flight, the list of candidates holds every star that is bright enough to glare', () => {
   const { index } = fieldOf(realCatalog);
   const all = [];
   for (let cell = index; cell; cell = cell.enter) {
     for (let star = cell.stars; star; star = star.next) all.push(star);
   }
-  let near;
+  let candidates;
   for (let z = -100; z < 200; z += 1.7) {
     const position = fromStart({ z });
-    near = glareCandidatesAt(index, position, near);
+    candidates = glareCandidatesAt(index, position, candidates);
     // Magnitude 0 is 8 brighter than the faintness of 512.
     const glaring = all.filter(
-      (star) => distance(star, position) ** 2 * star.dimness < 512 / 10 ** 3.2,
+      (star) => distance(star, position) ** 2 * star.faintnessPerPcSq < 512 / 10 ** 3.2,
     );
-    expect(glaring.filter((star) => !near.stars.includes(star))).toHaveLength(0);
-    expect(near.stars.length).toBeLessThan(60);
+    expect(glaring.filter((star) => !candidates.stars.includes(star))).toHaveLength(0);
+    expect(candidates.stars.length).toBeLessThan(60);
   }
 });

@@ -109,7 +109,7 @@ export function addGlares<Rect>(
     const dy = star.y - position.y;
     const dz = star.z - position.z;
     const depth = dx * forward.x + dy * forward.y + dz * forward.z;
-    const faintness = (dx * dx + dy * dy + dz * dz + minDistanceSq) * star.dimness;
+    const faintness = (dx * dx + dy * dy + dz * dz + minDistanceSq) * star.faintnessPerPcSq;
     if (depth <= 0 || faintness >= GLARE_FAINTNESS || slot > lastSlot) continue;
 
     const x = (dx * across.x + dy * across.y + dz * across.z) / depth;

@@ -34,7 +34,7 @@ function search<Rect>(index: Cell<Rect>, { x, y, z }: Vec3): IndexedStar<Rect>[]
       dx = star.x - x;
       dy = star.y - y;
       dz = star.z - z;
-      range = sqrt(GLARE_FAINTNESS / star.dimness) + GLARE_SEARCH_PC;
+      range = sqrt(GLARE_FAINTNESS / star.faintnessPerPcSq) + GLARE_SEARCH_PC;
       if (dx * dx + dy * dy + dz * dz <= range * range) found.push(star);
     }
     cell = cell.enter;

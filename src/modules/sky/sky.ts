@@ -24,7 +24,7 @@ export interface StarField<Rect = unknown> {
 export interface SkyState {
   readonly view: SkyView;
   readonly exposureMag: number;
-  readonly near: GlareCandidates<unknown>;
+  readonly glareCandidates: GlareCandidates<unknown>;
 }
 
 /** A pass that overflows is run again with a limit that is brighter by at least this. */
@@ -37,10 +37,10 @@ const MIN_RETRY_STEP_MAG = 0.05;
 function fillBatch(
   { index, batch }: StarField,
   view: SkyView,
-  near: GlareCandidates<unknown>,
+  glareCandidates: GlareCandidates<unknown>,
   exposureMag: number,
 ): void {
-  const firstSlot = addGlares(batch, near.stars, view);
+  const firstSlot = addGlares(batch, glareCandidates.stars, view);
   let { exposureCurve } = view;
   let fitted = starPass(index, view, batch, firstSlot);
   while (fitted < 1) {
@@ -64,8 +64,13 @@ export function updateSky(
   const exposureMag = last?.exposureMag ?? 0;
   const limitMag = crowdLimitMag(length(camera.position), viewport);
   const view = skyViewOf(camera, viewport, { turn, motionScale, exposureMag, limitMag });
-  const near = glareCandidatesAt(index, camera.position, last?.near);
+  const glareCandidates = glareCandidatesAt(index, camera.position, last?.glareCandidates);
   // Home draws from the same batch, so `last` cannot tell what the batch holds.
-  if (!batch.view || !isSameStillView(view, batch.view)) fillBatch(field, view, near, exposureMag);
-  return { view, near, exposureMag: adaptExposure(exposureMag, batch.starCount, turn, elapsedSec) };
+  if (!batch.view || !isSameStillView(view, batch.view))
+    fillBatch(field, view, glareCandidates, exposureMag);
+  return {
+    view,
+    glareCandidates,
+    exposureMag: adaptExposure(exposureMag, batch.starCount, turn, elapsedSec),
+  };
 }

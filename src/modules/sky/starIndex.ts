@@ -11,8 +11,7 @@ import type { Sprites } from './sprites';
 // Stars and cells are linked objects: Hermes reads a property far faster than an array element.
 
 export interface IndexedStar<Rect> extends Vec3 {
-  /** Faintness for each square parsec of distance. */
-  readonly dimness: number;
+  readonly faintnessPerPcSq: number;
   readonly sprites: Sprites<Rect>;
   /** The next star in its leaf, where the most luminous come first. */
   next: IndexedStar<Rect> | null;
@@ -40,26 +39,34 @@ interface Bounds {
   maxX: number;
   maxY: number;
   maxZ: number;
-  dimness: number;
+  faintnessPerPcSq: number;
 }
 
 function emptyBounds(): Bounds {
   const [min, max] = [Infinity, -Infinity];
-  return { minX: min, minY: min, minZ: min, maxX: max, maxY: max, maxZ: max, dimness: min };
+  return {
+    minX: min,
+    minY: min,
+    minZ: min,
+    maxX: max,
+    maxY: max,
+    maxZ: max,
+    faintnessPerPcSq: min,
+  };
 }
 
-function include(bounds: Bounds, x: number, y: number, z: number, dimness: number): void {
+function include(bounds: Bounds, x: number, y: number, z: number, faintnessPerPcSq: number): void {
   if (x < bounds.minX) bounds.minX = x;
   if (y < bounds.minY) bounds.minY = y;
   if (z < bounds.minZ) bounds.minZ = z;
   if (x > bounds.maxX) bounds.maxX = x;
   if (y > bounds.maxY) bounds.maxY = y;
   if (z > bounds.maxZ) bounds.maxZ = z;
-  if (dimness < bounds.dimness) bounds.dimness = dimness;
+  if (faintnessPerPcSq < bounds.faintnessPerPcSq) bounds.faintnessPerPcSq = faintnessPerPcSq;
 }
 
 function cellAround<Rect>(
-  { minX, minY, minZ, maxX, maxY, maxZ, dimness }: Bounds,
+  { minX, minY, minZ, maxX, maxY, maxZ, faintnessPerPcSq }: Bounds,
   { stars, enter, skip }: Pick<Cell<Rect>, 'stars' | 'enter' | 'skip'>,
 ): Cell<Rect> {
   const halfX = (maxX - minX) / 2;
@@ -73,7 +80,7 @@ function cellAround<Rect>(
     halfY,
     halfZ,
     radius: Math.hypot(halfX, halfY, halfZ),
-    reach: Math.sqrt(FAINTNESS_LIMIT / dimness),
+    reach: Math.sqrt(FAINTNESS_LIMIT / faintnessPerPcSq),
     stars,
     enter,
     skip,
@@ -94,12 +101,13 @@ export function buildStarIndex<Rect>(
       const x = packedStars[at]!;
       const y = packedStars[at + 1]!;
       const z = packedStars[at + 2]!;
-      const dimness = faintnessAt(packedStars[at + 3]!) / (x * x + y * y + z * z);
+      const faintnessPerPcSq = faintnessAt(packedStars[at + 3]!) / (x * x + y * y + z * z);
       const sprites = spritesByTint[tintOf(packedStars[at + 4]!)]!;
       let before = head;
-      while (before.next !== null && before.next.dimness < dimness) before = before.next;
-      before.next = { x, y, z, dimness, next: before.next, sprites };
-      include(bounds, x, y, z, dimness);
+      while (before.next !== null && before.next.faintnessPerPcSq < faintnessPerPcSq)
+        before = before.next;
+      before.next = { x, y, z, faintnessPerPcSq, next: before.next, sprites };
+      include(bounds, x, y, z, faintnessPerPcSq);
     }
     return head.next;
   };
@@ -118,8 +126,8 @@ export function buildStarIndex<Rect>(
       enter = build(child, childSpan, enter, bounds);
     }
     const stars = isLeaf ? linkStars(first, bounds) : null;
-    include(parent, bounds.minX, bounds.minY, bounds.minZ, bounds.dimness);
-    include(parent, bounds.maxX, bounds.maxY, bounds.maxZ, bounds.dimness);
+    include(parent, bounds.minX, bounds.minY, bounds.minZ, bounds.faintnessPerPcSq);
+    include(parent, bounds.maxX, bounds.maxY, bounds.maxZ, bounds.faintnessPerPcSq);
     return cellAround(bounds, { stars, enter, skip });
   };
 

@@ -57,7 +57,7 @@ export function starPass<Rect>(
   const pitchStretch = view.curvature.pitch / focalLength;
 
   // Declared once: Expo Go evaluates worklets unoptimised, and gives each block's locals a heap cell.
-  let dx, dy, dz, depth, x, y, faintness, squared, corePt, cell, nearest, maxDimness;
+  let dx, dy, dz, depth, x, y, faintness, squared, corePt, cell, nearest, maxFaintnessPerPcSq;
   let stretch, flowX, flowY, flow, length, runX, runY, trail, streak, cos, sin;
   let star: IndexedStar<Rect> | null;
 
@@ -73,8 +73,12 @@ export function starPass<Rect>(
     dz = cell.z - cameraZ;
     nearest = sqrt(dx * dx + dy * dy + dz * dz) - cell.radius;
     // A dimmer star would not show even at the leaf's nearest point.
-    maxDimness = nearest > 0 ? limit / (nearest * nearest) : Infinity;
-    for (star = cell.stars; star !== null && star.dimness < maxDimness; star = star.next) {
+    maxFaintnessPerPcSq = nearest > 0 ? limit / (nearest * nearest) : Infinity;
+    for (
+      star = cell.stars;
+      star !== null && star.faintnessPerPcSq < maxFaintnessPerPcSq;
+      star = star.next
+    ) {
       dx = star.x - cameraX;
       dy = star.y - cameraY;
       dz = star.z - cameraZ;
@@ -83,7 +87,7 @@ export function starPass<Rect>(
       if (x < left || x > right) continue;
       y = (dx * downX + dy * downY + dz * downZ) / depth;
       if (y < top || y > bottom || depth <= 0) continue;
-      faintness = (dx * dx + dy * dy + dz * dz) * star.dimness;
+      faintness = (dx * dx + dy * dy + dz * dz) * star.faintnessPerPcSq;
       squared = faintness * faintness;
       faintness *= gain + cutoff * squared * squared;
       if (faintness >= FAINTNESS_LIMIT) continue;
