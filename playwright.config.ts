@@ -6,11 +6,7 @@ const port = Number(process.env.E2E_PORT ?? 4173);
 const chromium = process.env.CHROMIUM ?? execSync('command -v chromium').toString().trim();
 
 export default defineConfig({
-  projects: [
-    { name: 'e2e', testDir: 'e2e' },
-    // One worker, so that no measurement competes with another.
-    { name: 'bench', testDir: 'bench/browser', testMatch: 'run.ts', timeout: 600_000, workers: 1 },
-  ],
+  projects: [{ name: 'e2e', testDir: 'e2e' }],
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,
