@@ -33,17 +33,15 @@ export function fieldOf({ packedStars }, capacity = MAX_SPRITES) {
   return field;
 }
 
+/** One frame, which follows on from `last`, or from nothing. */
+export function skyAfter(last, field, camera, conditions = {}) {
+  const { size = PHONE, turn = NOT_TURNING, motionScale = 1, elapsedSec = 0 } = conditions;
+  return updateSky(field, last, camera, viewportOf(size), { turn, motionScale }, elapsedSec);
+}
+
 /** Fills the field's batch for this camera, and gives each sprite's place on the screen. */
-export function look(field, camera, conditions = {}) {
-  const { size = PHONE, turn = NOT_TURNING, motionScale = 1, exposureMag = 0 } = conditions;
-  const { view } = updateSky(
-    field,
-    { exposureMag },
-    camera,
-    viewportOf(size),
-    { turn, motionScale },
-    0,
-  );
+export function look(field, camera, { exposureMag = 0, ...conditions } = {}) {
+  const { view } = skyAfter({ exposureMag }, field, camera, conditions);
   const drawn = field.batch.rects.map((rect, slot) => {
     const { cos, sin, x, y } = field.batch.transforms[slot];
     const [u, v] = [rect.width === rect.height ? rect.width / 2 : 0, rect.height / 2];

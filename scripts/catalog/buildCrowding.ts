@@ -10,11 +10,12 @@ import { type Size, viewportOf } from '@/models/viewport';
 import { skyCoverageOf } from '@/modules/sky/crowding';
 import { addGlares } from '@/modules/sky/glare';
 import { glareCandidatesAt } from '@/modules/sky/glareCandidates';
-import { skyViewOf } from '@/modules/sky/skyView';
+import { type SkyView, skyViewOf } from '@/modules/sky/skyView';
 import { createBatch } from '@/modules/sky/spriteBatch';
 import { buildSprites } from '@/modules/sky/sprites';
 import { buildStarIndex } from '@/modules/sky/starIndex';
 import { starPass } from '@/modules/sky/starPass';
+import { viewCandidatesFor } from '@/modules/sky/viewCandidates';
 import { realCatalog } from '@bench/catalog';
 import { crowdedFlight } from '@bench/poses';
 
@@ -31,7 +32,7 @@ const SCREENS: Size[] = [
 ];
 const VIEWS_PER_DISTANCE = 2000;
 /** Leaves room for the views, distances and screens that were not tried. */
-const BUDGET = 0.98 * MAX_SPRITES;
+const BUDGET = 0.96 * MAX_SPRITES;
 const STEP_MAG = 0.02;
 /** At full speed, the limit then moves by no more than a magnitude a second. */
 const STEEPEST_MAG_PER_PC = 0.02;
@@ -49,10 +50,13 @@ function affordableMag(distancePc: number, screen: Size): number {
   let limitMag = FAINT_LIMIT_MAG + exposureMag;
   for (let trial = 0; trial < VIEWS_PER_DISTANCE; trial++) {
     const { camera, turn } = crowdedFlight(random, distancePc);
-    const glareCandidates = glareCandidatesAt(index, camera.position, undefined);
+    const viewAtLimit = (): SkyView =>
+      skyViewOf(camera, viewport, { turn, exposureMag, limitMag, motionScale: 1 });
+    const glareCandidates = glareCandidatesAt(index, camera.position);
+    const { stars } = viewCandidatesFor(index, viewAtLimit());
     const fits = (): boolean => {
-      const view = skyViewOf(camera, viewport, { turn, exposureMag, limitMag, motionScale: 1 });
-      return starPass(index, view, batch, addGlares(batch, glareCandidates.stars, view)) === 1;
+      const view = viewAtLimit();
+      return starPass(stars, view, batch, addGlares(batch, glareCandidates.stars, view));
     };
     while (!fits()) limitMag -= STEP_MAG;
   }

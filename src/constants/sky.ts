@@ -12,6 +12,9 @@ export const MAX_SPRITES = 2500;
 /** Stars this far off the screen are still drawn, so that none pops at the edge. */
 export const EDGE_MARGIN_PT = 6;
 
+/** How far a search goes beyond the view. More means fewer searches, but more stars to project. */
+export const VIEW_SEARCH_MARGIN = { edgePt: 45, travelPc: 6, mag: 0.05 } as const;
+
 export const EXPOSURE = {
   /** With fewer stars than this in view, the exposure rises. */
   thinSkyStars: 400,

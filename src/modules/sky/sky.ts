@@ -7,12 +7,14 @@ import type { Viewport } from '@/models/viewport';
 import { magnitudeOf, exposureCurveOf } from './brightness';
 import { crowdLimitMag } from './crowding';
 import { adaptExposure } from './exposure';
+import type { Candidates } from './findStars';
 import { addGlares } from './glare';
-import { type GlareCandidates, glareCandidatesAt } from './glareCandidates';
+import { glareCandidatesAt } from './glareCandidates';
 import { isSameStillView, type SkyConditions, type SkyView, skyViewOf } from './skyView';
 import type { SpriteBatch } from './spriteBatch';
 import type { Cell } from './starIndex';
 import { starPass } from './starPass';
+import { viewCandidatesFor } from './viewCandidates';
 
 /** The indexed stars, and the sprites that were last made from them. */
 export interface StarField<Rect = unknown> {
@@ -24,31 +26,29 @@ export interface StarField<Rect = unknown> {
 export interface SkyState {
   readonly view: SkyView;
   readonly exposureMag: number;
-  readonly glareCandidates: GlareCandidates<unknown>;
+  readonly glareCandidates: Candidates;
+  readonly viewCandidates: Candidates;
 }
 
-/** A pass that overflows is run again with a limit that is brighter by at least this. */
-const MIN_RETRY_STEP_MAG = 0.05;
+/** A pass that overflows is run again with a limit that is brighter by this. */
+const RETRY_STEP_MAG = 0.1;
 
 /**
  * The crowd limit is measured so that the stars fit the batch. If they do not, as in a tiny window,
  * the faintest are dropped until they do.
  */
-function fillBatch(
-  { index, batch }: StarField,
+function addStarsThatFit(
+  batch: SpriteBatch<unknown>,
+  firstSlot: number,
+  { stars }: Candidates,
   view: SkyView,
-  glareCandidates: GlareCandidates<unknown>,
   exposureMag: number,
 ): void {
-  const firstSlot = addGlares(batch, glareCandidates.stars, view);
-  let { exposureCurve } = view;
-  let fitted = starPass(index, view, batch, firstSlot);
-  while (fitted < 1) {
-    const limitMag = magnitudeOf(exposureCurve.limit * fitted) - MIN_RETRY_STEP_MAG;
-    exposureCurve = exposureCurveOf(exposureMag, limitMag);
-    fitted = starPass(index, { ...view, exposureCurve }, batch, firstSlot);
+  let tried = view;
+  while (!starPass(stars, tried, batch, firstSlot)) {
+    const limitMag = magnitudeOf(tried.exposureCurve.limit) - RETRY_STEP_MAG;
+    tried = { ...view, exposureCurve: exposureCurveOf(exposureMag, limitMag) };
   }
-  batch.view = view;
 }
 
 /** Fills the field's batch with the sprites that the camera sees, unless it holds them already. */
@@ -65,12 +65,17 @@ export function updateSky(
   const limitMag = crowdLimitMag(length(camera.position), viewport);
   const view = skyViewOf(camera, viewport, { turn, motionScale, exposureMag, limitMag });
   const glareCandidates = glareCandidatesAt(index, camera.position, last?.glareCandidates);
+  const viewCandidates = viewCandidatesFor(index, view, last?.viewCandidates);
   // Home draws from the same batch, so `last` cannot tell what the batch holds.
-  if (!batch.view || !isSameStillView(view, batch.view))
-    fillBatch(field, view, glareCandidates, exposureMag);
+  if (!batch.view || !isSameStillView(view, batch.view)) {
+    const firstSlot = addGlares(batch, glareCandidates.stars, view);
+    addStarsThatFit(batch, firstSlot, viewCandidates, view, exposureMag);
+    batch.view = view;
+  }
   return {
     view,
-    glareCandidates,
     exposureMag: adaptExposure(exposureMag, batch.starCount, turn, elapsedSec),
+    glareCandidates,
+    viewCandidates,
   };
 }

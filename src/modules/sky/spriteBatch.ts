@@ -1,7 +1,6 @@
 'worklet';
 
 import type { SkyView } from './skyView';
-import type { Cell } from './starIndex';
 
 /** Skia's RSXform: a scaled rotation, then a move to the sprite's top left corner. */
 interface Transform {
@@ -15,8 +14,6 @@ export interface SpriteBatch<Rect, T extends Transform = Transform> {
   readonly transforms: T[];
   /** Its length is the most sprites that the batch can hold. */
   readonly pool: readonly T[];
-  /** Working space for the star pass. */
-  readonly leaves: Cell<Rect>[];
   /** The view that the lists were filled for, and its number of stars. */
   view: SkyView | null;
   starCount: number;
@@ -27,7 +24,7 @@ export function createBatch<Rect, T extends Transform>(
   newTransform: () => T,
 ): SpriteBatch<Rect, T> {
   const pool = Array.from({ length: capacity }, newTransform);
-  return { rects: [], transforms: [], pool, leaves: [], view: null, starCount: 0 };
+  return { rects: [], transforms: [], pool, view: null, starCount: 0 };
 }
 
 export function trim({ rects, transforms, pool }: SpriteBatch<unknown>, sprites: number): void {

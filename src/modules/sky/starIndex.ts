@@ -5,7 +5,7 @@ import { STAR_FIELDS } from '@/models/catalog';
 import type { Vec3 } from '@/models/vec3';
 
 import { tintOf } from './atlasLayout';
-import { FAINTNESS_LIMIT, faintnessAt } from './brightness';
+import { faintnessAt } from './brightness';
 import type { Sprites } from './sprites';
 
 // Stars and cells are linked objects: Hermes reads a property far faster than an array element.
@@ -13,17 +13,16 @@ import type { Sprites } from './sprites';
 export interface IndexedStar<Rect> extends Vec3 {
   readonly faintnessPerPcSq: number;
   readonly sprites: Sprites<Rect>;
+  /** The distance at which its faintness is 1. */
+  readonly reach: number;
   /** The next star in its leaf, where the most luminous come first. */
   next: IndexedStar<Rect> | null;
 }
 
-/** A box around some stars, given by its middle and half its sides. The root is the index. */
+/** A sphere around some stars. The root is the index. */
 export interface Cell<Rect> extends Vec3 {
-  readonly halfX: number;
-  readonly halfY: number;
-  readonly halfZ: number;
   readonly radius: number;
-  /** How far its most luminous star can be seen, before exposure. */
+  /** The reach of its most luminous star. */
   readonly reach: number;
   /** Only a leaf holds stars. */
   readonly stars: IndexedStar<Rect> | null;
@@ -39,34 +38,26 @@ interface Bounds {
   maxX: number;
   maxY: number;
   maxZ: number;
-  faintnessPerPcSq: number;
+  reach: number;
 }
 
 function emptyBounds(): Bounds {
   const [min, max] = [Infinity, -Infinity];
-  return {
-    minX: min,
-    minY: min,
-    minZ: min,
-    maxX: max,
-    maxY: max,
-    maxZ: max,
-    faintnessPerPcSq: min,
-  };
+  return { minX: min, minY: min, minZ: min, maxX: max, maxY: max, maxZ: max, reach: 0 };
 }
 
-function include(bounds: Bounds, x: number, y: number, z: number, faintnessPerPcSq: number): void {
+function include(bounds: Bounds, x: number, y: number, z: number, reach: number): void {
   if (x < bounds.minX) bounds.minX = x;
   if (y < bounds.minY) bounds.minY = y;
   if (z < bounds.minZ) bounds.minZ = z;
   if (x > bounds.maxX) bounds.maxX = x;
   if (y > bounds.maxY) bounds.maxY = y;
   if (z > bounds.maxZ) bounds.maxZ = z;
-  if (faintnessPerPcSq < bounds.faintnessPerPcSq) bounds.faintnessPerPcSq = faintnessPerPcSq;
+  if (reach > bounds.reach) bounds.reach = reach;
 }
 
 function cellAround<Rect>(
-  { minX, minY, minZ, maxX, maxY, maxZ, faintnessPerPcSq }: Bounds,
+  { minX, minY, minZ, maxX, maxY, maxZ, reach }: Bounds,
   { stars, enter, skip }: Pick<Cell<Rect>, 'stars' | 'enter' | 'skip'>,
 ): Cell<Rect> {
   const halfX = (maxX - minX) / 2;
@@ -76,11 +67,8 @@ function cellAround<Rect>(
     x: minX + halfX,
     y: minY + halfY,
     z: minZ + halfZ,
-    halfX,
-    halfY,
-    halfZ,
     radius: Math.hypot(halfX, halfY, halfZ),
-    reach: Math.sqrt(FAINTNESS_LIMIT / faintnessPerPcSq),
+    reach,
     stars,
     enter,
     skip,
@@ -103,11 +91,11 @@ export function buildStarIndex<Rect>(
       const z = packedStars[at + 2]!;
       const faintnessPerPcSq = faintnessAt(packedStars[at + 3]!) / (x * x + y * y + z * z);
       const sprites = spritesByTint[tintOf(packedStars[at + 4]!)]!;
+      const reach = 1 / Math.sqrt(faintnessPerPcSq);
       let before = head;
-      while (before.next !== null && before.next.faintnessPerPcSq < faintnessPerPcSq)
-        before = before.next;
-      before.next = { x, y, z, faintnessPerPcSq, next: before.next, sprites };
-      include(bounds, x, y, z, faintnessPerPcSq);
+      while (before.next !== null && before.next.reach > reach) before = before.next;
+      before.next = { x, y, z, faintnessPerPcSq, sprites, reach, next: before.next };
+      include(bounds, x, y, z, reach);
     }
     return head.next;
   };
@@ -126,8 +114,8 @@ export function buildStarIndex<Rect>(
       enter = build(child, childSpan, enter, bounds);
     }
     const stars = isLeaf ? linkStars(first, bounds) : null;
-    include(parent, bounds.minX, bounds.minY, bounds.minZ, bounds.faintnessPerPcSq);
-    include(parent, bounds.maxX, bounds.maxY, bounds.maxZ, bounds.faintnessPerPcSq);
+    include(parent, bounds.minX, bounds.minY, bounds.minZ, bounds.reach);
+    include(parent, bounds.maxX, bounds.maxY, bounds.maxZ, bounds.reach);
     return cellAround(bounds, { stars, enter, skip });
   };
 
