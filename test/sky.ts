@@ -33,6 +33,14 @@ export function fieldOf({ packedStars }, capacity = MAX_SPRITES) {
   return field;
 }
 
+export function starsOf({ index }) {
+  const stars = [];
+  for (let cell = index; cell; cell = cell.enter) {
+    for (let star = cell.stars; star; star = star.next) stars.push(star);
+  }
+  return stars;
+}
+
 /** One frame, which follows on from `last`, or from nothing. */
 export function skyAfter(last, field, camera, conditions = {}) {
   const { size = PHONE, turn = NOT_TURNING, motionScale = 1, elapsedSec = 0 } = conditions;

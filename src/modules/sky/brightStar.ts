@@ -19,7 +19,7 @@ const EDGE_GROWTH = 8;
  * The share of a bright star's streak that lies behind the star. The brightest trail their whole
  * streak, so that its head meets the label and glare. The share falls to 0 at the screen's edge.
  */
-export function trailOf(
+export function shareBehindOf(
   faintness: number,
   x: number,
   y: number,

@@ -21,7 +21,7 @@ export function magnitudeOf(faintness: number): number {
 export const ENLARGE_FAINTNESS = faintnessAt(ENLARGE_MAG);
 export const GLOW_FAINTNESS = faintnessAt(GLOW_MAG);
 
-/** From 0 at the faint limit to 1 where stars start to swell, evenly in magnitude. */
+/** From 0 at the faint limit to 1 where stars outgrow a dot, evenly in magnitude. */
 export function brightnessOf(faintness: number): number {
   return Math.min(1, (FAINT_LIMIT_MAG - magnitudeOf(faintness)) / (FAINT_LIMIT_MAG - ENLARGE_MAG));
 }

@@ -11,8 +11,8 @@ export interface StarSearch {
   readonly origin: Vec3;
   /** They meet at the origin, and a star must lie inside all four. */
   readonly planes: Planes;
-  /** A star's faintness must be under this from somewhere within `travelPc` of the origin. */
-  readonly limit: number;
+  /** A star must be no fainter than this from somewhere within `travelPc` of the origin. */
+  readonly maxFaintness: number;
   readonly travelPc: number;
 }
 
@@ -25,14 +25,14 @@ export interface Candidates<Rect = unknown> {
 
 /** Like the star pass, it reads from locals and makes no call for a star, since calls are slow. */
 export function findStars<Rect>(index: Cell<Rect>, search: StarSearch): Candidates<Rect> {
-  const { origin, planes, limit, travelPc } = search;
+  const { origin, planes, maxFaintness, travelPc } = search;
   const { x: originX, y: originY, z: originZ } = origin;
   const { x: leftX, y: leftY, z: leftZ } = planes[0];
   const { x: rightX, y: rightY, z: rightZ } = planes[1];
   const { x: topX, y: topY, z: topZ } = planes[2];
   const { x: bottomX, y: bottomY, z: bottomZ } = planes[3];
   const { sqrt } = Math;
-  const reachScale = sqrt(limit);
+  const reachScale = sqrt(maxFaintness);
 
   const stars: IndexedStar<Rect>[] = [];
   // Declared outside the loop, which is faster in Expo Go.

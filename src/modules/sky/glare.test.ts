@@ -3,7 +3,7 @@ import { distance } from '@/models/vec3';
 import { realCatalog } from '@bench/catalog';
 import { catalogOf } from '@test/catalogs';
 import { fromStart } from '@test/flying';
-import { fieldOf, look } from '@test/sky';
+import { fieldOf, look, starsOf } from '@test/sky';
 
 import { glareCandidatesAt } from './glareCandidates';
 
@@ -34,15 +34,12 @@ test('a star just off the screen still lights it', () => {
 });
 
 test('along a flight, the list of candidates holds every star that is bright enough to glare', () => {
-  const { index } = fieldOf(realCatalog);
-  const all = [];
-  for (let cell = index; cell; cell = cell.enter) {
-    for (let star = cell.stars; star; star = star.next) all.push(star);
-  }
+  const field = fieldOf(realCatalog);
+  const all = starsOf(field);
   let candidates;
   for (let z = -100; z < 200; z += 1.7) {
     const position = fromStart({ z });
-    candidates = glareCandidatesAt(index, position, candidates);
+    candidates = glareCandidatesAt(field.index, position, candidates);
     // Magnitude 0 is 8 brighter than the faintness of 512.
     const glaring = all.filter(
       (star) => distance(star, position) ** 2 * star.faintnessPerPcSq < 512 / 10 ** 3.2,

@@ -31,10 +31,10 @@ interface Glare {
   readonly swirlRad: number;
 }
 
-const RAYS = GLARE_RAYS.flatMap(({ count, firstDeg, from, fullPt }) =>
+const RAYS = GLARE_RAYS.flatMap(({ count, firstDeg, minStrength, fullPt }) =>
   Array.from({ length: count }, (_, index) => {
     const angle = firstDeg * RAD_PER_DEG + (index * FULL_TURN_RAD) / count;
-    return { from, fullPt, cos: Math.cos(angle), sin: Math.sin(angle) };
+    return { minStrength, fullPt, cos: Math.cos(angle), sin: Math.sin(angle) };
   }),
 );
 const MAX_PARTS = GLARE_LAYERS.length + RAYS.length;
@@ -56,10 +56,11 @@ function addRounds<Rect>(
   { x, y, strength, zoom, swirlRad }: Glare,
 ): number {
   let slot = firstSlot;
-  for (const { sprite, from, fullPt, swirl } of GLARE_LAYERS) {
-    if (strength <= from) continue;
+  for (const { sprite, minStrength, fullPt, swirl } of GLARE_LAYERS) {
+    if (strength <= minStrength) continue;
     const half = ROUND_TEXELS[sprite] / 2;
-    const scale = (zoom * fullPt * (strength - from)) / (1 - from) / ROUND_TEXELS[sprite];
+    const scale =
+      (zoom * fullPt * (strength - minStrength)) / (1 - minStrength) / ROUND_TEXELS[sprite];
     const cos = scale * Math.cos(swirl * swirlRad);
     const sin = scale * Math.sin(swirl * swirlRad);
     pool[slot]!.set(cos, sin, x - half * (cos - sin), y - half * (sin + cos));
@@ -76,9 +77,9 @@ function addRays<Rect>(
 ): number {
   const middle = STREAK.heightTexels / 2;
   let slot = firstSlot;
-  for (const { from, fullPt, cos, sin } of RAYS) {
-    if (strength <= from) break;
-    const lengthPt = (zoom * fullPt * (strength - from)) / (1 - from);
+  for (const { minStrength, fullPt, cos, sin } of RAYS) {
+    if (strength <= minStrength) break;
+    const lengthPt = (zoom * fullPt * (strength - minStrength)) / (1 - minStrength);
     const { rect, lengthTexels } = rays[Math.min(MAX_STREAK_PT, lengthPt) | 0]!;
     const scale = lengthPt / lengthTexels;
     pool[slot]!.set(scale * cos, scale * sin, x + scale * sin * middle, y - scale * cos * middle);

@@ -21,7 +21,7 @@ export function glareCandidatesAt<Rect>(
   return findStars(index, {
     origin: position,
     planes: EVERY_DIRECTION,
-    limit: GLARE_FAINTNESS,
+    maxFaintness: GLARE_FAINTNESS,
     travelPc: GLARE_SEARCH_PC,
   });
 }

@@ -27,7 +27,10 @@ export function createBatch<Rect, T extends Transform>(
   return { rects: [], transforms: [], pool, view: null, starCount: 0 };
 }
 
-export function trim({ rects, transforms, pool }: SpriteBatch<unknown>, sprites: number): void {
+export function setSpriteCount(
+  { rects, transforms, pool }: SpriteBatch<unknown>,
+  sprites: number,
+): void {
   while (transforms.length < sprites) transforms.push(pool[transforms.length]!);
   transforms.length = sprites;
   rects.length = sprites;

@@ -4,9 +4,9 @@ import { EDGE_MARGIN_PT, FULL_STREAK_RADIUS_PT } from '@/constants/sky';
 import { DOT, ROUND_TEXELS, STREAK } from '@/constants/sprites';
 
 import { FAINTNESS_LIMIT, GLOW_FAINTNESS, ENLARGE_FAINTNESS } from './brightness';
-import { addBrightStar, trailOf } from './brightStar';
+import { addBrightStar, shareBehindOf } from './brightStar';
 import type { SkyView } from './skyView';
-import { type SpriteBatch, trim } from './spriteBatch';
+import { type SpriteBatch, setSpriteCount } from './spriteBatch';
 import type { IndexedStar } from './starIndex';
 import { CORE_SIZES_PT, CORE_STEPS } from './starSizes';
 
@@ -56,7 +56,7 @@ export function starPass<Rect>(
 
   // Declared once: Expo Go evaluates worklets unoptimised, and gives each block's locals a heap cell.
   let dx, dy, dz, depth, x, y, faintness, squared, corePt, star;
-  let stretch, flowX, flowY, flow, length, runX, runY, trail, streak, cos, sin;
+  let stretch, flowX, flowY, flow, length, runX, runY, shareBehind, streak, cos, sin;
 
   const lastSlot = pool.length - MAX_SPRITES_PER_STAR;
   const candidateCount = candidates.length;
@@ -95,9 +95,9 @@ export function starPass<Rect>(
           if (faintness < GLOW_FAINTNESS) {
             slot = addBrightStar(batch, slot, star.sprites, faintness, x, y, true, centre);
           }
-          trail = trailOf(faintness, x, y, length, centre);
-          x -= runX * trail;
-          y -= runY * trail;
+          shareBehind = shareBehindOf(faintness, x, y, length, centre);
+          x -= runX * shareBehind;
+          y -= runY * shareBehind;
         }
         streak = star.sprites.streaks[faintness | 0]![length | 0]!;
         cos = runX / streak.lengthTexels;
@@ -120,7 +120,7 @@ export function starPass<Rect>(
       slot = addBrightStar(batch, slot, star.sprites, faintness, x, y, false, centre);
     }
   }
-  trim(batch, slot);
+  setSpriteCount(batch, slot);
   batch.starCount = starCount;
   return slot <= lastSlot;
 }

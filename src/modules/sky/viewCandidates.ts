@@ -25,7 +25,7 @@ function searchAround({ position, across, down, axes, edges, exposureCurve }: Sk
       planeAt(down, edges.top - edgePt, 1),
       planeAt(down, edges.bottom + edgePt, -1),
     ],
-    limit: faintnessAt(magnitudeOf(exposureCurve.limit) + mag),
+    maxFaintness: faintnessAt(magnitudeOf(exposureCurve.limit) + mag),
     travelPc,
   };
 }
@@ -41,10 +41,10 @@ function looksInside(plane: Vec3, { axes, edges, viewport }: SkyView): boolean {
   return dot(normal, corner) >= 0;
 }
 
-function covers({ origin, planes, limit, travelPc }: StarSearch, view: SkyView): boolean {
+function covers({ origin, planes, maxFaintness, travelPc }: StarSearch, view: SkyView): boolean {
   const travel = subtract(view.position, origin);
   return (
-    view.exposureCurve.limit <= limit &&
+    view.exposureCurve.limit <= maxFaintness &&
     length(travel) <= travelPc &&
     planes.every((plane) => dot(plane, travel) >= 0 && looksInside(plane, view))
   );
