@@ -5,26 +5,24 @@ import { STAR_FIELDS } from '@/models/catalog';
 import type { Vec3 } from '@/models/vec3';
 
 import { tintOf } from './atlasLayout';
-import { FAINTNESS_LIMIT, faintnessAt } from './brightness';
+import { faintnessAt } from './brightness';
 import type { Sprites } from './sprites';
 
 // Stars and cells are linked objects: Hermes reads a property far faster than an array element.
 
 export interface IndexedStar<Rect> extends Vec3 {
-  /** Faintness for each square parsec of distance. */
-  readonly dimness: number;
+  readonly faintnessPerPcSq: number;
   readonly sprites: Sprites<Rect>;
+  /** The distance at which its faintness is 1. */
+  readonly reach: number;
   /** The next star in its leaf, where the most luminous come first. */
   next: IndexedStar<Rect> | null;
 }
 
-/** A box around some stars, given by its middle and half its sides. The root is the index. */
+/** A sphere around some stars. The root is the index. */
 export interface Cell<Rect> extends Vec3 {
-  readonly halfX: number;
-  readonly halfY: number;
-  readonly halfZ: number;
   readonly radius: number;
-  /** How far its most luminous star can be seen, before exposure. */
+  /** The reach of its most luminous star. */
   readonly reach: number;
   /** Only a leaf holds stars. */
   readonly stars: IndexedStar<Rect> | null;
@@ -40,26 +38,26 @@ interface Bounds {
   maxX: number;
   maxY: number;
   maxZ: number;
-  dimness: number;
+  reach: number;
 }
 
 function emptyBounds(): Bounds {
   const [min, max] = [Infinity, -Infinity];
-  return { minX: min, minY: min, minZ: min, maxX: max, maxY: max, maxZ: max, dimness: min };
+  return { minX: min, minY: min, minZ: min, maxX: max, maxY: max, maxZ: max, reach: 0 };
 }
 
-function include(bounds: Bounds, x: number, y: number, z: number, dimness: number): void {
+function include(bounds: Bounds, x: number, y: number, z: number, reach: number): void {
   if (x < bounds.minX) bounds.minX = x;
   if (y < bounds.minY) bounds.minY = y;
   if (z < bounds.minZ) bounds.minZ = z;
   if (x > bounds.maxX) bounds.maxX = x;
   if (y > bounds.maxY) bounds.maxY = y;
   if (z > bounds.maxZ) bounds.maxZ = z;
-  if (dimness < bounds.dimness) bounds.dimness = dimness;
+  if (reach > bounds.reach) bounds.reach = reach;
 }
 
 function cellAround<Rect>(
-  { minX, minY, minZ, maxX, maxY, maxZ, dimness }: Bounds,
+  { minX, minY, minZ, maxX, maxY, maxZ, reach }: Bounds,
   { stars, enter, skip }: Pick<Cell<Rect>, 'stars' | 'enter' | 'skip'>,
 ): Cell<Rect> {
   const halfX = (maxX - minX) / 2;
@@ -69,11 +67,8 @@ function cellAround<Rect>(
     x: minX + halfX,
     y: minY + halfY,
     z: minZ + halfZ,
-    halfX,
-    halfY,
-    halfZ,
     radius: Math.hypot(halfX, halfY, halfZ),
-    reach: Math.sqrt(FAINTNESS_LIMIT / dimness),
+    reach,
     stars,
     enter,
     skip,
@@ -94,12 +89,13 @@ export function buildStarIndex<Rect>(
       const x = packedStars[at]!;
       const y = packedStars[at + 1]!;
       const z = packedStars[at + 2]!;
-      const dimness = faintnessAt(packedStars[at + 3]!) / (x * x + y * y + z * z);
+      const faintnessPerPcSq = faintnessAt(packedStars[at + 3]!) / (x * x + y * y + z * z);
       const sprites = spritesByTint[tintOf(packedStars[at + 4]!)]!;
+      const reach = 1 / Math.sqrt(faintnessPerPcSq);
       let before = head;
-      while (before.next !== null && before.next.dimness < dimness) before = before.next;
-      before.next = { x, y, z, dimness, next: before.next, sprites };
-      include(bounds, x, y, z, dimness);
+      while (before.next !== null && before.next.reach > reach) before = before.next;
+      before.next = { x, y, z, faintnessPerPcSq, sprites, reach, next: before.next };
+      include(bounds, x, y, z, reach);
     }
     return head.next;
   };
@@ -118,8 +114,8 @@ export function buildStarIndex<Rect>(
       enter = build(child, childSpan, enter, bounds);
     }
     const stars = isLeaf ? linkStars(first, bounds) : null;
-    include(parent, bounds.minX, bounds.minY, bounds.minZ, bounds.dimness);
-    include(parent, bounds.maxX, bounds.maxY, bounds.maxZ, bounds.dimness);
+    include(parent, bounds.minX, bounds.minY, bounds.minZ, bounds.reach);
+    include(parent, bounds.maxX, bounds.maxY, bounds.maxZ, bounds.reach);
     return cellAround(bounds, { stars, enter, skip });
   };
 
