@@ -26,7 +26,9 @@ export function isBestRate(rate: number, earlier: readonly Session[]): boolean {
   );
 }
 
-export function starsEverPassed(sessions: readonly Session[]): ReadonlySet<string> {
+export function starsEverPassed(
+  sessions: readonly Pick<Session, 'namedStarsPassed'>[],
+): ReadonlySet<string> {
   const names = new Set<string>();
   for (const { namedStarsPassed } of sessions) {
     for (const name of namedStarsPassed) names.add(name);

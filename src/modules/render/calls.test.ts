@@ -22,7 +22,7 @@ test.each([0, 1])('all the stars go in one call, at a throttle of %d', (throttle
 });
 
 test('Reduce Motion reaches the gem and the radar', () => {
-  const painters = { drawPrize: jest.fn(), drawRadar: jest.fn() };
+  const painters = { drawGem: jest.fn(), drawRadar: jest.fn() };
   const [{ scene }] = play(toward({ z: 60 }), 1 / 60, thumbsAt(0), setupWith({}, 0.3));
   recordedOn({ ...renderer, ...painters }, (on) => drawScene(on, scene));
   expect(Object.values(painters).map(({ mock }) => mock.calls[0].at(-1))).toEqual([0.3, 0.3]);

@@ -8,7 +8,7 @@ import type { Foreground, Scene } from '@/modules/game/scene';
 import { nebulaColorAt } from '@/modules/sky/nebulaClock';
 import { updateSky } from '@/modules/sky/sky';
 
-import { GEM_REACH_PT } from './prize';
+import { GEM_REACH_PT } from './gem';
 import type { Renderer } from './renderer';
 
 /** Back to front. */
@@ -21,7 +21,7 @@ function drawForeground(renderer: Renderer, canvas: SkCanvas, scene: Foreground)
   renderer.drawPills(canvas, layout, radar, scene.instruments);
   renderer.drawGauge(canvas, layout.gauge, thumbs);
   if (gem && isOnScreen(gem.at, layout.viewport, -GEM_REACH_PT)) {
-    renderer.drawPrize(canvas, gem, stats.elapsedSec, motionScale);
+    renderer.drawGem(canvas, gem, stats.elapsedSec, motionScale);
   }
   renderer.drawBoresight(canvas, layout.viewport.centre, radar, gem);
   if (burst) renderer.drawBurst(canvas, burst, flight.sinceCollectionSec);

@@ -9,11 +9,11 @@ import { type BoresightPainter, boresightPainter } from './boresight';
 import { type BurstPainter, burstPainter } from './burst';
 import type { Graphics } from './drawHelpers';
 import { type GaugePainter, gaugePainter } from './gauge';
+import { type GemPainter, gemPainter } from './gem';
 import { type LabelPainter, labelPainter } from './labels';
 import { type NebulaPainter, nebulaPainter } from './nebula';
 import { type PillsPainter, pillsPainter } from './pills';
 import { type PointerPainter, pointerPainter } from './pointer';
-import { type PrizePainter, prizePainter } from './prize';
 import { type RadarPainter, radarPainter } from './radar';
 import { buildStars, type Stars } from './stars';
 import { type StickPainter, stickPainter } from './stick';
@@ -29,7 +29,7 @@ export interface Renderer {
   readonly drawStars: Stars['draw'];
   readonly drawLabels: LabelPainter;
   readonly drawPills: PillsPainter;
-  readonly drawPrize: PrizePainter;
+  readonly drawGem: GemPainter;
   readonly drawBurst: BurstPainter;
   readonly drawRadar: RadarPainter;
   readonly drawGauge: GaugePainter;
@@ -47,7 +47,7 @@ export function buildRenderer(catalog: Catalog, graphics: Graphics): Renderer {
     drawStars: stars.draw,
     drawLabels: labelPainter(graphics),
     drawPills: pillsPainter(graphics),
-    drawPrize: prizePainter(),
+    drawGem: gemPainter(),
     drawBurst: burstPainter(),
     drawRadar: radarPainter(),
     drawGauge: gaugePainter(graphics),

@@ -9,14 +9,14 @@ import { flightToward, fromStart } from '@test/flying';
 import { viewpointOf } from '@test/viewpoint';
 
 import { burstPainter } from './burst';
-import { prizePainter } from './prize';
+import { gemPainter } from './gem';
 
 const range = (count) => Array.from({ length: count }, (_, index) => index);
 const gemAt = (z) =>
   gemIn(viewpointOf(), { ...flightToward(fromStart({ z })), stats: { elapsedSec: 9 } }, 1);
-const drawPrize = prizePainter();
+const drawGem = gemPainter();
 const drawn = (z, flightSec = 0, motionScale = 1) =>
-  rasterise(PHONE, (canvas) => drawPrize(canvas, gemAt(z), flightSec, motionScale));
+  rasterise(PHONE, (canvas) => drawGem(canvas, gemAt(z), flightSec, motionScale));
 
 /** Each pixel from the middle of the screen rightward, at 3 to the point, over a plain sky. */
 function rowOver(sky, draw) {
@@ -36,7 +36,7 @@ const SKIES = Object.entries(NEBULA_COLORS);
 const GLARE = [255, 230, 150];
 /** It has no ring, and its facets end within 14 pt, or 42 pixels, of its middle. */
 const drawBareGem = (canvas) =>
-  drawPrize(canvas, { ...gemAt(20), halfHeightPt: 20, ringPt: 0 }, 0, 0);
+  drawGem(canvas, { ...gemAt(20), halfHeightPt: 20, ringPt: 0 }, 0, 0);
 
 describe('the gem', () => {
   test.each([...SKIES, ['a glare', GLARE]])('has a glow with no hard edge on %s', (_, sky) => {
@@ -73,7 +73,7 @@ describe('the gem', () => {
 
   test('turns and glints, and does both less with Reduce Motion', () => {
     const callsAt = (sec, motionScale) =>
-      callsOf((canvas) => drawPrize(canvas, gemAt(8), sec, motionScale));
+      callsOf((canvas) => drawGem(canvas, gemAt(8), sec, motionScale));
     const poseAt = (sec, motionScale) =>
       callsAt(sec, motionScale).find(({ name }) => name === 'drawPicture').args[0];
     const glintPt = (sec, motionScale) =>

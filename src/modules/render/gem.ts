@@ -75,14 +75,14 @@ function recordPoses(shades: readonly SkPaint[]): Pose[] {
   });
 }
 
-export type PrizePainter = (
+export type GemPainter = (
   canvas: SkCanvas,
   gem: Gem,
   flightSec: number,
   motionScale: number,
 ) => void;
 
-export function prizePainter(): PrizePainter {
+export function gemPainter(): GemPainter {
   const glow = glowPainter(GLOW_COLORS);
   const ring = stroke(COLORS.gold, RING.widthPt);
   const sparkle = path(SPARKLE);
