@@ -10,8 +10,11 @@ const launch = LoadSkiaWeb({ locateFile: (file) => `/${file}` })
   .then(() => import('@/components/App'))
   .then(({ App }) => registerRootComponent(App));
 
+// The development server bundles the app only when it is asked for, which can take minutes.
+const milliseconds = __DEV__ ? Infinity : ASSET_TIMEOUT_MS;
+
 // The app replaces the message if it starts after all.
-pTimeout(launch, { milliseconds: ASSET_TIMEOUT_MS }).catch((cause) => {
+pTimeout(launch, { milliseconds }).catch((cause) => {
   console.error(cause);
   document.getElementById('launch-message')?.append(MESSAGES.launchFailed);
 });

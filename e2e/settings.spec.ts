@@ -2,10 +2,11 @@ import { expect } from '@playwright/test';
 
 import { manySessions } from '../test/sessions';
 
+import { middleOf } from './support/fingers';
 import { test } from './support/test';
 
 const SIRIUS_LABEL = { x: 45, y: 528, width: 52, height: 20 };
-const isInk = (red, green) => red > 130 && green > 130;
+const isText = (red, green) => red > 130 && green > 130;
 
 /** Changes settings on their screen, relaunches, and takes off. */
 async function flyAfter(game, change) {
@@ -38,15 +39,15 @@ for (const [off, on, name] of [
 }
 
 test('acceptance 8: Sirius is labelled, unless Star labels is off', async ({ game, page }) => {
-  const inkAfter = async (change) => {
+  const textPixelsAfter = async (change) => {
     await flyAfter(game, change);
     await game.run(400);
-    const ink = await game.countPixels(isInk, SIRIUS_LABEL);
+    const count = await game.countPixels(isText, SIRIUS_LABEL);
     await page.clock.resume();
-    return ink;
+    return count;
   };
-  expect(await inkAfter(() => undefined)).toBeGreaterThan(50);
-  expect(await inkAfter(() => toggle(game, 'Star labels'))).toBeLessThan(15);
+  expect(await textPixelsAfter(() => undefined)).toBeGreaterThan(50);
+  expect(await textPixelsAfter(() => toggle(game, 'Star labels'))).toBeLessThan(15);
 });
 
 test('with Invert pitch on, dragging up drops the nose', async ({ game }) => {
@@ -85,6 +86,27 @@ test('a scroll that starts on a slider scrolls the page, and a tap or a key move
   await game.tapOn(volume);
   await volume.press('ArrowRight');
   await expect(volume).toHaveAttribute('aria-valuetext', '55%');
+});
+
+test('a scroll at a slant leaves the slider that it starts on alone', async ({ game, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await game.open();
+  await game.tap('Settings');
+  await game.run(500);
+  const slider = game.control('slider', 'Steering sensitivity');
+  const scroller = page.getByTestId('scroller').filter({ visible: true });
+  const { y } = await middleOf(slider);
+  // The second starts on the knob.
+  for (const [x, right, steps] of [
+    [240, 70, 12],
+    [115, 110, 40],
+    [280, -120, 4],
+  ]) {
+    await scroller.evaluate((view) => (view.scrollTop = 0));
+    await game.fingers.swipe({ x, y }, { x: x + right, y: y - 140 }, steps);
+    await expect.poll(() => scroller.evaluate((view) => view.scrollTop)).toBeGreaterThan(40);
+    await expect(slider).toHaveAttribute('aria-valuetext', '1.0×');
+  }
 });
 
 test('Reset all data asks, and then clears history and settings', async ({ game, page }) => {

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { middleOf } from './support/fingers';
 import { READOUT_MS } from './support/game';
 import { test } from './support/test';
 
@@ -82,9 +83,7 @@ test('pausing works with both thumbs down, and resumes with no turn and the same
   game,
 }) => {
   const tapWithThirdFinger = async (name) => {
-    const { x, y, width, height } = await game.button(name).boundingBox();
-    await game.fingers.press('third', x + width / 2, y + height / 2);
-    await game.fingers.lift('third');
+    await game.fingers.tap(await middleOf(game.button(name)));
     await game.run(READOUT_MS);
   };
   await game.setThrottle(0.2);
@@ -150,16 +149,30 @@ test('beside a resting finger, the turn stops with the thumb and the throttle ge
   expect(await game.hud('speed')).toBe(64);
 });
 
-test('a thumb put down before Resume steers from there afterwards', async ({ game }) => {
-  await game.pause();
-  await game.fingers.press('thumb', 80, 700);
-  await game.fingers.move('thumb', 90, 700);
-  await game.run(1000);
-  const { x, y } = await game.button('Resume').boundingBox();
-  await game.fingers.press('other', x + 200, y + 20);
-  await game.fingers.lift('other');
-  await expect(game.button('Resume')).toBeHidden();
-  expect(await turnOver(game, 500)).toBe(0);
-  await game.fingers.move('thumb', 140, 700);
+for (const [place, x, y] of [
+  ['clear of the pause panel', 80, 700],
+  ["on the panel's edge", 23, 420],
+  ["on the panel's title", 70, 330],
+]) {
+  test(`a thumb put down ${place} steers from there after Resume`, async ({ game }) => {
+    await game.pause();
+    await game.fingers.press('thumb', x, y);
+    await game.fingers.move('thumb', x + 5, y);
+    await game.run(1000);
+    await game.fingers.tap(await middleOf(game.button('Resume')));
+    await expect(game.button('Resume')).toBeHidden();
+    expect(await turnOver(game, 500)).toBe(0);
+    await game.fingers.move('thumb', x + 55, y);
+    await expectSteadyTurn(game);
+  });
+}
+
+test('a thumb held beneath Resume steers on after it, even into the other half', async ({
+  game,
+}) => {
+  await game.fingers.press('thumb', 180, 385);
+  for (const name of ['Pause', 'Resume']) await game.fingers.tap(await middleOf(game.button(name)));
+  await game.run(READOUT_MS);
+  for (const x of [200, 230]) await game.fingers.move('thumb', x, 385);
   await expectSteadyTurn(game);
 });

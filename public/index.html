@@ -29,9 +29,12 @@
         color: #ff9d4d;
         font: 15px monospace;
       }
-      /* Gesture-handler claims every drag. Here the browser keeps vertical ones, to scroll. */
-      [data-testid='swipeable'] *,
-      [data-testid='scroller'] [role='button'] {
+      /*
+       * Gesture-handler claims every drag, and forgets a detector's `touchAction` when its gesture
+       * changes. Here the browser keeps vertical drags, to scroll.
+       */
+      [data-testid='history-list'] *,
+      [data-testid='scroller'] :is([role='button'], [role='switch']) {
         touch-action: pan-y !important;
       }
     </style>

@@ -1,3 +1,8 @@
+export async function middleOf(control) {
+  const { x, y, width, height } = await control.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 /** Real touches through Chromium's input pipeline. Each finger has a name of the test's choosing. */
 export async function fingersOn(page) {
   const cdp = await page.context().newCDPSession(page);
@@ -10,6 +15,10 @@ export async function fingersOn(page) {
     async press(name, x, y) {
       down.set(name, { id: nextId++, x, y });
       await send('touchStart', [...down.values()]);
+    },
+    async pressOn(name, control) {
+      const { x, y } = await middleOf(control);
+      await this.press(name, x, y);
     },
     async move(name, x, y) {
       Object.assign(down.get(name), { x, y });
@@ -43,9 +52,4 @@ export async function fingersOn(page) {
       await this.lift('swipe');
     },
   };
-}
-
-export async function middleOf(control) {
-  const { x, y, width, height } = await control.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
 }

@@ -24,6 +24,15 @@ export async function gameOn(page) {
       await control.tap();
     },
     tap: (name) => (name === 'Pause' ? game.button(name).tap() : game.tapOn(game.button(name))),
+    /** Tabs to a control, and presses a key. */
+    async choose(control, key = 'Enter') {
+      await expect(control).toBeEnabled();
+      for (let tabs = 0; !(await control.evaluate((it) => it === document.activeElement)); tabs++) {
+        expect(tabs, `Tab should reach ${control}`).toBeLessThan(12);
+        await page.keyboard.press('Tab');
+      }
+      await page.keyboard.press(key);
+    },
     async confirm(name) {
       await game.tapOn(page.getByRole('dialog').getByRole('button', { name, exact: true }));
       await expect(page.getByRole('dialog')).toBeHidden();

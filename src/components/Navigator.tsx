@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 
 import { APP_NAME } from '@/constants/texts';
 import { COLORS } from '@/constants/theme';
-import { tapGuard } from '@/hooks/useTaps';
+import { tapGuard } from '@/modules/taps/tapGuard';
 
 import type { Routes } from './routes';
 import { FlightScreen } from './screens/FlightScreen';

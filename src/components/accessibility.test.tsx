@@ -32,9 +32,8 @@ describe.each([
   test('acts on a control that a finger has slid off', async () => {
     await player.launch();
     await player.tap('Settings');
-    await player.hold(toggle('Invert pitch'));
-    const lift = await player.hold(toggle('Sound'));
-    await lift();
+    const lift = await player.hold(toggle('Invert pitch'));
+    await lift(60);
     await activate(toggle('Invert pitch'));
     expect(toggle('Invert pitch')).toBeChecked();
   });

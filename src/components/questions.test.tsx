@@ -1,29 +1,30 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as fc from 'fast-check';
-import { StyleSheet } from 'react-native';
 
 import { QUESTIONS } from '@/constants/texts';
-import { contains, overlaps, squareAround } from '@/models/viewport';
+import { contains, overlaps, safeAreaOf, squareAround } from '@/models/viewport';
+import { closest } from '@test/phone/input';
+import { layOut } from '@test/phone/layout';
 import { player } from '@test/phone/player';
-import { withSmallSky } from '@test/phone/takeOff';
+import { takeOff, withSmallSky } from '@test/phone/takeOff';
 import { manySessions } from '@test/sessions';
 
 const { clearHistory, deleteFlight, resetData } = QUESTIONS;
 const row = () => screen.getByTestId('history-row');
-const ancestors = ({ parent }) => (parent ? [parent, ...ancestors(parent)] : []);
+const answer = (name) =>
+  screen.getAllByLabelText(name).find((node) => closest(node, ({ type }) => type === 'Modal'));
 
-/** The box of the nearest view that is placed by coordinates. */
-function areaAround(node) {
-  const { left, top, width, height } = ancestors(node)
-    .map(({ props }) => StyleSheet.flatten(props.style))
-    .find((style) => style?.position === 'absolute');
-  return { x: left, y: top, width, height };
+/** The scroll view around a node, short of the page that its dialog was opened from. */
+function scrollViewOf(node) {
+  const view = closest(node, ({ type }) => type === 'RCTScrollView' || type === 'Modal');
+  return view?.type === 'RCTScrollView' ? view : undefined;
 }
 
-function isScrolledInDialog(node) {
-  const types = ancestors(node).map(({ type }) => type);
-  return types.slice(0, types.indexOf('Modal')).includes('RCTScrollView');
-}
+/** Whether a part of the button that is not scrolled out of sight is within 31 pt of the spot. */
+const isUnder = (spot, button, boxes) =>
+  [button, scrollViewOf(button) ?? button].every((view) =>
+    overlaps(boxes.get(view), squareAround(spot, 31)),
+  );
 
 async function openDetail() {
   await player.tap('History');
@@ -31,14 +32,31 @@ async function openDetail() {
 }
 
 const inset = fc.nat(60);
-const situations = fc.record({
-  sides: fc.tuple(fc.integer({ min: 320, max: 1100 }), fc.integer({ min: 568, max: 1400 })),
-  isWide: fc.boolean(),
-  insets: fc.record({ top: inset, right: inset, bottom: inset, left: inset }),
-  percents: fc.tuple(fc.nat(100), fc.nat(100)),
-});
+const situations = fc
+  .record({
+    sides: fc.tuple(fc.integer({ min: 320, max: 1100 }), fc.integer({ min: 568, max: 1400 })),
+    isWide: fc.boolean(),
+    insets: fc.record({ top: inset, right: inset, bottom: inset, left: inset }),
+    fontScale: fc.constantFrom(1, 1, 2, 3.57),
+    percents: fc.noBias(fc.tuple(fc.nat(100), fc.nat(100))),
+  })
+  .map(({ sides, isWide, percents: [across, down], ...rest }) => {
+    const [width, height] = isWide ? sides.toReversed() : sides;
+    const spot = { x: (across * width) / 100, y: (down * height) / 100 };
+    return { phone: { width, height, ...rest }, spot };
+  });
 
-beforeEach(withSmallSky);
+let nowMs = 0;
+
+function inAnySituation(check) {
+  const property = fc.asyncProperty(situations, check).beforeEach(() => void (nowMs += 1000));
+  return fc.assert(property, { numRuns: 40 });
+}
+
+beforeEach(() => {
+  withSmallSky();
+  jest.spyOn(performance, 'now').mockImplementation(() => nowMs);
+});
 
 test.each([
   ['Reset all data', resetData, () => player.tap('Settings'), player.tap],
@@ -51,52 +69,50 @@ test.each([
     (_, from) => player.dragRow(row(), { from }),
   ],
 ])(
-  '%s asks clear of the finger, with both answers in view, on any screen',
+  '%s puts both answers clear of the finger, and in view at the default text size',
   async (_, { action }, open, ask) => {
     await player.launch({}, { sessions: manySessions(1) });
     await open();
-    let nowMs = performance.now();
-    jest.spyOn(performance, 'now').mockImplementation(() => nowMs);
-
-    const asksClear = fc.asyncProperty(situations, async ({ sides, isWide, insets, percents }) => {
-      const [width, height] = isWide ? sides.toReversed() : sides;
-      const spot = {
-        x: Math.round((percents[0] * width) / 100),
-        y: Math.round((percents[1] * height) / 100),
-      };
-      const { top, right, bottom, left } = insets;
-      const safeArea = {
-        x: left,
-        y: top,
-        width: width - left - right,
-        height: height - top - bottom,
-      };
-      await fireEvent(screen.getByTestId('window'), 'insetsChange', {
-        nativeEvent: { frame: { x: 0, y: 0, width, height }, insets },
-      });
-      nowMs += 1000;
+    await inAnySituation(async ({ phone, spot }) => {
       await ask(action, spot);
-
-      for (const name of [action, 'Cancel']) {
-        const answer = screen
-          .getAllByLabelText(name)
-          .findLast((node) => ancestors(node).some(({ type }) => type === 'Modal'));
-        expect(overlaps(areaAround(answer), squareAround(spot, 32))).toBe(false);
-        expect(contains(safeArea, areaAround(answer))).toBe(true);
-        expect(isScrolledInDialog(answer)).toBe(false);
-      }
+      const boxes = await layOut(phone);
+      const faults = [answer(action), answer('Cancel')].filter((button) => {
+        const isInView =
+          !scrollViewOf(button) && contains(safeAreaOf(phone, phone.insets), boxes.get(button));
+        return isUnder(spot, button, boxes) || (phone.fontScale === 1 && !isInView);
+      });
       await player.tap('Cancel');
+      expect(faults.map((button) => boxes.get(button))).toEqual([]);
     });
-    await fc.assert(asksClear, { numRuns: 25 });
   },
 );
+
+test('End Session comes back clear of the tap that closed How to Play', async () => {
+  await takeOff();
+  await player.tap('Pause');
+  await inAnySituation(async ({ phone, spot }) => {
+    await player.tap('How to Play');
+    await player.tap('Got it', spot);
+    const boxes = await layOut(phone);
+    expect(isUnder(spot, screen.getByLabelText('End Session'), boxes)).toBe(false);
+  });
+});
+
+test('at 320×568, a swipe at any height shows the whole question', async () => {
+  await player.launch({}, { sessions: manySessions(1) });
+  await player.tap('History');
+  for (let y = 80; y < 500; y += 20) {
+    await player.dragRow(row(), { from: { x: 280, y } });
+    await layOut({ width: 320, height: 568, insets: { top: 20 } });
+    expect([y, scrollViewOf(screen.getByText(deleteFlight.message))?.type]).toEqual([y, undefined]);
+    await player.tap('Cancel');
+  }
+});
 
 test('answers that would leave no room for the question scroll with it', async () => {
   await player.launch();
   await player.tap('Settings');
-  await player.tap('Reset all data', { x: 200, y: 420 });
-  await fireEvent(screen.getByLabelText('Cancel').parent.parent, 'layout', {
-    nativeEvent: { layout: { height: 250 } },
-  });
-  expect(isScrolledInDialog(screen.getByLabelText('Cancel'))).toBe(true);
+  await player.pressKey(screen.getByLabelText(resetData.action));
+  await layOut({ width: 568, height: 320, fontScale: 2 });
+  expect(scrollViewOf(answer('Cancel'))).toBeOnTheScreen();
 });

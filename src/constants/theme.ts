@@ -23,6 +23,8 @@ export const FONTS = {
 } as const;
 
 export const FONT_SIZES = { caption: 12, body: 15, heading: 20, title: 23 } as const;
+/** Titles and buttons stay in view, so at a larger size they would leave no room for the page. */
+export const MAX_PINNED_TEXT_SCALE = 2;
 export const SPACE = { xs: 4, s: 8, m: 16, l: 24, xl: 32 } as const;
 export const CORNER_RADIUS_PT = 4;
 export const MIN_TOUCH_PT = 44;

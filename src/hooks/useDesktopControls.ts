@@ -7,6 +7,8 @@ import type { Pause } from './usePause';
 
 export const hasMouse = (): boolean => false;
 
+export function useEscapeKey(_onEscape: () => void): void {}
+
 /** Keys and the wheel fly the ship only in a browser. See the `.web.ts` file. */
 export function useDesktopControls(
   _touchState: SharedValue<TouchState>,

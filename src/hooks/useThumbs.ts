@@ -1,10 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import {
-  type GestureTouchEvent,
-  type PanGesture,
-  type PanGestureConfig,
-  usePanGesture,
-} from 'react-native-gesture-handler';
+import type { GestureTouchEvent, PanGesture, PanGestureConfig } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import type { Size } from '@/models/viewport';
@@ -12,11 +7,9 @@ import { NO_TOUCHES, type TouchState, withZone, type ZoneName } from '@/modules/
 import { afterRotation, EMPTY_ZONE, land, lift, move, recentre } from '@/modules/flight/zone';
 
 import type { Pause } from './usePause';
+import { useDragTouches } from './useTouches';
 
-/**
- * A pan's own translation follows the newest finger on Android and the average on iOS, so only its
- * touches are read. Being a pan, it ends by itself when the last of them lifts or is cancelled.
- */
+/** Reads each touch, since a pan follows the newest finger on Android and their average on iOS. */
 function useZoneGesture(
   name: ZoneName,
   touchState: SharedValue<TouchState>,
@@ -33,8 +26,6 @@ function useZoneGesture(
       }
     };
     return {
-      // Active from the start, so that no other gesture can take a finger that is still at rest.
-      minDistance: 0,
       onTouchesDown: (event) => {
         'worklet';
         apply(event, land);
@@ -53,7 +44,7 @@ function useZoneGesture(
       },
     };
   }, [name, touchState, isPaused, flightSec]);
-  return usePanGesture(config);
+  return useDragTouches(config);
 }
 
 export type ThumbGestures = Readonly<Record<ZoneName, PanGesture>>;

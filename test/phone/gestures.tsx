@@ -1,25 +1,26 @@
 jest.mock('react-native-gesture-handler', () => {
   const { cloneElement, createElement } = jest.requireActual('react');
-  const { FlatList, View } = jest.requireActual('react-native');
+  const { FlatList } = jest.requireActual('react-native');
   const { device } = jest.requireActual('./device');
   return {
     ...jest.requireActual('react-native-gesture-handler/src/PointerType'),
-    FlatList: (props) => createElement('ScrollGesture', null, createElement(FlatList, props)),
-    GestureHandlerRootView: View,
+    FlatList: (props) =>
+      createElement(
+        'ScrollGesture',
+        { style: { display: 'contents' } },
+        createElement(FlatList, props),
+      ),
+    GestureHandlerRootView: (props) =>
+      createElement('GestureRoot', { style: { flex: 1 }, ...props }),
     useTapGesture: (config) => ({ tap: config }),
-    usePanGesture: (config) => config,
+    usePanGesture: (config) => ({ pan: config }),
     GestureDetector({ gesture, children }) {
-      if (gesture.tap) return cloneElement(children, gesture);
-      device.pans[children.props.testID] = gesture;
-      return children;
+      const { testID } = children.props;
+      if (gesture.pan && testID) device.pans[testID] = gesture.pan;
+      return cloneElement(children, gesture);
     },
   };
 });
 
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => {
-  const { createElement, useImperativeHandle } = jest.requireActual('react');
-  return function Swipeable({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({ close: props.onSwipeableClose }));
-    return createElement('Swipeable', props);
-  };
-});
+// A swiped row slides back at once.
+jest.requireMock('react-native-reanimated').withTiming = (value) => value;

@@ -1,52 +1,47 @@
-import { fireEvent } from '@testing-library/react-native';
-
-import { touches } from './pilot';
 import { settle } from './settle';
 
-let spots = 0;
-/** The stand-in has no layout. Unless a test says where a tap lands, it is far from every other. */
+let [spots, fingers] = [0, 0];
+/** Unless a test says where a tap lands, it is far from every other. */
 const freshSpot = () => ({ x: 1000 * ++spots, y: 0 });
 
-const closest = (node, type) => (!node || node.type === type ? node : closest(node.parent, type));
+export const closest = (node, isWanted) =>
+  !node || isWanted(node) ? node : closest(node.parent, isWanted);
+
+/** On Android a modal is a window of its own, whose gestures need a root inside it. */
+const hasGestureRoot = (node) =>
+  closest(node, ({ type }) => type === 'GestureRoot' || type === 'Modal').type === 'GestureRoot';
 
 /** The ways to work a control, each delivered as a phone delivers it. */
 export const input = {
   /**
-   * Puts a finger on a control, and returns what lifts it, after scrolling by `scrollPt`. As on
-   * Android, a pan leaves touches to other gestures but none to a Pressable, and a scroll cancels
-   * a Pressable but not a tap gesture.
+   * Puts a finger on a control, and returns what lifts it after it has slid by `slidePt`. That
+   * function's `now` lifts it without waiting for React.
    */
   async hold(control, { x, y } = freshSpot()) {
-    const { tap } = control.props;
-    if (tap) {
-      const event = { absoluteX: x, absoluteY: y };
-      await settle(() => tap.runOnJS && tap.onBegin(event));
-      return (scrollPt = 0) =>
-        settle(() => {
-          if (!tap.runOnJS) return;
-          if (scrollPt <= (tap.maxDistance ?? Infinity)) tap.onActivate(event);
-          tap.onFinalize();
-        });
-    }
-    if (touches.size > 0) return () => settle(() => undefined);
-    const event = { nativeEvent: { pageX: x, pageY: y } };
-    await fireEvent(control, 'pressIn', event);
-    return async (scrollPt = 0) => {
-      if (scrollPt === 0) await fireEvent(control, 'press', event);
-      await settle(() => undefined);
+    const id = fingers++;
+    const at = (slidePt) => ({ changedTouches: [{ id, absoluteX: x + slidePt, absoluteY: y }] });
+    const { enabled, runOnJS } = control.props.tap;
+    const isHeard = enabled && runOnJS && hasGestureRoot(control);
+    await settle(() => isHeard && control.props.tap.onTouchesDown(at(0)));
+    const now = (slidePt = 0) => {
+      const { onTouchesMove, onTouchesUp } = control.props.tap;
+      if (!isHeard) return;
+      onTouchesMove(at(slidePt));
+      onTouchesUp(at(slidePt));
     };
+    return Object.assign((slidePt) => settle(() => now(slidePt)), { now });
   },
 
   /**
-   * Drags a swipeable row to the left. On Android, a scroll that has already started cancels the
-   * swipe only if the list is gesture-handler's.
+   * Drags a row to the left. On Android, a scroll that has already started stops the swipe only if
+   * the list is gesture-handler's, and the system's Back gesture cancels the drag as it takes over.
    */
-  async dragRow(row, { isScrolling = false, from = freshSpot() } = {}) {
-    const changedTouches = [{ pageX: from.x, pageY: from.y }];
-    await fireEvent(row, 'touchStart', { nativeEvent: { changedTouches } });
-    if (isScrolling && closest(row, 'ScrollGesture')) return;
-    await settle(() => closest(row, 'Swipeable').props.onSwipeableOpenStartDrag());
-    await settle(() => closest(row, 'Swipeable').props.onSwipeableWillOpen());
+  async dragRow(row, { isScrolling = false, canceled = false, pt = 120, from = freshSpot() } = {}) {
+    const { pan } = closest(row, ({ props }) => props.pan).props;
+    await settle(() => pan.onBegin({ absoluteX: from.x, absoluteY: from.y }));
+    if (isScrolling && closest(row, ({ type }) => type === 'ScrollGesture')) return;
+    await settle(() => pan.onUpdate({ translationX: -pt }));
+    await settle(() => pan.onDeactivate({ translationX: -pt, canceled }));
   },
 
   /** Android sends a keyboard's Enter, and TalkBack's double tap, as a click on a focusable view. */

@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
+
+import type { Point } from '@/models/viewport';
+import { tapGuard } from '@/modules/taps/tapGuard';
 
 import { Button } from '../ui/Button';
 import { Overlay } from '../ui/Overlay';
 import { shared } from '../ui/sharedStyles';
 import { StorageNotice } from '../ui/StorageNotice';
-import { GestureTouch } from '../ui/Touch';
 
 interface Props {
   readonly onResume: () => void;
@@ -14,12 +17,19 @@ interface Props {
 }
 
 export function PauseOverlay({ onResume, onHowToPlay, onEnd }: Props): ReactElement {
+  // End Session must not come back under the tap that closed How to Play.
+  const [closingTap, setClosingTap] = useState<Point>();
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.addListener('focus', () => setClosingTap(tapGuard.lastTap)),
+    [navigation],
+  );
   return (
-    <Overlay title="Paused">
-      <View style={shared.stack}>
-        <Button touch={GestureTouch} title="Resume" tone="primary" onPress={onResume} />
-        <Button touch={GestureTouch} title="How to Play" onPress={onHowToPlay} />
-        <Button touch={GestureTouch} title="End Session" onPress={onEnd} />
+    <Overlay title="Paused" avoid={closingTap}>
+      <View style={[shared.stack, shared.passesTouches]}>
+        <Button title="Resume" tone="primary" onPress={onResume} />
+        <Button title="How to Play" onPress={onHowToPlay} />
+        <Button title="End Session" onPress={onEnd} />
       </View>
       <StorageNotice />
     </Overlay>

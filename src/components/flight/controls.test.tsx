@@ -1,16 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { Platform, StyleSheet } from 'react-native';
 
+import { closest } from '@test/phone/input';
+import { resize } from '@test/phone/layout';
 import { player } from '@test/phone/player';
 import { isPaused, takeOff, withSmallSky } from '@test/phone/takeOff';
-
-const resize = (width, height) =>
-  fireEvent(screen.getByTestId('window'), 'insetsChange', {
-    nativeEvent: {
-      frame: { x: 0, y: 0, width, height },
-      insets: { top: 0, right: 0, bottom: 0, left: 0 },
-    },
-  });
 
 /** Degrees turned to the right in half a second. A drag of 50 pt makes 17. */
 async function measureTurn() {
@@ -108,6 +102,17 @@ describe('touch and navigation', () => {
     await player.emit('hardwareBackPress');
     expect(screen.getByRole('button', { name: 'Fly' })).toBeOnTheScreen();
     expect(screen.queryByTestId('radar', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('a thumb beside the buttons of the pause panel reaches the controls beneath', async () => {
+    await takeOff();
+    await player.tap('Pause');
+    const flight = screen.getByTestId('steer-zone', { includeHiddenElements: true }).parent.parent;
+    const takesTouches = ({ type, props }) =>
+      type === 'RCTScrollView' || !StyleSheet.flatten(props.style)?.pointerEvents;
+    for (const part of [screen.getByText('Paused'), screen.getByLabelText('Resume')]) {
+      expect(closest(part.parent, takesTouches) === flight).toBe(true);
+    }
   });
 
   test('Pause and Resume work with both thumbs down', async () => {

@@ -1,17 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform, StyleSheet } from 'react-native';
 
 import { device } from '@test/phone/device';
+import { resize } from '@test/phone/layout';
 import { player } from '@test/phone/player';
 import { isStatusBarHidden } from '@test/phone/screen';
 import { isPaused, takeOff, withSmallSky } from '@test/phone/takeOff';
 
-const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
-
-const reshape = (width, height, insets) =>
-  fireEvent(screen.getByTestId('window'), 'insetsChange', {
-    nativeEvent: { frame: { x: 0, y: 0, width, height }, insets: { ...NO_INSETS, ...insets } },
-  });
 function radar() {
   const { style } = screen.getByTestId('radar', { includeHiddenElements: true }).props;
   const { left, top, width, height } = StyleSheet.flatten(style);
@@ -59,16 +54,16 @@ test("Android's full-screen prompt pauses a first flight only once", async () =>
 test('the instruments hold still when the bars hide', async () => {
   await takeOff();
   const before = radar();
-  await reshape(390, 844, NO_INSETS);
+  await resize(390, 844);
   expect(radar()).toEqual(before);
 });
 
 test('the instruments follow a half turn, which moves the notch, and a quarter turn', async () => {
   await takeOff();
   const margin = 844 - 34 - radar().bottom;
-  await reshape(390, 844, { bottom: 47 });
+  await resize(390, 844, { bottom: 47 });
   expect(radar()).toEqual({ centre: 195, bottom: 844 - 47 - margin });
-  await reshape(844, 390, NO_INSETS);
+  await resize(844, 390);
   expect(radar()).toEqual({ centre: 422, bottom: 390 - margin });
 });
 
@@ -97,6 +92,7 @@ test.each([
   await takeOff();
   await player.fly(6, 500);
   for (const button of ['Pause', 'End Session', 'Home', 'History']) await player.tap(button);
-  await fireEvent.press(screen.getByText(time));
+  expect(screen.getByText(time)).toBeOnTheScreen();
+  await player.tap(/0 prizes/);
   expect(screen.getAllByText(time)).toHaveLength(2);
 });

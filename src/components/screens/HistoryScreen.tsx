@@ -6,6 +6,7 @@ import { MESSAGES, QUESTIONS } from '@/constants/texts';
 import { useDateText } from '@/hooks/useDateText';
 import { useKnownHistory } from '@/hooks/useKnownHistory';
 import { useLogbook, useStored } from '@/hooks/useLogbook';
+import { ScrollTimeContext, useScrollTime } from '@/hooks/useScrollTime';
 import type { Session } from '@/models/session';
 
 import type { ScreenProps } from '../routes';
@@ -18,7 +19,7 @@ import { shared } from '../ui/sharedStyles';
 import { Text } from '../ui/Text';
 
 import { deleteQuestion } from './deleteQuestion';
-import { type Deletion, HistoryRow } from './HistoryRow';
+import { HistoryRow } from './HistoryRow';
 import { HistoryRowSizer } from './HistoryRowSizer';
 
 /** Rows are mounted for the screen in view and one on either side. */
@@ -31,7 +32,8 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
   const sessions = useStored('sessions');
   const dateText = useDateText();
   const isUnread = useKnownHistory() === null;
-  const [asked, setAsked] = useState<Deletion | null>(null);
+  const [toDelete, setToDelete] = useState<Session | null>(null);
+  const { noteScroll, scrolledAtMs } = useScrollTime();
   const [rowHeight, setRowHeight] = useState(DEFAULT_ROW_PT);
   const open = useCallback(
     (session: Session) => navigation.navigate('SessionDetail', { session }),
@@ -40,21 +42,30 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
   return (
     <Screen title="History" onBack={() => navigation.goBack()}>
       <HistoryRowSizer sessions={sessions} onHeight={setRowHeight} />
-      <FlatList
-        testID="history-list"
-        data={sessions}
-        renderItem={({ item }) => (
-          <HistoryRow session={item} height={rowHeight} onOpen={open} onAsk={setAsked} />
-        )}
-        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
-        windowSize={SCREENS_MOUNTED}
-        contentContainerStyle={shared.column}
-        ListEmptyComponent={
-          <Text variant="muted" style={shared.dividedRow}>
-            {isUnread ? MESSAGES.historyUnknown : MESSAGES.historyEmpty}
-          </Text>
-        }
-      />
+      <ScrollTimeContext value={scrolledAtMs}>
+        <FlatList
+          testID="history-list"
+          data={sessions}
+          renderItem={({ item }) => (
+            <HistoryRow
+              session={item}
+              height={rowHeight}
+              onOpen={open}
+              onAskToDelete={setToDelete}
+            />
+          )}
+          getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => noteScroll(nativeEvent.contentOffset.y)}
+          windowSize={SCREENS_MOUNTED}
+          contentContainerStyle={shared.column}
+          ListEmptyComponent={
+            <Text variant="muted" style={shared.dividedRow}>
+              {isUnread ? MESSAGES.historyUnknown : MESSAGES.historyEmpty}
+            </Text>
+          }
+        />
+      </ScrollTimeContext>
       <PinnedStorageNotice />
       {sessions.length > 0 && (
         <Footer>
@@ -64,17 +75,14 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
           />
         </Footer>
       )}
-      {asked && (
+      {toDelete && (
         <ConfirmDialog
-          question={deleteQuestion(asked.session, dateText)}
+          question={deleteQuestion(toDelete, dateText)}
           onConfirm={() => {
-            setAsked(null);
-            void logbook.deleteSession(asked.session.id);
+            setToDelete(null);
+            void logbook.deleteSession(toDelete.id);
           }}
-          onCancel={() => {
-            setAsked(null);
-            asked.closeRow();
-          }}
+          onCancel={() => setToDelete(null)}
         />
       )}
     </Screen>

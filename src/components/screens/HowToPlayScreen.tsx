@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
-import { hasMouse } from '@/hooks/useDesktopControls';
+import { hasMouse, useEscapeKey } from '@/hooks/useDesktopControls';
 import { useLogbook, useStored } from '@/hooks/useLogbook';
 
 import type { ScreenProps } from '../routes';
@@ -30,6 +30,7 @@ export function HowToPlayScreen({ navigation }: ScreenProps<'HowToPlay'>): React
     void logbook.changeSettings({ tutorialSeen: true });
     navigation.goBack();
   };
+  useEscapeKey(navigation.goBack);
   return (
     <Screen title="How to Play">
       <Page>

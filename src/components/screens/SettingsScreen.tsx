@@ -22,6 +22,10 @@ const TOGGLES = [
   ['invertPitch', 'Invert pitch'],
 ] as const;
 
+/** Apple requires it inside the app. It must agree with PRIVACY.md. */
+const PRIVACY_STATEMENT =
+  'Privacy: this game collects no data and sends none. Your flight history and settings are stored on your device only, and Reset all data erases them.';
+
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const logbook = useLogbook();
   const settings = useStored('settings');
@@ -61,6 +65,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <View>
           <ConfirmButton question={QUESTIONS.resetData} onConfirm={resetAndLeave} />
         </View>
+        <Text variant="small">{PRIVACY_STATEMENT}</Text>
         <Text variant="small">{STAR_DATA_CREDIT}</Text>
       </Page>
       <PinnedStorageNotice />

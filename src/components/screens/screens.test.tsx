@@ -1,9 +1,12 @@
 import '@test/phone/nativeLibraries';
 
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+
+import { screen, within } from '@testing-library/react-native';
 
 import { STORAGE_NOTICES } from '@/constants/texts';
 import * as startingSky from '@/hooks/useStartingSky';
+import { resize } from '@test/phone/layout';
 import { player } from '@test/phone/player';
 import { withSmallSky } from '@test/phone/takeOff';
 import { toUI } from '@test/phone/uiRuntime';
@@ -20,11 +23,9 @@ test('Home follows a rotation, with its menu beside the title and its sky drawn 
   const upright = picture();
   expect(titlePart()).not.toHaveStyle({ flex: 1 });
 
-  const frame = { x: 0, y: 0, width: 844, height: 390 };
-  const insets = { top: 0, right: 47, bottom: 21, left: 47 };
-  await fireEvent(screen.getByTestId('window'), 'insetsChange', { nativeEvent: { frame, insets } });
+  await resize(844, 390, { right: 47, bottom: 21, left: 47 });
   expect(titlePart()).toHaveStyle({ flex: 1 });
-  expect(useStartingSky).toHaveBeenLastCalledWith(frame);
+  expect(useStartingSky).toHaveBeenLastCalledWith({ x: 0, y: 0, width: 844, height: 390 });
   expect(picture() === upright).toBe(false);
 });
 
@@ -34,15 +35,25 @@ test('Session Detail gives the start and the end', async () => {
   );
   await player.launch({}, { sessions: [sessionNumber(0, { startedAt, endedAt })] });
   await player.tap('History');
-  await fireEvent.press(screen.getByText(/3 prizes/));
+  await player.tap(/3 prizes/);
   expect(screen.getByText('Started').parent).toHaveTextContent('Started7 Mar 2026, 21:05');
   expect(screen.getByText('Ended').parent).toHaveTextContent('Ended7 Mar 2026, 21:40');
+});
+
+test('Settings makes the same promises as PRIVACY.md', async () => {
+  await player.launch();
+  await player.tap('Settings');
+  const policy = readFileSync('PRIVACY.md', 'utf8').replace(/\s+/g, ' ');
+  for (const promise of [/collects no data and sends none/, /stored on your device only/]) {
+    expect(screen.getByText(promise)).toBeOnTheScreen();
+    expect(policy).toMatch(promise);
+  }
 });
 
 test('the pause menu says when the flight is not being saved', async () => {
   await player.launch({}, { faults: { write: fail } });
   await player.tap('Fly');
   await player.tap('Pause');
-  const menu = within(screen.getByText('Paused').parent);
+  const menu = within(screen.getByText('Paused').parent.parent);
   expect(menu.getByText(STORAGE_NOTICES.historyUnsaved)).toBeOnTheScreen();
 });

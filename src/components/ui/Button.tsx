@@ -1,10 +1,10 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { COLORS, CORNER_RADIUS_PT, SPACE } from '@/constants/theme';
+import { COLORS, CORNER_RADIUS_PT, MAX_PINNED_TEXT_SCALE, SPACE } from '@/constants/theme';
 
 import { Text } from './Text';
-import { Touch, type TouchProps } from './Touch';
+import { Touchable } from './Touchable';
 
 const TONES = {
   primary: { fill: COLORS.gold, border: COLORS.gold, text: COLORS.onGold },
@@ -15,8 +15,6 @@ const TONES = {
 
 const styles = StyleSheet.create({
   button: {
-    flexGrow: 1,
-    maxWidth: '100%',
     borderWidth: 1,
     borderRadius: CORNER_RADIUS_PT,
     paddingHorizontal: SPACE.m,
@@ -31,19 +29,12 @@ interface Props {
   readonly onPress: () => void;
   readonly tone?: Exclude<keyof typeof TONES, 'disabled'>;
   readonly disabled?: boolean;
-  readonly touch?: ComponentType<TouchProps>;
 }
 
-export function Button({
-  title,
-  onPress,
-  tone = 'plain',
-  disabled,
-  touch: Target = Touch,
-}: Props): ReactElement {
+export function Button({ title, onPress, tone = 'plain', disabled }: Props): ReactElement {
   const { fill, border, text } = TONES[disabled ? 'disabled' : tone];
   return (
-    <Target
+    <Touchable
       aria-label={title}
       onPress={onPress}
       disabled={disabled}
@@ -53,9 +44,13 @@ export function Button({
         { backgroundColor: fill, borderColor: border },
       ]}
     >
-      <Text variant="strong" style={[styles.title, { color: text }]}>
+      <Text
+        variant="strong"
+        maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
+        style={[styles.title, { color: text }]}
+      >
         {title}
       </Text>
-    </Target>
+    </Touchable>
   );
 }

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { tapGuard } from '@/hooks/useTaps';
+import { tapGuard } from '@/modules/taps/tapGuard';
 
 import { Button } from './Button';
 import { Footer } from './Footer';
@@ -22,7 +23,7 @@ interface Props {
   readonly onCancel: () => void;
 }
 
-/** Opens clear of the tap that asked for it, so that no repeat of that tap can answer it. */
+/** Its buttons are clear of the tap that opened it, so that no repeat of that tap can answer it. */
 export function ConfirmDialog({ question, onConfirm, onCancel }: Props): ReactElement {
   const [openingTap] = useState(tapGuard.lastTap);
   return (
@@ -33,19 +34,22 @@ export function ConfirmDialog({ question, onConfirm, onCancel }: Props): ReactEl
       // Otherwise iOS would turn the screen upright for it.
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
     >
-      <Overlay
-        title={question.title}
-        avoid={openingTap}
-        footer={
-          <Footer>
-            <Button title="Cancel" onPress={onCancel} />
-            <Button title={question.action} tone="danger" onPress={onConfirm} />
-          </Footer>
-        }
-      >
-        {question.subject && <Text>{question.subject}</Text>}
-        <Text variant="muted">{question.message}</Text>
-      </Overlay>
+      {/* On Android a modal is a window of its own, which the app's gesture root does not reach. */}
+      <GestureHandlerRootView>
+        <Overlay
+          title={question.title}
+          avoid={openingTap}
+          footer={
+            <Footer>
+              <Button title="Cancel" onPress={onCancel} />
+              <Button title={question.action} tone="danger" onPress={onConfirm} />
+            </Footer>
+          }
+        >
+          {question.subject && <Text>{question.subject}</Text>}
+          <Text variant="muted">{question.message}</Text>
+        </Overlay>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

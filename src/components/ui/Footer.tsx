@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
@@ -12,9 +12,17 @@ const styles = StyleSheet.create({
     gap: SPACE.s,
     paddingVertical: SPACE.s + SPACE.xs,
   },
+  // Buttons grow only here. In a column, a phone would stretch them to fill the screen.
+  cell: { flexGrow: 1, maxWidth: '100%' },
 });
 
 /** Buttons that stay in reach below a page. They share a line when they fit on one. */
 export function Footer({ children }: { readonly children: ReactNode }): ReactElement {
-  return <View style={[shared.column, styles.footer]}>{children}</View>;
+  return (
+    <View style={[shared.column, styles.footer]}>
+      {Children.map(children, (button) => (
+        <View style={styles.cell}>{button}</View>
+      ))}
+    </View>
+  );
 }

@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { COLORS, SPACE } from '@/constants/theme';
+import { COLORS, MAX_PINNED_TEXT_SCALE, SPACE } from '@/constants/theme';
 
 import { chevron, Drawing } from './Drawing';
 import { shared } from './sharedStyles';
 import { Text } from './Text';
-import { Touch } from './Touch';
+import { Touchable } from './Touchable';
 
 const BACK_ICON = [chevron(2, 0, COLORS.text, -90)];
 
@@ -27,11 +27,16 @@ export function Screen({ title, onBack, children }: Props): ReactElement {
     <SafeAreaView style={shared.fill}>
       <View style={[shared.column, styles.header]}>
         {onBack && (
-          <Touch aria-label="Back" onPress={onBack} style={styles.back}>
+          <Touchable aria-label="Back" onPress={onBack} style={styles.back}>
             <Drawing shapes={BACK_ICON} width={16} height={16} />
-          </Touch>
+          </Touchable>
         )}
-        <Text variant="heading" role="heading" style={shared.shrink}>
+        <Text
+          variant="heading"
+          role="heading"
+          maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
+          style={shared.shrink}
+        >
           {title}
         </Text>
       </View>

@@ -1,11 +1,13 @@
 import { type ComponentRef, type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { COLORS, SPACE } from '@/constants/theme';
+import { COLORS, MAX_PINNED_TEXT_SCALE, SPACE } from '@/constants/theme';
+import { useHeight } from '@/hooks/useHeight';
+import { ScrollTimeContext, useScrollTime } from '@/hooks/useScrollTime';
 
 import { chevron, Drawing } from './Drawing';
 import { Text } from './Text';
-import { Touch } from './Touch';
+import { Touchable } from './Touchable';
 
 /** Content ends in this much padding, which is not worth scrolling to. */
 const PADDING_PT = SPACE.m;
@@ -36,44 +38,48 @@ interface Props {
 
 /** Scrolls when it must, by keyboard too, and says so while more lies below. */
 export function Scroller({ children, style }: Props): ReactElement {
-  const [frameHeight, setFrameHeight] = useState(Infinity);
-  const [viewHeight, setViewHeight] = useState(0);
+  const [frameHeight, measureFrame] = useHeight(Infinity);
+  const [viewHeight, measureView] = useHeight();
   const [contentHeight, setContentHeight] = useState(0);
   const [scrolled, setScrolled] = useState(0);
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { noteScroll, scrolledAtMs } = useScrollTime();
   const end = contentHeight - PADDING_PT;
   const isAtEnd = scrolled + viewHeight >= end;
 
   return (
-    <View
-      style={styles.frame}
-      onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}
-    >
+    <View style={styles.frame} onLayout={measureFrame}>
       <ScrollView
         ref={scrollView}
         testID="scroller"
         tabIndex={0}
         alwaysBounceVertical={false}
         scrollEventThrottle={16}
-        onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+        onLayout={measureView}
         onContentSizeChange={(_, height) => setContentHeight(height)}
-        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent }) => {
+          noteScroll(nativeEvent.contentOffset.y);
+          setScrolled(nativeEvent.contentOffset.y);
+        }}
         contentContainerStyle={[styles.content, style]}
       >
-        {children}
+        <ScrollTimeContext value={scrolledAtMs}>{children}</ScrollTimeContext>
       </ScrollView>
       {end > frameHeight && (
-        <Touch
+        <Touchable
           // Keyboards and screen readers have their own ways to scroll.
           aria-hidden
           tabIndex={-1}
+          keepsView
           disabled={isAtEnd}
           onPress={() => scrollView.current?.scrollTo({ y: scrolled + PAGE_SHARE * viewHeight })}
           style={[styles.more, isAtEnd && styles.invisible]}
         >
-          <Text variant="caption">More below</Text>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}>
+            More below
+          </Text>
           <Drawing shapes={ARROW} width={12} height={12} />
-        </Touch>
+        </Touchable>
       )}
     </View>
   );

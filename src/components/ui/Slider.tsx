@@ -3,7 +3,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, MIN_TOUCH_PT } from '@/constants/theme';
-import { tapGuard } from '@/hooks/useTaps';
+import { tapGuard } from '@/modules/taps/tapGuard';
 
 export interface SliderProps {
   readonly name: string;

@@ -1,20 +1,23 @@
 import { type MouseEvent, type ReactElement, useRef } from 'react';
 
 import { COLORS, MIN_TOUCH_PT } from '@/constants/theme';
-import { tapGuard } from '@/hooks/useTaps';
+import type { Point } from '@/models/viewport';
+import { tapGuard } from '@/modules/taps/tapGuard';
 
 import type { SliderProps } from './Slider';
 
 const STYLE = { height: MIN_TOUCH_PT, margin: 0, accentColor: COLORS.text };
-/** A pointer that has moved this far sideways is dragging the knob. */
-const DRAG_PT = 8;
+/** A browser has decided whether to scroll by the time that a finger has moved this far. */
+const DRAG_PT = 16;
 
 /** A pointer that has landed on the track, and may yet turn out to be scrolling the page. */
-interface PendingPress {
-  readonly x: number;
+interface PendingPress extends Point {
   readonly isRepeatTap: boolean;
   value?: number;
 }
+
+const isSidewaysDrag = (from: Point, { pageX, pageY }: MouseEvent): boolean =>
+  Math.abs(pageX - from.x) > Math.max(DRAG_PT, Math.abs(pageY - from.y));
 
 const isRepeat = ({ pageX, pageY }: MouseEvent): boolean =>
   tapGuard.isRepeat({ x: pageX, y: pageY });
@@ -24,7 +27,7 @@ export function Slider({ name, value, valueText, range, onChange }: SliderProps)
   const pending = useRef<PendingPress | null>(null);
 
   const begin = (event: MouseEvent): void => {
-    pending.current = { x: event.pageX, isRepeatTap: isRepeat(event) };
+    pending.current = { x: event.pageX, y: event.pageY, isRepeatTap: isRepeat(event) };
   };
   const accept = (): void => {
     const press = pending.current;
@@ -46,8 +49,8 @@ export function Slider({ name, value, valueText, range, onChange }: SliderProps)
       {...range}
       value={value}
       onPointerDown={begin}
-      onPointerMove={({ pageX }) =>
-        Math.abs(pageX - (pending.current?.x ?? pageX)) > DRAG_PT && accept()
+      onPointerMove={(event) =>
+        pending.current && isSidewaysDrag(pending.current, event) && accept()
       }
       onPointerUp={accept}
       // A browser follows a tap with mouse events, which would move the knob after all.

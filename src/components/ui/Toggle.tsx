@@ -5,7 +5,7 @@ import { COLORS, SPACE } from '@/constants/theme';
 
 import { shared } from './sharedStyles';
 import { Text } from './Text';
-import { Touch } from './Touch';
+import { Touchable } from './Touchable';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
@@ -24,7 +24,8 @@ interface Props {
 /** The whole row is the switch, since the platform's own is under 44 pt tall. */
 export function Toggle({ name, isOn, onChange }: Props): ReactElement {
   return (
-    <Touch
+    <Touchable
+      keepsView
       role="switch"
       aria-label={name}
       aria-checked={isOn}
@@ -35,6 +36,6 @@ export function Toggle({ name, isOn, onChange }: Props): ReactElement {
       <View style={[styles.track, isOn && styles.trackOn]}>
         <View style={[styles.knob, isOn && styles.knobOn]} />
       </View>
-    </Touch>
+    </Touchable>
   );
 }

@@ -27,5 +27,7 @@ export const shared = StyleSheet.create({
   },
   /** Keeps text readable over the sky. */
   darkBacking: { backgroundColor: COLORS.backing, borderRadius: CORNER_RADIUS_PT },
+  /** A touch that misses the view's children goes to what lies beneath it. */
+  passesTouches: { pointerEvents: 'box-none' },
   shrink: { flexShrink: 1 },
 });

@@ -3,7 +3,8 @@ import { controlsAt } from '@bench/thumbs';
 
 import { pressKey, releaseKey, stepKeys } from './keys';
 
-const tap = (keys, action) => releaseKey(pressKey(keys, action), action);
+const press = (keys, action) => pressKey(keys, `${action} key`, action);
+const tap = (keys, action) => releaseKey(press(keys, action), `${action} key`);
 
 /** The last frame's keys and drag, with the totals of turn and throttle. */
 function run(keys, seconds, framesPerSec = 60) {
@@ -34,15 +35,15 @@ test('quick taps all count', () => {
 });
 
 test('holding builds up to the fastest turn, through auto-repeat, and stops on release', () => {
-  const early = run(pressKey([], 'left'), 0.5);
+  const early = run(press([], 'left'), 0.5);
   expect(early.offset.x).toBeCloseTo(-55, 0);
-  const late = run(pressKey(early.keys, 'left'), 0.7);
+  const late = run(press(early.keys, 'left'), 0.7);
   expect(late.offset).toEqual({ x: -125, y: 0 });
-  expect(stepKeys(releaseKey(late.keys, 'left'), 1 / 60).offset).toBeNull();
+  expect(stepKeys(releaseKey(late.keys, 'left key'), 1 / 60).offset).toBeNull();
 });
 
 test('each arrow builds up alone, and opposite ones cancel', () => {
-  const { keys } = run(pressKey([], 'right'), 2);
-  expect(run(pressKey(keys, 'up'), 0.05).offset).toEqual({ x: 125, y: -12 });
-  expect(run(['up', 'down'].reduce(pressKey, []), 1).offset).toBeNull();
+  const { keys } = run(press([], 'right'), 2);
+  expect(run(press(keys, 'up'), 0.05).offset).toEqual({ x: 125, y: -12 });
+  expect(run(['up', 'down'].reduce(press, []), 1).offset).toBeNull();
 });

@@ -5,6 +5,8 @@ import type { Point } from '@/models/viewport';
 export type KeyAction = 'left' | 'right' | 'up' | 'down' | 'faster' | 'slower';
 
 interface KeyPress {
+  /** The key's place on the keyboard. Its letter can change while it is held. */
+  readonly code: string;
   readonly action: KeyAction;
   readonly heldSec: number;
   readonly isDown: boolean;
@@ -14,13 +16,13 @@ interface KeyPress {
 export type Keys = readonly KeyPress[];
 
 /** The keyboard's auto-repeat changes nothing. */
-export function pressKey(keys: Keys, action: KeyAction): Keys {
-  const isRepeat = keys.some((key) => key.action === action && key.isDown);
-  return isRepeat ? keys : [...keys, { action, heldSec: 0, isDown: true }];
+export function pressKey(keys: Keys, code: string, action: KeyAction): Keys {
+  const isRepeat = keys.some((key) => key.code === code && key.isDown);
+  return isRepeat ? keys : [...keys, { code, action, heldSec: 0, isDown: true }];
 }
 
-export function releaseKey(keys: Keys, action: KeyAction): Keys {
-  return keys.map((key) => (key.action === action ? { ...key, isDown: false } : key));
+export function releaseKey(keys: Keys, code: string): Keys {
+  return keys.map((key) => (key.code === code ? { ...key, isDown: false } : key));
 }
 
 function steerPt({ heldSec }: KeyPress): number {

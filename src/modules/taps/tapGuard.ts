@@ -1,60 +1,50 @@
-import { DOUBLE_TAP_MS, SAME_SPOT_PT } from '@/constants/taps';
+import { DOUBLE_TAP_MS, SAME_SPOT_PT, SCROLL_SETTLE_MS } from '@/constants/taps';
 import { type Point, screenDistance } from '@/models/viewport';
 
-/** The touches of one control. */
-export interface Taps {
-  readonly begin: (point?: Point) => void;
-  /** The finger has lifted. Returns whether the control should act. */
-  readonly end: () => boolean;
-}
-
 /**
- * Lets a tap act only on what the player could see. It drops the second half of a double tap whose
- * first half changed the view, and a touch that was already down when another control acted or the
- * view changed.
+ * Drops a tap only if the view changed under it, or if it repeats a tap that has just changed the
+ * view. A page that scrolls under a finger has changed too.
  */
 export class TapGuard {
-  /** Where the last control to act was touched. A key or a screen reader gives no point. */
+  /** Where the last tap to change the view landed. A key or a screen reader gives no point. */
   lastTap: Point | undefined;
-  /** When the view first changed after that tap, if it has. */
+  /** When that change showed, if it has. */
   private viewChangedAtMs: number | undefined;
-  /** Goes up whenever a control acts or the view changes. */
-  private version = 0;
+  private viewChanges = 0;
 
   constructor(private readonly nowMs: () => number) {}
 
-  /** A screen, overlay or dialog has opened or closed. */
-  readonly noteViewChange = (): void => {
-    this.version++;
-    this.viewChangedAtMs ??= this.nowMs();
-  };
-
-  /** A control is about to act. */
+  /** A tap is about to change the view. This counts at once, since React renders it later. */
   noteTap(point?: Point): void {
-    this.version++;
+    this.viewChanges++;
     this.lastTap = point;
     this.viewChangedAtMs = undefined;
   }
 
+  /** A screen, overlay or dialog has opened or closed. */
+  readonly noteViewChange = (): void => {
+    this.viewChanges++;
+    this.viewChangedAtMs ??= this.nowMs();
+  };
+
   /** Whether a finger landing here now is the second half of a double tap. */
-  isRepeat(point?: Point): boolean {
-    if (!point || !this.lastTap || this.viewChangedAtMs === undefined) return false;
+  isRepeat(point: Point): boolean {
+    if (!this.lastTap || this.viewChangedAtMs === undefined) return false;
     const isSoon = this.nowMs() - this.viewChangedAtMs < DOUBLE_TAP_MS;
     return isSoon && screenDistance(point, this.lastTap) <= SAME_SPOT_PT;
   }
 
-  watch(): Taps {
-    let touch: { point?: Point; version: number; isRepeat: boolean } | undefined;
-    return {
-      begin: (point) => {
-        touch = { point, version: this.version, isRepeat: this.isRepeat(point) };
-      },
-      end: () => {
-        const shouldAct = !touch || (!touch.isRepeat && touch.version === this.version);
-        if (shouldAct) this.noteTap(touch?.point);
-        touch = undefined;
-        return shouldAct;
-      },
-    };
+  /** Call as a finger lands. When it lifts, the returned function says whether it should act. */
+  beginTouch(point: Point, scrolledAtMs = (): number => -Infinity): () => boolean {
+    const { viewChanges } = this;
+    const landedAtMs = this.nowMs();
+    const isRepeat = this.isRepeat(point);
+    return () =>
+      !isRepeat &&
+      viewChanges === this.viewChanges &&
+      landedAtMs - scrolledAtMs() >= SCROLL_SETTLE_MS;
   }
 }
+
+/** Every control on every screen shares it. */
+export const tapGuard = new TapGuard(() => performance.now());
