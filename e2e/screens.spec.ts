@@ -114,13 +114,13 @@ test('axe finds nothing serious on any screen', async ({ game, page }) => {
 });
 
 test('a page says that more lies below, until its end is in view', async ({ game, page }) => {
-  const sign = page.getByText('More below').filter({ visible: true }).locator('..');
+  const moreBelow = page.getByText('More below').filter({ visible: true }).locator('..');
   await page.setViewportSize({ width: 844, height: 390 });
   await game.open();
-  await expect(sign).toHaveCount(0);
+  await expect(moreBelow).toHaveCount(0);
   await game.tap('How to Play');
-  await expect(sign).toHaveCSS('opacity', '1');
+  await expect(moreBelow).toHaveCSS('opacity', '1');
   await page.mouse.move(422, 200);
   await page.mouse.wheel(0, 5000);
-  await expect(sign).toHaveCSS('opacity', '0');
+  await expect(moreBelow).toHaveCSS('opacity', '0');
 });

@@ -5,11 +5,12 @@ import type { TouchState } from '@/modules/flight/touchState';
 
 import type { Pause } from './usePause';
 
+// Keys and the wheel work only in a browser. See the `.web.ts` file.
+
 export const hasMouse = (): boolean => false;
 
 export function useEscapeKey(_onEscape: () => void): void {}
 
-/** Keys and the wheel fly the ship only in a browser. See the `.web.ts` file. */
 export function useDesktopControls(
   _touchState: SharedValue<TouchState>,
   _pauseControl: Pause,

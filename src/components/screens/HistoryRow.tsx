@@ -15,7 +15,7 @@ import { Touchable } from '../ui/Touchable';
 import { HistoryRowText } from './HistoryRowText';
 
 const { deleteFlight } = QUESTIONS;
-const ACTIONS = [{ name: 'delete', label: deleteFlight.action }];
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: deleteFlight.action }];
 
 const styles = StyleSheet.create({
   // The row slides out to the screen's edge, past the list's margin.
@@ -59,7 +59,7 @@ export const HistoryRow = memo(function HistoryRow({
           <Touchable
             testID="history-row"
             onPress={() => onOpen(session)}
-            accessibilityActions={ACTIONS}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={askToDelete}
             style={[shared.dividedRow, { minHeight: height }]}
           >

@@ -31,7 +31,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
   const logbook = useLogbook();
   const sessions = useStored('sessions');
   const dateText = useDateText();
-  const isUnread = useKnownHistory() === null;
+  const isHistoryUnknown = useKnownHistory() === null;
   const [toDelete, setToDelete] = useState<Session | null>(null);
   const { noteScroll, scrolledAtMs } = useScrollTime();
   const [rowHeight, setRowHeight] = useState(DEFAULT_ROW_PT);
@@ -61,7 +61,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
           contentContainerStyle={shared.column}
           ListEmptyComponent={
             <Text variant="muted" style={shared.dividedRow}>
-              {isUnread ? MESSAGES.historyUnknown : MESSAGES.historyEmpty}
+              {isHistoryUnknown ? MESSAGES.historyUnknown : MESSAGES.historyEmpty}
             </Text>
           }
         />

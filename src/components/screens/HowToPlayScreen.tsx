@@ -20,7 +20,7 @@ const DONT_SHOW_NOTE = `“Don't show again” hides the hints in flight.`;
 
 const styles = StyleSheet.create({
   lesson: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
-  words: { gap: SPACE.xs },
+  lessonText: { gap: SPACE.xs },
 });
 
 export function HowToPlayScreen({ navigation }: ScreenProps<'HowToPlay'>): ReactElement {
@@ -37,7 +37,7 @@ export function HowToPlayScreen({ navigation }: ScreenProps<'HowToPlay'>): React
         {lessonsFor(settings, hasMouse()).map(({ title, text, shapes }) => (
           <View key={title} style={styles.lesson}>
             <Drawing shapes={shapes} width={80} height={80} />
-            <View style={[shared.fill, styles.words]}>
+            <View style={[shared.fill, styles.lessonText]}>
               <Text variant="strong" role="heading">
                 {title}
               </Text>

@@ -18,7 +18,7 @@ const ARROW = [chevron(0, -2, COLORS.text, 180)];
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, flexShrink: 1 },
   content: { flexGrow: 1, paddingVertical: PADDING_PT },
-  more: {
+  moreBelow: {
     flexDirection: 'row',
     justifyContent: 'center',
     alignItems: 'center',
@@ -41,11 +41,11 @@ export function Scroller({ children, style }: Props): ReactElement {
   const [frameHeight, measureFrame] = useHeight(Infinity);
   const [viewHeight, measureView] = useHeight();
   const [contentHeight, setContentHeight] = useState(0);
-  const [scrolled, setScrolled] = useState(0);
+  const [scrollY, setScrollY] = useState(0);
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const { noteScroll, scrolledAtMs } = useScrollTime();
-  const end = contentHeight - PADDING_PT;
-  const isAtEnd = scrolled + viewHeight >= end;
+  const contentEnd = contentHeight - PADDING_PT;
+  const isAtEnd = scrollY + viewHeight >= contentEnd;
 
   return (
     <View style={styles.frame} onLayout={measureFrame}>
@@ -59,21 +59,21 @@ export function Scroller({ children, style }: Props): ReactElement {
         onContentSizeChange={(_, height) => setContentHeight(height)}
         onScroll={({ nativeEvent }) => {
           noteScroll(nativeEvent.contentOffset.y);
-          setScrolled(nativeEvent.contentOffset.y);
+          setScrollY(nativeEvent.contentOffset.y);
         }}
         contentContainerStyle={[styles.content, style]}
       >
         <ScrollTimeContext value={scrolledAtMs}>{children}</ScrollTimeContext>
       </ScrollView>
-      {end > frameHeight && (
+      {contentEnd > frameHeight && (
         <Touchable
           // Keyboards and screen readers have their own ways to scroll.
           aria-hidden
           tabIndex={-1}
           keepsView
           disabled={isAtEnd}
-          onPress={() => scrollView.current?.scrollTo({ y: scrolled + PAGE_SHARE * viewHeight })}
-          style={[styles.more, isAtEnd && styles.invisible]}
+          onPress={() => scrollView.current?.scrollTo({ y: scrollY + PAGE_SHARE * viewHeight })}
+          style={[styles.moreBelow, isAtEnd && styles.invisible]}
         >
           <Text variant="caption" maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}>
             More below

@@ -13,7 +13,7 @@ export interface SliderProps {
   readonly onChange: (value: number) => void;
 }
 
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 const styles = StyleSheet.create({ slider: { height: MIN_TOUCH_PT } });
 
@@ -24,14 +24,14 @@ const styles = StyleSheet.create({ slider: { height: MIN_TOUCH_PT } });
 export function Slider({ name, value, valueText, range, onChange }: SliderProps): ReactElement {
   const isRepeatTap = useRef(false);
   // The native slider moves its own knob. After an ignored tap, only remounting puts it back.
-  const [resets, setResets] = useState(0);
+  const [remounts, setRemounts] = useState(0);
   return (
     <View
       accessible
       accessibilityRole="adjustable"
       accessibilityLabel={name}
       accessibilityValue={{ text: valueText }}
-      accessibilityActions={ACTIONS}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
         onChange(value + (actionName === 'increment' ? range.step : -range.step))
       }
@@ -40,7 +40,7 @@ export function Slider({ name, value, valueText, range, onChange }: SliderProps)
       }}
     >
       <NativeSlider
-        key={resets}
+        key={remounts}
         importantForAccessibility="no"
         value={value}
         minimumValue={range.min}
@@ -48,7 +48,7 @@ export function Slider({ name, value, valueText, range, onChange }: SliderProps)
         step={range.step}
         tapToSeek
         onValueChange={(next) => isRepeatTap.current || onChange(next)}
-        onSlidingComplete={() => isRepeatTap.current && setResets(resets + 1)}
+        onSlidingComplete={() => isRepeatTap.current && setRemounts(remounts + 1)}
         minimumTrackTintColor={COLORS.text}
         maximumTrackTintColor={COLORS.hairline}
         thumbTintColor={COLORS.text}

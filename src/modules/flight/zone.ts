@@ -14,10 +14,9 @@ interface Finger {
   readonly touch: Touch;
   /** Where its current move began. Resting or creeping ends a move. */
   readonly moveStart: Point;
-  /** Where and when its speed was last checked. */
-  readonly checkpoint: Touch;
-  /** The screen has rotated since `touch` was reported. */
-  readonly isStale: boolean;
+  readonly lastSpeedCheck: Touch;
+  /** If so, `touch` is still in the old coordinates. */
+  readonly hasScreenRotated: boolean;
 }
 
 interface ActiveFinger extends Finger {
@@ -35,19 +34,19 @@ export interface Zone {
 export const EMPTY_ZONE: Zone = { active: null, idle: [] };
 
 function fingerAt(touch: Touch): Finger {
-  return { touch, moveStart: touch, checkpoint: touch, isStale: false };
+  return { touch, moveStart: touch, lastSpeedCheck: touch, hasScreenRotated: false };
 }
 
 function endMove(finger: Finger): Finger {
-  return { ...fingerAt(finger.touch), isStale: finger.isStale };
+  return { ...fingerAt(finger.touch), hasScreenRotated: finger.hasScreenRotated };
 }
 
 function movedTo(finger: Finger, touch: Touch): Finger {
-  if (finger.isStale) return fingerAt(touch);
-  const hasRested = touch.timeSec - finger.checkpoint.timeSec >= FINGER_MOVING.withinSec;
+  if (finger.hasScreenRotated) return fingerAt(touch);
+  const hasRested = touch.timeSec - finger.lastSpeedCheck.timeSec >= FINGER_MOVING.withinSec;
   const before = hasRested ? fingerAt({ ...finger.touch, timeSec: touch.timeSec }) : finger;
-  const isMoving = screenDistance(before.checkpoint, touch) >= FINGER_MOVING.distancePt;
-  return { ...before, touch, checkpoint: isMoving ? touch : before.checkpoint };
+  const isMoving = screenDistance(before.lastSpeedCheck, touch) >= FINGER_MOVING.distancePt;
+  return { ...before, touch, lastSpeedCheck: isMoving ? touch : before.lastSpeedCheck };
 }
 
 function moveLength({ moveStart, touch }: Finger): number {
@@ -75,9 +74,9 @@ export function move(zone: Zone, touch: Touch): Zone {
   const { active, idle } = zone;
   if (active?.touch.id === touch.id) {
     const finger = movedTo(active, touch);
-    const origin = active.isStale ? touch : active.origin;
+    const origin = active.hasScreenRotated ? touch : active.origin;
     const longestMovePt = Math.max(active.longestMovePt, moveLength(finger));
-    const isMoving = finger.checkpoint === touch;
+    const isMoving = finger.lastSpeedCheck === touch;
     return {
       active: { ...finger, origin, longestMovePt },
       idle: isMoving ? idle.map(endMove) : idle,
@@ -110,7 +109,7 @@ export function forgetMoves({ active, idle }: Zone): Zone {
 /** A rotation changes every finger's coordinates, which must not count as a drag. */
 export function afterRotation({ active, idle }: Zone): Zone {
   return recentre({
-    active: active && { ...active, isStale: true },
-    idle: idle.map((finger) => ({ ...finger, isStale: true })),
+    active: active && { ...active, hasScreenRotated: true },
+    idle: idle.map((finger) => ({ ...finger, hasScreenRotated: true })),
   });
 }
