@@ -71,6 +71,28 @@ test.describe('in flight,', () => {
     await expect(game.button('Fly')).toBeVisible();
   });
 
+  test('a slow press pauses too', async ({ game }) => {
+    const { x, y } = await game.button('Pause').boundingBox();
+    await game.fingers.press('right', x + 20, y + 20);
+    await game.run(1000);
+    await game.fingers.lift('right');
+    await expect(game.button('Resume')).toBeVisible();
+  });
+
+  test('End Session does not also press the button that takes its place', async ({
+    game,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 240, height: 240 });
+    await game.pause();
+    const end = await game.button('End Session').boundingBox();
+    await game.tap('End Session');
+    const home = await game.button('Home').boundingBox();
+    expect(Math.abs(home.y - end.y)).toBeLessThan(end.height / 2);
+    await page.waitForTimeout(500);
+    await expect(game.heading('Session Summary')).toBeVisible();
+  });
+
   test('a palm that lands during a tap on Pause does not cancel it', async ({ game }) => {
     await game.fingers.pressOn('thumb', game.button('Pause'));
     await game.fingers.press('palm', 370, 600);

@@ -100,25 +100,6 @@ test('pausing works with both thumbs down, and resumes with no turn and the same
   await expectSteadyTurn(game);
 });
 
-test('a slow press pauses too', async ({ game }) => {
-  const { x, y } = await game.button('Pause').boundingBox();
-  await game.fingers.press('right', x + 20, y + 20);
-  await game.run(1000);
-  await game.fingers.lift('right');
-  await expect(game.button('Resume')).toBeVisible();
-});
-
-test('End Session does not also press the button that takes its place', async ({ game, page }) => {
-  await page.setViewportSize({ width: 240, height: 240 });
-  await game.pause();
-  const end = await game.button('End Session').boundingBox();
-  await game.tap('End Session');
-  const home = await game.button('Home').boundingBox();
-  expect(Math.abs(home.y - end.y)).toBeLessThan(end.height / 2);
-  await page.waitForTimeout(500);
-  await expect(game.heading('Session Summary')).toBeVisible();
-});
-
 test('a mouse works both controls', async ({ game, page }) => {
   await page.mouse.move(100, 400);
   await page.mouse.down();

@@ -1,13 +1,9 @@
-import { screen } from '@testing-library/react-native';
-
 import { BUNDLED_CATALOG } from '@/modules/catalog/catalog';
 import { player } from '@test/phone/player';
 import { takeOff, withSmallSky } from '@test/phone/takeOff';
+import { button, isShown, toggle } from '@test/phone/views';
 
 const SPOT = { x: 200, y: 500 };
-const button = (name) => screen.getByRole('button', { name });
-const toggle = (name) => screen.getByRole('switch', { name });
-const isShown = (name) => screen.queryByRole('heading', { name }) !== null;
 
 let nowMs = 0;
 
