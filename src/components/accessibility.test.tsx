@@ -1,13 +1,9 @@
-import { screen } from '@testing-library/react-native';
-
 import { BUNDLED_CATALOG } from '@/modules/catalog/catalog';
 import { player } from '@test/phone/player';
 import { takeOff, withSmallSky } from '@test/phone/takeOff';
+import { button, isShown, toggle } from '@test/phone/views';
 
 const SPOT = { x: 200, y: 500 };
-const button = (name) => screen.getByRole('button', { name });
-const toggle = (name) => screen.getByRole('switch', { name });
-const isShown = (name) => screen.queryByRole('heading', { name }) !== null;
 
 let nowMs = 0;
 
@@ -32,9 +28,8 @@ describe.each([
   test('acts on a control that a finger has slid off', async () => {
     await player.launch();
     await player.tap('Settings');
-    await player.hold(toggle('Invert pitch'));
-    const lift = await player.hold(toggle('Sound'));
-    await lift();
+    const lift = await player.hold(toggle('Invert pitch'));
+    await lift(60);
     await activate(toggle('Invert pitch'));
     expect(toggle('Invert pitch')).toBeChecked();
   });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
-import { hasMouse } from '@/hooks/useDesktopControls';
+import { hasMouse, useEscapeKey } from '@/hooks/useDesktopControls';
 import { useLogbook, useStored } from '@/hooks/useLogbook';
 
 import type { ScreenProps } from '../routes';
@@ -20,7 +20,7 @@ const DONT_SHOW_NOTE = `“Don't show again” hides the hints in flight.`;
 
 const styles = StyleSheet.create({
   lesson: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
-  words: { gap: SPACE.xs },
+  lessonText: { gap: SPACE.xs },
 });
 
 export function HowToPlayScreen({ navigation }: ScreenProps<'HowToPlay'>): ReactElement {
@@ -30,13 +30,14 @@ export function HowToPlayScreen({ navigation }: ScreenProps<'HowToPlay'>): React
     void logbook.changeSettings({ tutorialSeen: true });
     navigation.goBack();
   };
+  useEscapeKey(navigation.goBack);
   return (
     <Screen title="How to Play">
       <Page>
         {lessonsFor(settings, hasMouse()).map(({ title, text, shapes }) => (
           <View key={title} style={styles.lesson}>
             <Drawing shapes={shapes} width={80} height={80} />
-            <View style={[shared.fill, styles.words]}>
+            <View style={[shared.fill, styles.lessonText]}>
               <Text variant="strong" role="heading">
                 {title}
               </Text>
