@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   '@shopify/react-native-skia',
   'p-timeout',
+  'yoga-layout',
 ];
 
 module.exports = {

@@ -30,7 +30,8 @@ test.each(PHONES)(
   async (phone) => {
     const placesOfText = async (isLikeCss) => {
       const boxes = await layOut(phone, isLikeCss);
-      return screen.getAllByText(/./).map((text) => {
+      const texts = screen.getAllByText(/./).filter(({ parent }) => parent.type !== 'Text');
+      return texts.map((text) => {
         const { x, y } = boxes.get(text);
         return `${textOf(text)} at ${Math.round(x)}, ${Math.round(y)}`;
       });
@@ -41,6 +42,15 @@ test.each(PHONES)(
     }
   },
 );
+
+test("sideways, a summary's stars stand beside its figures", async () => {
+  for (const name of ['Fly', 'Pause', 'End Session']) await player.tap(name);
+  const boxes = await layOut(SIDEWAYS);
+  const [figures, stars] = ['Duration', 'Named stars passed'].map((name) =>
+    boxes.get(screen.getByText(name)),
+  );
+  expect([stars.y - figures.y, stars.x - figures.x > 350]).toEqual([0, true]);
+});
 
 test("sideways, iOS's largest text leaves every page room for two lines", async () => {
   for (const name of TOUR) {

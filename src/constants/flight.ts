@@ -27,6 +27,8 @@ export const KEY_STEER = {
 export const KEY_THROTTLE_PT_PER_SEC = 100;
 /** A wheel's usual notch of 100 px equals one tap of a key. */
 export const WHEEL_THROTTLE_PT_PER_PX = 0.1;
+/** By `deltaMode`. A wheel's notch is reported as 100 pixels, three lines or one page. */
+export const WHEEL_PX_PER_UNIT = [1, 100 / 3, 100] as const;
 
 /** How long a hint must apply before it replaces the other, so that neither flickers. */
 export const HINT_DELAY_SEC = { throttle: 0.3, steer: 1.5 } as const;

@@ -2,8 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { MAX_STEP_SEC, WHEEL_THROTTLE_PT_PER_PX } from '@/constants/flight';
-import { WHEEL_PX_PER_UNIT } from '@/constants/wheel';
+import { MAX_STEP_SEC, WHEEL_PX_PER_UNIT, WHEEL_THROTTLE_PT_PER_PX } from '@/constants/flight';
 import type { Point, Size } from '@/models/viewport';
 import { type KeyAction, type Keys, pressKey, releaseKey, stepKeys } from '@/modules/flight/keys';
 import { dragThrottle, type TouchState } from '@/modules/flight/touchState';

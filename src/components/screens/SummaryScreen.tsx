@@ -22,7 +22,11 @@ import { shared } from '../ui/sharedStyles';
 import { StorageNotice } from '../ui/StorageNotice';
 import { Text } from '../ui/Text';
 
+/** The next destination is pinned too, and any larger would crowd out the page when sideways. */
+const MAX_NEXT_TEXT_SCALE = 1.5;
+
 const styles = StyleSheet.create({
+  wideColumn: { maxWidth: 760 },
   widePage: { gap: SPACE.xs, paddingTop: 0 },
   newBest: { color: COLORS.gold },
   next: { paddingTop: SPACE.xs },
@@ -39,9 +43,10 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): Re
   const { destination } = useItinerary();
   const { width, height } = useSafeAreaFrame();
   const isWide = width > height;
+  const column = isWide && styles.wideColumn;
   return (
-    <Screen title="Session Summary">
-      <Page style={isWide && styles.widePage}>
+    <Screen title="Session Summary" headerStyle={column}>
+      <Page style={[column, isWide && styles.widePage]}>
         {isTooShort(session) ? <Notice>{MESSAGES.tooShort}</Notice> : <StorageNotice />}
         {newBest && (
           <Text variant="heading" style={styles.newBest}>
@@ -50,10 +55,14 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): Re
         )}
         <SessionStats session={session} earlier={earlier} isWide={isWide} />
       </Page>
-      <Text variant="muted" maxFontSizeMultiplier={2} style={[shared.column, styles.next]}>
+      <Text
+        variant="muted"
+        maxFontSizeMultiplier={MAX_NEXT_TEXT_SCALE}
+        style={[shared.column, column, styles.next]}
+      >
         Next: <Text variant="strong">{destination.name}</Text>
       </Text>
-      <Footer>
+      <Footer style={column}>
         <Button title="Fly Again" tone="primary" onPress={() => navigation.replace('Flight')} />
         <Button title="Home" onPress={() => navigation.popToTop()} />
       </Footer>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { COLORS, FONTS } from '@/constants/theme';
@@ -124,7 +124,7 @@ test("Home's count, the best to beat and the new stars all follow a deletion", a
   ]);
   expect(starCount()).toHaveTextContent('2 of 392');
   await player.tap('History');
-  await fireEvent.press(screen.getByText(/9 prizes/));
+  await player.tap(/9 prizes/);
   await player.tap('Delete');
   const confirm = await player.hold(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
   await confirm();

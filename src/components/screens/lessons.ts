@@ -34,7 +34,7 @@ function aroundCircle(
 export const lessonsFor = ({ invertPitch }: Settings, hasMouse: boolean): readonly Lesson[] => [
   {
     title: 'Collect gold prizes',
-    text: 'The radar’s dot is the prize. Fly into it.' + (hasMouse ? ' Escape pauses.' : ''),
+    text: 'The radar’s dot is the prize.' + (hasMouse ? ' Escape pauses.' : ''),
     shapes: [
       bar(0, 0, 15, 15, gold, 45),
       ring(0, 0, 17, gold, 1.5),
@@ -49,7 +49,7 @@ export const lessonsFor = ({ invertPitch }: Settings, hasMouse: boolean): readon
     text:
       (hasMouse ? 'Or drag the left half. ' : '') +
       (hasMouse || invertPitch ? 'Turn' : 'Drag') +
-      ' toward the dot. Ease off as the ring closes, until ON COURSE.' +
+      ' toward the dot. Ease off as the ring closes, then let go.' +
       (invertPitch ? ' Down climbs, up dives.' : ''),
     shapes: [
       ...SCREEN_HALVES,
@@ -61,8 +61,8 @@ export const lessonsFor = ({ invertPitch }: Settings, hasMouse: boolean): readon
   {
     title: hasMouse ? 'W and S: speed' : 'Right thumb: speed',
     text: hasMouse
-      ? 'Or use the wheel. The speed stays when you let go.'
-      : 'Drag up a little to fly, down to slow. The speed stays when you lift.',
+      ? 'Or the wheel. The speed stays as set.'
+      : 'Drag up a little to fly. The speed stays when you lift.',
     shapes: [
       ...SCREEN_HALVES,
       disc(20, 0, 8, ink),

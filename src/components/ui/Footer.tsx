@@ -1,5 +1,5 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Children, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 
@@ -17,9 +17,9 @@ const styles = StyleSheet.create({
 });
 
 /** Buttons that stay in reach below a page. They share a line when they fit on one. */
-export function Footer({ children }: { readonly children: ReactNode }): ReactElement {
+export function Footer({ children, style }: Pick<ViewProps, 'children' | 'style'>): ReactElement {
   return (
-    <View style={[shared.column, styles.footer]}>
+    <View style={[shared.column, styles.footer, style]}>
       {Children.map(children, (button) => (
         <View style={styles.cell}>{button}</View>
       ))}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { COLORS, MAX_PINNED_TEXT_SCALE, SPACE } from '@/constants/theme';
@@ -19,13 +19,14 @@ const styles = StyleSheet.create({
 interface Props {
   readonly title: string;
   readonly onBack?: () => void;
+  readonly headerStyle?: StyleProp<ViewStyle>;
   readonly children: ReactNode;
 }
 
-export function Screen({ title, onBack, children }: Props): ReactElement {
+export function Screen({ title, onBack, headerStyle, children }: Props): ReactElement {
   return (
     <SafeAreaView style={shared.fill}>
-      <View style={[shared.column, styles.header]}>
+      <View style={[shared.column, styles.header, headerStyle]}>
         {onBack && (
           <Touchable aria-label="Back" onPress={onBack} style={styles.back}>
             <Drawing shapes={BACK_ICON} width={16} height={16} />
