@@ -27,8 +27,8 @@ export const APPROACH = {
   /** The last leg aims this far beside the star, and counts as a pass within `corridorPc`. */
   besidePc: 2.5,
   corridorPc: 3.3,
-  /** The pass should come this long after the turn, and this distance and time before the prize. */
-  afterTurnSec: 1.2,
+  /** The pass should come this far after the turn, and this distance and time before the prize. */
+  afterTurnPc: 18,
   beforePrize: { pc: 8, sec: 0.2 },
 } as const;
 

@@ -32,7 +32,7 @@ export function arrivalPoints(straight: StraightSegment, star: Vec3, pace: Pace)
   if (alongPc > lengthPc || missSq > APPROACH.corridorPc ** 2) return null;
 
   const turnRad = Math.acos(straight.z);
-  const handsOffPc = distanceToTurn(turnRad, pace) + APPROACH.afterTurnSec * pace.speed;
+  const handsOffPc = distanceToTurn(turnRad, pace) + APPROACH.afterTurnPc;
   const earlyPc = Math.max(0, handsOffPc - startPc - alongPc);
   const latePc = Math.max(0, alongPc + prizeBeyondPc(pace) - lengthPc);
   const { full, perPcMistimed, perRadTurned } = ARRIVAL_POINTS;
