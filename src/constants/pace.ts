@@ -19,6 +19,8 @@ export const EXTRA_TIME = {
   startSec: 0.6,
   maxSec: 1.5,
   gain: 0.4,
+  /** A leg that can be no longer finds only this share by turning less. More leads far from the stars. */
+  shareFromTurn: 0.1,
   /** Spare time is how long "on course" had held. */
   spareSec: { wanted: 0.8, max: 2, afterMiss: -0.5 },
 } as const;

@@ -57,12 +57,10 @@ export function distanceToTurn(angleRad: number, { speed, turnRate, extraSec }: 
   return speed * (PACE.reactionSec + extraSec + angleRad / (PACE.meanTurnShare * turnRate));
 }
 
-/**
- * The widest turn that there is time for in this distance. It leaves out the extra time, since
- * gentler turns would carry the ship far from the stars.
- */
-export function widestTurnIn(distancePc: number, { speed, turnRate }: Pace): number {
-  return (distancePc / speed - PACE.reactionSec) * PACE.meanTurnShare * turnRate;
+/** The widest turn that there is time for in this distance. */
+export function widestTurnIn(distancePc: number, { speed, turnRate, extraSec }: Pace): number {
+  const turnSec = distancePc / speed - PACE.reactionSec - EXTRA_TIME.shareFromTurn * extraSec;
+  return turnSec * PACE.meanTurnShare * turnRate;
 }
 
 /** How far the ship flies on before a turn takes hold. */
