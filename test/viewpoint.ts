@@ -1,9 +1,6 @@
 import { START_CAMERA } from '@/models/camera';
-import { axesOf } from '@/models/quat';
+import * as measures from '@bench/chase/measures';
 import { PORTRAIT } from '@bench/screens';
 
-export const viewpointOf = (camera = START_CAMERA, { viewport } = PORTRAIT) => ({
-  position: camera.position,
-  axes: axesOf(camera.orientation),
-  viewport,
-});
+export const viewpointOf = (camera = START_CAMERA, layout = PORTRAIT) =>
+  measures.viewpointOf({ camera }, layout);

@@ -37,6 +37,11 @@ test('a player who never gets there is not sent to the same star every time', ()
   expect(namesFor(new Set(), 3)).toEqual(new Set(['Betelgeuse', 'Canopus', 'Hadar']));
 });
 
+test("a flight's route knows which stars the history holds", () => {
+  const { route } = startFlight(1, itineraryFor(namedStars, new Set(['Vega']), 1));
+  expect(route.seenBefore).toEqual({ Vega: true });
+});
+
 test('with all 392 passed, forty flights have forty destinations', () => {
   expect(namesFor(ALL, 40).size).toBe(40);
 });

@@ -54,7 +54,7 @@ function planContextOf(route: Route, context: RouteContext): PlanContext {
   return { ...context, destination, seenBefore, legCount, variation };
 }
 
-/** Keeps the destination, unless it has been passed or another now suits a ship at `pose` far better. */
+/** May replace a destination that has been passed, or that lies behind a ship at `pose`. */
 export function reviewDestination(route: Route, context: RouteContext, pose: Pose): Route {
   return { ...route, destination: chooseDestination(pose, planContextOf(route, context)) };
 }
