@@ -45,7 +45,7 @@ export const STAR_POINTS = {
  * The circle that the route expects to turn on: this share of the radius that one hardest turn after
  * another gives. A much smaller one makes every real turn look bad, and the ship ends up in orbit.
  */
-export const LOOP_RADIUS = { share: 0.9, minPc: 100 } as const;
+export const LOOP_RADIUS = { share: 0.82, minPc: 100, maxPc: 260 } as const;
 
 /** The points that a leg loses. */
 export const COST = {

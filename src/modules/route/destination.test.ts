@@ -7,7 +7,6 @@ import { controlsAt } from '@bench/thumbs';
 import { flownFor, worldOf } from '@test/flying';
 
 import { chooseDestination } from './destination';
-import { START_PACE } from './pace';
 
 const { namedStars } = realCatalog;
 const rigel = namedStars.find(({ name }) => name === 'Rigel');
@@ -15,7 +14,7 @@ const rigel = namedStars.find(({ name }) => name === 'Rigel');
 /** For a ship that is this share of the way along a straight line through Rigel. */
 function chosenAt(share, changes) {
   const pose = { position: scale(rigel, share), orientation: facing(normalize(rigel)) };
-  const context = { destination: rigel, pace: START_PACE, namedStars, passed: [], seenBefore: {} };
+  const context = { destination: rigel, namedStars, passed: [], seenBefore: {} };
   return chooseDestination(pose, { ...context, ...changes });
 }
 

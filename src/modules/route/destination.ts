@@ -4,9 +4,8 @@ import { LATER_DESTINATION } from '@/constants/destinations';
 import { axesOf } from '@/models/quat';
 import { distance, dot, subtract, type Vec3 } from '@/models/vec3';
 
-import { flyingDistancePc, loopRadiusPc } from './flyingDistance';
+import { flyingDistancePc, TIGHTEST_LOOP } from './flyingDistance';
 import type { Pose } from './leg';
-import type { Pace } from './pace';
 import type { StarInterest } from './starTargets';
 
 /** The named star that the prizes lead to. */
@@ -16,7 +15,6 @@ export interface Destination extends Vec3 {
 
 interface DestinationContext extends StarInterest {
   readonly destination: Destination;
-  readonly pace: Pace;
 }
 
 /**
@@ -25,14 +23,13 @@ interface DestinationContext extends StarInterest {
  */
 export function chooseDestination(
   { position, orientation }: Pose,
-  { destination, pace, namedStars, passed, seenBefore }: DestinationContext,
+  { destination, namedStars, passed, seenBefore }: DestinationContext,
 ): Destination {
   const { forward } = axesOf(orientation);
   const isAhead = (star: Vec3): boolean => dot(subtract(star, position), forward) > 0;
   if (isAhead(destination) && !passed.includes(destination.name)) return destination;
 
   const { perPcFromSun, perPcFlown, ifSeenBefore, ifCurrent, minAheadPc } = LATER_DESTINATION;
-  const loopPc = loopRadiusPc(pace);
   let best = destination;
   let lowestCost = Infinity;
   for (const star of namedStars) {
@@ -42,7 +39,7 @@ export function chooseDestination(
     if (name === destination.name) cost += ifCurrent;
     // This runs in a frame, so most stars are ruled out without a call.
     if (cost >= lowestCost) continue;
-    cost += perPcFlown * flyingDistancePc(position, forward, star, loopPc);
+    cost += perPcFlown * flyingDistancePc(position, forward, star, TIGHTEST_LOOP);
     if (cost >= lowestCost || passed.includes(name)) continue;
     if (isAhead(star) && distance(star, position) < minAheadPc) continue;
     best = star;

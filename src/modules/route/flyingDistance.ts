@@ -1,21 +1,26 @@
 'worklet';
 
-import { SPAWN_RANGE_PC } from '@/constants/prize';
 import { COST, LOOP_RADIUS } from '@/constants/route';
-import { FULL_TURN_RAD } from '@/models/scalar';
-import type { Vec3 } from '@/models/vec3';
+import { clamp, FULL_TURN_RAD } from '@/models/scalar';
+import { dot, type Vec3 } from '@/models/vec3';
 
-import { hardestTurnRad } from './leg';
-import { distanceToTurn, type Pace } from './pace';
+import type { Leg } from './leg';
 
-export function loopRadiusPc(pace: Pace): number {
-  const turnRad = hardestTurnRad(pace);
-  const legPc = Math.min(distanceToTurn(turnRad, pace), SPAWN_RANGE_PC.max);
-  return Math.max(LOOP_RADIUS.minPc, (LOOP_RADIUS.share * legPc) / turnRad);
+/** A prize must start on the screen, so the route turns more tightly along its longer side. */
+export type LoopRadii = Readonly<Record<'yawPc' | 'pitchPc', number>>;
+
+export const TIGHTEST_LOOP: LoopRadii = { yawPc: LOOP_RADIUS.minPc, pitchPc: LOOP_RADIUS.minPc };
+
+export function loopRadiiOf(hardTurns: readonly Leg[]): LoopRadii {
+  const radiusPc = (axis: 'x' | 'y'): number => {
+    const curvature = Math.max(...hardTurns.map((leg) => Math.abs(leg[axis]) / dot(leg, leg)));
+    return clamp(LOOP_RADIUS.share / curvature, LOOP_RADIUS.minPc, LOOP_RADIUS.maxPc);
+  };
+  return { yawPc: radiusPc('x'), pitchPc: radiusPc('y') };
 }
 
 /**
- * How far a ship must fly to reach `goal`: round a circle of this radius, and then straight.
+ * How far a ship must fly to reach `goal`: round a circle, and then straight. Up is along y.
  *
  * A goal inside the circle takes a whole loop. But one just inside may yet be reached by turning a
  * little harder, so each parsec of its depth adds only so much to the arc that passes it.
@@ -24,13 +29,16 @@ export function flyingDistancePc(
   position: Vec3,
   heading: Vec3,
   goal: Vec3,
-  radiusPc: number,
+  { yawPc, pitchPc }: LoopRadii,
 ): number {
   const x = goal.x - position.x;
   const y = goal.y - position.y;
   const z = goal.z - position.z;
   const aheadPc = x * heading.x + y * heading.y + z * heading.z;
-  const pastCentrePc = Math.sqrt(Math.abs(x * x + y * y + z * z - aheadPc * aheadPc)) - radiusPc;
+  const asideSq = Math.abs(x * x + y * y + z * z - aheadPc * aheadPc);
+  const upSq = (y - aheadPc * heading.y) ** 2;
+  const radiusPc = upSq < asideSq ? yawPc + ((pitchPc - yawPc) * upSq) / asideSq : pitchPc;
+  const pastCentrePc = Math.sqrt(asideSq) - radiusPc;
   const fromCentrePc = Math.sqrt(aheadPc * aheadPc + pastCentrePc * pastCentrePc);
   const arcPc = radiusPc * (Math.PI - Math.atan2(aheadPc, pastCentrePc));
   const depthPc = radiusPc - fromCentrePc;

@@ -10,7 +10,7 @@ import { arrivalPoints } from './approach';
 import { hardTurns, legsPast, legsToGoal } from './candidates';
 import { landmarksFrom, sameTurnCost, thinSkyCost } from './costs';
 import type { Destination } from './destination';
-import { flyingDistancePc, loopRadiusPc } from './flyingDistance';
+import { flyingDistancePc, loopRadiiOf } from './flyingDistance';
 import {
   arrivalOf,
   type Leg,
@@ -108,7 +108,7 @@ export function extendPlan(plan: Plan, context: PlanContext): Plan {
 
   const best = plan.best.slice();
   const delayPc = turnDelayPc(context.pace);
-  const loopPc = loopRadiusPc(context.pace);
+  const loopRadii = loopRadiiOf(turns);
   for (const leg of legs) {
     const straight = straightSegmentOf(leg, delayPc);
     const arrival = from.hasArrived ? null : arrivalPoints(straight, landmarks.goal, context.pace);
@@ -120,7 +120,7 @@ export function extendPlan(plan: Plan, context: PlanContext): Plan {
     const score = from.score + worthAlong(straight, targets) + (arrival ?? 0) - cost;
     const toBeat = best[PLAN.width - 1]?.rank ?? -Infinity;
     const goal = hasArrived ? landmarks.sun : landmarks.goal;
-    const restPc = flyingDistancePc(leg, straight, goal, loopPc);
+    const restPc = flyingDistancePc(leg, straight, goal, loopRadii);
     const rank = score - COST.perPcLeft * restPc;
     if (rank > toBeat) insertByRank(best, { from, leg, straight, score, hasArrived, rank });
   }
