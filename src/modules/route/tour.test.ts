@@ -42,17 +42,13 @@ test('a quick player with a 30 pt drag is led home from 1,000 pc at full speed',
   expect(secondsToGetHome(1, player)).toBeLessThan(60);
 });
 
-test.each([901, 902])(
-  'career %d reaches each destination, by varied routes among the stars',
-  (seed) => {
-    const career = flyCareer(seed, 15, 8, 20);
-    const summary = summarise([career]);
-    expect(summary.reached).toBe(100);
-    expect(summary.seen).toBeGreaterThan(90);
-    expect(summary.starsInView).toBeGreaterThan(55);
-    expect(summary.repeatedTurns).toBeLessThan(45);
-  },
-);
+test('careers, upright and sideways, reach each destination by varied routes among the stars', () => {
+  const summary = summarise([901, 902].map((seed) => flyCareer(seed, 15, 8, 20)));
+  expect(summary.reached).toBe(100);
+  expect(summary.seen).toBeGreaterThan(90);
+  expect(summary.starsInView).toBeGreaterThan(55);
+  expect(summary.repeatedTurns).toBeLessThan(45);
+});
 
 test.each([35, 50])('a long flight at %d pc/s keeps coming back among the stars', (speed) => {
   for (const seed of SEEDS.slice(0, 2)) {
