@@ -62,7 +62,7 @@ test("a build has the app's name and background colour", () => {
   expect(config).toMatchObject({ name: APP_NAME, backgroundColor: COLORS.background });
 });
 
-// WhileFlying and the stand-in phone rely on the first. The second keeps the bar's text light.
+// HiddenSystemBars and the stand-in phone rely on the first. The second keeps the bar's text light.
 test('on iOS, each screen controls the status bar, and the appearance is dark', () => {
   expect(infoPlist).toMatchObject({
     UIViewControllerBasedStatusBarAppearance: true,

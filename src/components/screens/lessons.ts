@@ -15,7 +15,7 @@ export interface Lesson {
   readonly shapes: readonly ViewStyle[];
 }
 
-const { text: ink, muted, hairline, gold, warp } = COLORS;
+const { text: textColor, muted, hairline, gold, warp } = COLORS;
 const SCREEN_HALVES = [
   { ...bar(0, 0, 80, 72, 'transparent'), borderWidth: 1, borderColor: muted, borderRadius: 8 },
   bar(0, 0, 1, 70, hairline),
@@ -55,7 +55,7 @@ export const lessonsFor = ({ invertPitch }: Settings, hasMouse: boolean): readon
       ...SCREEN_HALVES,
       ring(-23, 8, 13, muted),
       bar(-19, 0, 18, 1, muted, -60),
-      disc(-14, -9, 8, ink),
+      disc(-14, -9, 8, textColor),
     ],
   },
   {
@@ -65,9 +65,9 @@ export const lessonsFor = ({ invertPitch }: Settings, hasMouse: boolean): readon
       : 'Drag up a little to fly. The speed stays when you lift.',
     shapes: [
       ...SCREEN_HALVES,
-      disc(20, 0, 8, ink),
-      chevron(20, -18, ink),
-      chevron(20, 18, ink, 180),
+      disc(20, 0, 8, textColor),
+      chevron(20, -18, textColor),
+      chevron(20, 18, textColor, 180),
     ],
   },
   {
@@ -78,7 +78,7 @@ export const lessonsFor = ({ invertPitch }: Settings, hasMouse: boolean): readon
       bar(22, -22, 8, 8, RADAR_COLORS.far),
       bar(-24, 12, 8, 8, RADAR_COLORS.closer, 45),
       disc(0, 0, 5, RADAR_COLORS.near),
-      ring(0, 0, 11, ink, 3),
+      ring(0, 0, 11, textColor, 3),
     ],
   },
   {

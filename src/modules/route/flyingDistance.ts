@@ -1,7 +1,7 @@
 'worklet';
 
 import { COST, LOOP_RADIUS } from '@/constants/route';
-import { clamp, FULL_TURN_RAD } from '@/models/scalar';
+import { clamp, FULL_TURN_RAD, lerp } from '@/models/scalar';
 import { dot, type Vec3 } from '@/models/vec3';
 
 import type { Leg } from './leg';
@@ -37,7 +37,7 @@ export function flyingDistancePc(
   const aheadPc = x * heading.x + y * heading.y + z * heading.z;
   const asideSq = Math.abs(x * x + y * y + z * z - aheadPc * aheadPc);
   const upSq = (y - aheadPc * heading.y) ** 2;
-  const radiusPc = upSq < asideSq ? yawPc + ((pitchPc - yawPc) * upSq) / asideSq : pitchPc;
+  const radiusPc = lerp(yawPc, pitchPc, upSq > 0 ? Math.min(1, upSq / asideSq) : 0);
   const pastCentrePc = Math.sqrt(asideSq) - radiusPc;
   const fromCentrePc = Math.sqrt(aheadPc * aheadPc + pastCentrePc * pastCentrePc);
   const arcPc = radiusPc * (Math.PI - Math.atan2(aheadPc, pastCentrePc));
