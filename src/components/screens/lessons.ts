@@ -61,7 +61,7 @@ export const lessonsFor = ({ invertPitch }: Settings, hasMouse: boolean): readon
   {
     title: hasMouse ? 'W and S: speed' : 'Right thumb: speed',
     text: hasMouse
-      ? 'Or the wheel. The speed stays as set.'
+      ? 'Or the wheel, or right half. The speed stays.'
       : 'Drag up a little to fly. The speed stays when you lift.',
     shapes: [
       ...SCREEN_HALVES,
