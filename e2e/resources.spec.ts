@@ -98,7 +98,8 @@ test('no frame is asked for on the menus, or while paused', async ({ game, page 
       return request(callback);
     };
   });
-  expect(await framesInASecond()).toBe(0);
+  // Home draws its two warm-up frames first, and React may render the second at any moment.
+  await expect.poll(framesInASecond).toBe(0);
   await game.fly();
   expect(await framesInASecond()).toBeGreaterThan(50);
   await game.pause();
